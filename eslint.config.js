@@ -1,0 +1,81 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import prettierConfig from 'eslint-config-prettier';
+import globals from 'globals';
+
+// A server feature imports only the features listed before it, so features cannot form a cycle.
+const SERVER_FEATURES = [
+  'people',
+  'billing',
+  'photos',
+  'posters',
+  'films',
+  'catalogue',
+  'swipes',
+  'accounts',
+  'taste',
+  'feed',
+  'decks',
+  'matches',
+  'couples',
+  'sessions',
+  'blocks',
+  'takes',
+  'vault',
+  'chat',
+  'tribes',
+  'moderation',
+  'deletion',
+];
+
+const featureZones = SERVER_FEATURES.flatMap((feature, index) =>
+  SERVER_FEATURES.slice(index + 1).map((laterFeature) => ({
+    target: `./server/${feature}`,
+    from: `./server/${laterFeature}`,
+    message: `server/${feature} must not import server/${laterFeature}; see SERVER_FEATURES.`,
+  })),
+);
+
+const boundaryZones = [
+  {
+    target: ['./index.js', './App.js', './src', './server', './rules'],
+    from: ['./dev', './test', './bench'],
+    message: 'Shipped code must not import dev/, test/ or bench/.',
+  },
+  { target: ['./src', './rules'], from: './server', message: 'Move shared code to rules/.' },
+  { target: ['./server', './rules'], from: './src', message: 'Move shared code to rules/.' },
+];
+
+const ENVIRONMENT_MESSAGE = 'Shipped code must not branch on its environment; inject a service.';
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
+  ...expoConfig,
+  prettierConfig,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: [...boundaryZones, ...featureZones] }],
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**', 'server/**', 'rules/**'],
+    rules: {
+      'no-restricted-globals': ['error', { name: '__DEV__', message: ENVIRONMENT_MESSAGE }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: "MemberExpression[property.name='NODE_ENV']", message: ENVIRONMENT_MESSAGE },
+      ],
+    },
+  },
+  {
+    files: ['*.config.js', 'server/**', 'dev/**', 'test/**', 'bench/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
+];
