@@ -1,0 +1,77 @@
+import { randomInt } from 'node:crypto';
+import { AppError } from '../../rules/errors.js';
+import { SIGN_IN_CODE_LENGTH } from '../../rules/schemas/accounts.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../rules/time.js';
+import { runTransaction } from '../database/pool.js';
+import { createSharedRateLimit } from '../platform/rateLimits.js';
+import { completeSignIn } from './account.js';
+import {
+  attemptSignInCode,
+  deleteSignInCode,
+  upsertSignInCode,
+  upsertUserByEmail,
+} from './queries.js';
+import { hashSecret } from './tokens.js';
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_CODE_ATTEMPTS = 5;
+const CODE_REQUEST_LIMITS = [
+  { name: 'sign-in-codes', limit: 5, windowMs: 10 * MINUTE_MS },
+  { name: 'sign-in-codes-daily', limit: 30, windowMs: DAY_MS },
+];
+
+function generateCode() {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+function hashCode(email, code) {
+  return hashSecret(`${email} ${code}`);
+}
+
+function buildCodeMail(email, code) {
+  return {
+    to: email,
+    subject: `${code} is your Thumbwar code`,
+    text: [
+      `Enter ${code} in Thumbwar to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
+      "If you didn't ask for it, you can ignore this email.",
+    ].join('\n\n'),
+  };
+}
+
+export function createEmailSignIn({ db: pool, clock, mailer, logger }) {
+  const requestLimits = CODE_REQUEST_LIMITS.map((limit) => createSharedRateLimit(pool, limit));
+
+  async function sendCode(email) {
+    const limitKey = hashSecret(email).toString('hex');
+    for (const limit of requestLimits) await limit.consume(limitKey);
+
+    const code = generateCode();
+    const expiresAt = addMilliseconds(clock.now(), CODE_LIFETIME_MINUTES * MINUTE_MS);
+    try {
+      await mailer.sendMail(buildCodeMail(email, code));
+    } catch (error) {
+      // An SMTP error's message can quote the recipient, so only its codes are logged.
+      logger.error({ code: error.code, responseCode: error.responseCode }, 'Sign-in mail failed');
+      for (const limit of requestLimits) await limit.refund(limitKey);
+      throw new AppError('mail_failed');
+    }
+    // Stored only once it is sent: a failed resend keeps the earlier code and its attempt count.
+    await upsertSignInCode(pool, { email, codeHash: hashCode(email, code), expiresAt });
+  }
+
+  async function signInWithCode({ email, code }) {
+    const now = clock.now();
+    const attempt = { email, codeHash: hashCode(email, code), maxAttempts: MAX_CODE_ATTEMPTS, now };
+    // A wrong code returns instead of throwing, so that its attempt is committed.
+    const login = await runTransaction(pool, async (db) => {
+      if (!(await attemptSignInCode(db, attempt))) return null;
+      await deleteSignInCode(db, email);
+      return completeSignIn(db, await upsertUserByEmail(db, email, now), now);
+    });
+    if (!login) throw new AppError('invalid_code', undefined, { field: 'code' });
+    return login;
+  }
+
+  return { sendCode, signInWithCode };
+}

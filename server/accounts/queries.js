@@ -1,0 +1,88 @@
+export async function upsertSignInCode(db, { email, codeHash, expiresAt }) {
+  await db.query(
+    `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
+     ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
+    [email, codeHash, expiresAt],
+  );
+}
+
+/** Counts one attempt on the address's live code, and returns whether `codeHash` matches it. */
+export async function attemptSignInCode(db, { email, codeHash, maxAttempts, now }) {
+  const { rows } = await db.query(
+    `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
+     WHERE email = $1 AND attempt_count < $3 AND expires_at > $4
+     RETURNING code_hash = $2 AS "isCorrect"`,
+    [email, codeHash, maxAttempts, now],
+  );
+  return rows[0]?.isCorrect ?? false;
+}
+
+export async function deleteSignInCode(db, email) {
+  await db.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+}
+
+/** Returns the id of the user with this address, whom it creates if there is none. */
+export async function upsertUserByEmail(db, email, now) {
+  const { rows } = await db.query(
+    `INSERT INTO users (email, created_at) VALUES ($1, $2)
+     ON CONFLICT (email) DO UPDATE SET created_at = users.created_at
+     RETURNING id`,
+    [email, now],
+  );
+  return rows[0].id;
+}
+
+export async function findUser(db, userId) {
+  const { rows } = await db.query(
+    `SELECT id, email, handle, genres, status, photo_url AS "photoUrl", banner_url AS "bannerUrl",
+       pinned_take_id AS "pinnedTakeId", is_moderator AS "isModerator", created_at AS "createdAt"
+     FROM users WHERE id = $1`,
+    [userId],
+  );
+  return rows[0];
+}
+
+export async function updateUser(db, userId, { handle, genres }) {
+  await db.query(
+    'UPDATE users SET handle = coalesce($2, handle), genres = coalesce($3, genres) WHERE id = $1',
+    [userId, handle, genres],
+  );
+}
+
+export async function insertToken(db, { userId, tokenHash, expiresAt }) {
+  await db.query('INSERT INTO tokens (user_id, token_hash, expires_at) VALUES ($1, $2, $3)', [
+    userId,
+    tokenHash,
+    expiresAt,
+  ]);
+}
+
+export async function findUserByToken(db, tokenHash, now) {
+  const { rows } = await db.query({
+    name: 'find-user-by-token',
+    text: `
+      SELECT users.id, users.handle, users.is_moderator AS "isModerator", tokens.id AS "tokenId"
+      FROM tokens JOIN users ON users.id = tokens.user_id
+      WHERE token_hash = $1 AND expires_at > $2 AND users.status = 'active'`,
+    values: [tokenHash, now],
+  });
+  return rows[0];
+}
+
+export async function listExistingTokenIds(db, tokenIds) {
+  const { rows } = await db.query('SELECT id FROM tokens WHERE id = ANY($1)', [tokenIds]);
+  return rows.map((row) => row.id);
+}
+
+/** Deletes one token of a user, or all of them if `tokenId` is null. */
+export async function deleteTokens(db, userId, tokenId) {
+  await db.query('DELETE FROM tokens WHERE user_id = $1 AND ($2::bigint IS NULL OR id = $2)', [
+    userId,
+    tokenId,
+  ]);
+}
+
+export async function deleteExpiredCredentials(db, now) {
+  await db.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
+  await db.query('DELETE FROM tokens WHERE expires_at <= $1', [now]);
+}

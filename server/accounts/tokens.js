@@ -1,0 +1,49 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { AppError, UNAUTHORIZED_CLOSE_CODE } from '../../rules/errors.js';
+import { addMilliseconds, DAY_MS } from '../../rules/time.js';
+import { publishNotification } from '../realtime/notificationListener.js';
+import { deleteTokens, findUserByToken, insertToken, listExistingTokenIds } from './queries.js';
+
+const TOKEN_BYTES = 32;
+const TOKEN_LIFETIME_MS = 365 * DAY_MS;
+const REVOCATION_CHANNEL = 'token_revocations';
+
+export function hashSecret(secret) {
+  return createHash('sha256').update(secret).digest();
+}
+
+export async function issueToken(db, userId, now) {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const expiresAt = addMilliseconds(now, TOKEN_LIFETIME_MS);
+  await insertToken(db, { userId, tokenHash: hashSecret(token), expiresAt });
+  return token;
+}
+
+/** Returns `{ id, handle, isModerator, tokenId }`, or throws `unauthorized`. */
+export async function authenticateToken({ db, clock }, token) {
+  const user = token && (await findUserByToken(db, hashSecret(token), clock.now()));
+  if (!user) throw new AppError('unauthorized');
+  return user;
+}
+
+/** Ends one token of a user, or all of them, and closes their sockets on every server. */
+export async function revokeTokens(db, userId, tokenId = null) {
+  await deleteTokens(db, userId, tokenId);
+  await publishNotification(db, REVOCATION_CHANNEL, { userId });
+}
+
+export function closeSocketsOnRevocation({ db, notifications, connections }) {
+  async function closeRevoked(candidates) {
+    if (candidates.length === 0) return;
+    const tokenIds = candidates.map((connection) => connection.tokenId);
+    const validIds = new Set(await listExistingTokenIds(db, tokenIds));
+    for (const connection of candidates) {
+      if (!validIds.has(connection.tokenId)) connection.close(UNAUTHORIZED_CLOSE_CODE);
+    }
+  }
+
+  notifications.subscribe(REVOCATION_CHANNEL, ({ userId }) =>
+    closeRevoked(connections.listForUser(userId)),
+  );
+  notifications.onReconnect(() => closeRevoked(connections.listAll()));
+}

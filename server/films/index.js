@@ -1,0 +1,5 @@
+import { createFilmRoutes } from './routes.js';
+
+export function createFilmsFeature(context) {
+  return { accountRoutes: createFilmRoutes(context) };
+}

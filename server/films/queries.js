@@ -1,0 +1,63 @@
+const MAX_SEARCH_RESULTS = 30;
+
+/** The API's Film, as JSON, from the `films` row with the alias `film`. */
+export function buildFilmSql(film) {
+  return `json_build_object(
+    'id', ${film}.id,
+    'title', ${film}.title,
+    'year', ${film}.year,
+    'genre', coalesce(${film}.genres[1], ''),
+    'genres', ${film}.genres,
+    'synopsis', ${film}.synopsis,
+    'director', ${film}.director,
+    'runtime', ${film}.runtime,
+    'rating', ${film}.rating,
+    'posterUrl', coalesce(${film}.poster_url, '/posters/' || ${film}.poster_key || '.webp')
+  )`;
+}
+
+/** Returns the films in the order of `filmIds`, without any that do not exist. */
+export async function listFilmsByIds(db, filmIds) {
+  const { rows } = await db.query({
+    name: 'list-films-by-ids',
+    text: `
+      SELECT ${buildFilmSql('films')} AS film
+      FROM unnest($1::text[]) WITH ORDINALITY requested (id, position)
+      JOIN films ON films.id = requested.id
+      ORDER BY position`,
+    values: [filmIds],
+  });
+  return rows.map((row) => row.film);
+}
+
+export async function findFilmDetail(db, userId, filmId) {
+  const { rows } = await db.query({
+    name: 'find-film-detail',
+    text: `
+      SELECT ${buildFilmSql('films')} AS film,
+        coalesce(counts.loves, 0) AS loves,
+        coalesce(counts.hates, 0) AS hates,
+        (SELECT verdict FROM swipes WHERE user_id = $1 AND film_id = $2) AS "myVerdict",
+        EXISTS (SELECT FROM watchlist_items WHERE user_id = $1 AND film_id = $2) AS "isSaved"
+      FROM films LEFT JOIN film_counts counts ON counts.film_id = $2
+      WHERE films.id = $2`,
+    values: [userId, filmId],
+  });
+  return rows.map(({ film, ...detail }) => ({ ...film, ...detail }))[0];
+}
+
+/** Ranks an exact title first, then titles that start with the text, then by fame. */
+export async function searchFilms(db, normalizedText) {
+  const { rows } = await db.query(
+    `SELECT ${buildFilmSql('found')} AS film
+     FROM (
+       SELECT * FROM films WHERE strpos(search_title, $1) > 0
+       ORDER BY search_title IN ($1, 'the' || $1) DESC,
+         starts_with(search_title, $1) OR starts_with(search_title, 'the' || $1) DESC,
+         fame DESC NULLS LAST, length(search_title), year DESC
+       LIMIT $2
+     ) found`,
+    [normalizedText, MAX_SEARCH_RESULTS],
+  );
+  return rows.map((row) => row.film);
+}

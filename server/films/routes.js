@@ -1,0 +1,28 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { AppError } from '../../rules/errors.js';
+import { filmIdSchema } from '../../rules/schemas/common.js';
+import { normalizeTitle } from '../../rules/titles.js';
+import { buildSinglePage } from '../http/pagination.js';
+import { parseInput, parsePathParameter } from '../platform/parseInput.js';
+import { findFilmDetail, searchFilms } from './queries.js';
+
+const searchQuerySchema = z.object({ title: z.string().max(200) });
+
+export function createFilmRoutes({ db }) {
+  const router = Router();
+
+  router.get('/films/:filmId', async (request, response) => {
+    const filmId = parsePathParameter(filmIdSchema, request.params.filmId);
+    const film = await findFilmDetail(db, request.user.id, filmId);
+    if (!film) throw new AppError('not_found', "We couldn't find that film.");
+    response.json(film);
+  });
+
+  router.get('/search', async (request, response) => {
+    const text = normalizeTitle(parseInput(searchQuerySchema, request.query).title);
+    response.json(buildSinglePage(text ? await searchFilms(db, text) : []));
+  });
+
+  return router;
+}

@@ -1,0 +1,29 @@
+import express from 'express';
+import { AppError } from '../../rules/errors.js';
+
+// Every page of the app is under one of these paths, so none collides with an API route.
+const PAGE_PATHS = ['/', '/app{/*rest}', '/join/:code'];
+
+/** Serves the web export in `directory`. */
+export function createWebAppRoutes(directory) {
+  const router = express.Router();
+
+  // Metro puts a content hash in the name of each file under these two paths.
+  const serveHashedFile = express.static(directory, { immutable: true, maxAge: '1y' });
+  router.get(['/_expo/*file', '/assets/*file'], serveHashedFile, () => {
+    throw new AppError('not_found');
+  });
+  router.get('/favicon.ico', express.static(directory, { maxAge: '1d' }));
+
+  router.get(PAGE_PATHS, (_request, response, next) => {
+    response.sendFile('index.html', { root: directory }, (error) => {
+      if (error?.code === 'ENOENT') {
+        next(new AppError('not_found', 'The web app is not built. Run `npm run build`.'));
+      } else if (error && error.code !== 'ECONNABORTED') {
+        next(error);
+      }
+    });
+  });
+
+  return router;
+}

@@ -1,0 +1,5 @@
+import { createPeopleRoutes } from './routes.js';
+
+export function createPeopleFeature(context) {
+  return { routes: createPeopleRoutes(context) };
+}

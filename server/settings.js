@@ -1,0 +1,50 @@
+import dotenv from 'dotenv';
+import { z } from 'zod';
+
+const databaseSettingsSchema = z.object({
+  DATABASE_URL: z
+    .string('is required, such as postgres://user:password@localhost:5432/thumbwar')
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+});
+
+/** The settings that have defaults. */
+export const optionalSettingsSchema = z.object({
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+const serverSettingsSchema = z.object({
+  ...databaseSettingsSchema.shape,
+  ...optionalSettingsSchema.shape,
+  SMTP_URL: z
+    .string('is required, such as smtp://127.0.0.1:2525')
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  MAIL_FROM: z
+    .string('is required, such as "Thumbwar <hello@example.com>"')
+    .includes('@', 'must contain an email address'),
+});
+
+/** Reads the environment and .env through `schema`. An empty variable counts as unset. */
+export function loadSettings(schema) {
+  dotenv.config({ quiet: true });
+  const variables = Object.entries(process.env).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(variables));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(
+    (issue) => `  ${issue.path.join('.')}: ${issue.message}`,
+  );
+  throw new Error(`Invalid settings:\n${problems.join('\n')}`);
+}
+
+export function loadDatabaseSettings() {
+  return loadSettings(databaseSettingsSchema);
+}
+
+export function loadServerSettings() {
+  return loadSettings(serverSettingsSchema);
+}

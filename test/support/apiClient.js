@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { AppError } from '../../rules/errors.js';
+import { openSocket } from './socketClient.js';
+
+/** Builds an entry of POST /swipes. */
+export function buildSwipe(filmId, action, at = new Date()) {
+  return { id: randomUUID(), filmId, action, at: at.toISOString() };
+}
+
+export function buildUndo(swipe) {
+  return { ...buildSwipe(swipe.filmId, 'undo'), undoes: swipe.id };
+}
+
+/**
+ * A client of the real API. Its methods resolve to the response body, and reject with an AppError
+ * that has the response's `status`: `assert.rejects(client.get('/me'), { status: 401 })`.
+ */
+export function createApiClient(serverUrl, token) {
+  async function request(method, path, body) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(`${serverUrl}${path}`, {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(isJson && { 'Content-Type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const responseBody = response.status === 204 ? null : await response.json();
+    if (response.ok) return responseBody;
+    throw Object.assign(AppError.fromJSON(responseBody.error), { status: response.status });
+  }
+
+  return {
+    token,
+    request,
+    get: (path) => request('GET', path),
+    post: (path, body) => request('POST', path, body),
+    put: (path, body) => request('PUT', path, body),
+    patch: (path, body) => request('PATCH', path, body),
+    delete: (path) => request('DELETE', path),
+    openSocket: () => openSocket(serverUrl, token),
+
+    /** Gives every one of `filmIds` the same swipe. */
+    swipeFilms(filmIds, action) {
+      return request('POST', '/swipes', { swipes: filmIds.map((id) => buildSwipe(id, action)) });
+    },
+  };
+}

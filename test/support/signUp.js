@@ -1,0 +1,19 @@
+import { randomBytes } from 'node:crypto';
+import { createApiClient } from './apiClient.js';
+
+/** Signs in by email code, and returns `{ token, user }`. `server` has a `url` and a `mailbox`. */
+export async function signIn(server, email) {
+  const guest = createApiClient(server.url);
+  await guest.post('/auth/code', { email });
+  return guest.post('/auth/login', { email, code: server.mailbox.readCode(email) });
+}
+
+/** Creates an account with a profile, and returns its client with `id`, `handle` and `email`. */
+export async function signUp(server, profile = {}) {
+  const { handle = `user_${randomBytes(4).toString('hex')}` } = profile;
+  const { genres = ['Drama', 'Comedy', 'Action'] } = profile;
+  const email = `${handle.toLowerCase()}@example.com`;
+  const client = createApiClient(server.url, (await signIn(server, email)).token);
+  const { id } = await client.patch('/me', { handle, genres });
+  return { ...client, id, handle, email };
+}
