@@ -24,6 +24,5 @@ export async function renderPoster({ title, design }) {
       ${LAYOUTS[design.layout](design)}
       ${await drawTitle(title, design)}
     </svg>`;
-  // smartSubsample keeps the edges between saturated colours sharp.
-  return sharp(Buffer.from(svg)).webp({ quality: 84, effort: 2, smartSubsample: true }).toBuffer();
+  return sharp(Buffer.from(svg)).removeAlpha().webp({ quality: 86, effort: 2 }).toBuffer();
 }
