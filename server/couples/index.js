@@ -1,3 +1,5 @@
-export function createCouplesFeature() {
-  return {};
+import { createCoupleRoutes } from './routes.js';
+
+export function createCouplesFeature(context) {
+  return { routes: createCoupleRoutes(context) };
 }

@@ -7,3 +7,10 @@ CREATE TABLE partners (
   linked_at timestamptz NOT NULL,
   CHECK (user_id <> partner_id)
 );
+
+-- A pending link. Linking deletes the row, so a code works once.
+CREATE TABLE couple_codes (
+  user_id bigint PRIMARY KEY REFERENCES users,
+  code text NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL
+);
