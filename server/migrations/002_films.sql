@@ -20,3 +20,15 @@ CREATE TABLE films (
   poster_key text GENERATED ALWAYS AS (md5(title || poster_design::text)) STORED
 );
 CREATE INDEX ON films (poster_key);
+
+-- Rendered posters by films.poster_key. A row outlives its key, because cached cards still use it.
+CREATE TABLE posters (
+  key text PRIMARY KEY,
+  image bytea NOT NULL
+);
+
+-- Where the first films came from. The unique index allows one row.
+CREATE TABLE catalogue_origin (
+  origin text NOT NULL CHECK (origin IN ('starter', 'import'))
+);
+CREATE UNIQUE INDEX ON catalogue_origin ((true));

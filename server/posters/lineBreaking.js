@@ -1,5 +1,5 @@
 // An extra line must enlarge the type by this factor, so short titles stay on one line.
-const EXTRA_LINE_PENALTY = 1.15;
+const EXTRA_LINE_PENALTY = 1.08;
 const MAX_PENALIZED_LINE_COUNT = 3;
 
 // A break after "Star Wars:" reads better than a balanced one, and is worth slightly smaller type.

@@ -1,0 +1,28 @@
+import { findPosterImage, findPosterSource, insertPosterImage } from './queries.js';
+
+/** Keeps posters in PostgreSQL, and calls `renderPoster` for those that are not there yet. */
+export function createPosterStore(db, renderPoster) {
+  const pendingLoads = new Map();
+
+  async function loadPoster(key) {
+    const storedImage = await findPosterImage(db, key);
+    if (storedImage) return storedImage;
+
+    const source = await findPosterSource(db, key);
+    if (!source) return undefined;
+    const image = await renderPoster(source);
+    await insertPosterImage(db, key, image);
+    return image;
+  }
+
+  /** Resolves to the WebP image, or to undefined for an unknown `key`. Concurrent calls share a load. */
+  function getPoster(key) {
+    if (!pendingLoads.has(key)) {
+      const load = loadPoster(key).finally(() => pendingLoads.delete(key));
+      pendingLoads.set(key, load);
+    }
+    return pendingLoads.get(key);
+  }
+
+  return { getPoster };
+}
