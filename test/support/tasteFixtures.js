@@ -1,0 +1,42 @@
+/** Inserts films, which need only an `id`. */
+export async function insertFilms(db, films) {
+  await db.query(
+    `INSERT INTO films (id, title, search_title, year, genres, fame, runtime, rating, poster_design)
+     SELECT id, id, id, 2000, coalesce(genres, '{}'), fame, runtime, rating, '{}'
+     FROM json_to_recordset($1) AS film (id text, genres text[], fame int, runtime int, rating text)`,
+    [JSON.stringify(films)],
+  );
+}
+
+/** Builds `count` films with the ids `PREFIX-1`, `PREFIX-2` and so on. */
+export function buildFilms(prefix, count, fields = {}) {
+  return Array.from({ length: count }, (_, index) => ({ id: `${prefix}-${index + 1}`, ...fields }));
+}
+
+/** Deletes every swipe and match, so that the users of earlier tests have no influence. */
+export async function deleteAllSwipes(db) {
+  await db.query(`
+    DELETE FROM session_votes; DELETE FROM swipe_events; DELETE FROM swipes;
+    DELETE FROM watchlist_items; DELETE FROM watched_films;
+    DELETE FROM film_total_deltas; DELETE FROM film_totals;
+    DELETE FROM matches; DELETE FROM rescoring_requests`);
+}
+
+export async function replaceCatalogue(db, films) {
+  await deleteAllSwipes(db);
+  await db.query('DELETE FROM films');
+  await insertFilms(db, films);
+}
+
+export function getIds(items) {
+  return items.map((item) => item.id);
+}
+
+/** Has two users judge the catalogue's first films. The first user loves all of them. */
+export async function swipeInCommon(server, [first, second], { agreementCount, clashCount = 0 }) {
+  const filmIds = await server.listFilmIds(agreementCount + clashCount);
+  await first.swipeFilms(filmIds, 'love');
+  await second.swipeFilms(filmIds.slice(0, agreementCount), 'love');
+  await second.swipeFilms(filmIds.slice(agreementCount), 'hate');
+  return filmIds;
+}
