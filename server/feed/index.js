@@ -1,3 +1,5 @@
-export function createFeedFeature() {
-  return {};
+import { createFeedRoutes } from './routes.js';
+
+export function createFeedFeature(context) {
+  return { accountRoutes: createFeedRoutes(context) };
 }
