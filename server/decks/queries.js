@@ -1,0 +1,29 @@
+/**
+ * Returns `{ filmId, saverIds, isVotedOnTogether }` for each film on these users' watchlists. A
+ * film is voted on together if all of them voted on it in one session.
+ */
+export async function listSavedFilms(db, userIds) {
+  const { rows } = await db.query(
+    `WITH voted_together AS (
+       SELECT vote.film_id
+       FROM session_participants participant
+       JOIN session_votes vote USING (session_id, user_id)
+       WHERE participant.user_id = ANY($1::bigint[])
+       GROUP BY session_id, vote.film_id
+       HAVING count(*) = cardinality($1)
+     )
+     SELECT film_id AS "filmId", array_agg(user_id) AS "saverIds",
+       film_id IN (TABLE voted_together) AS "isVotedOnTogether"
+     FROM watchlist_items WHERE user_id = ANY($1)
+     GROUP BY film_id`,
+    [userIds],
+  );
+  return rows;
+}
+
+export async function listWatchedFilmIds(db, userIds) {
+  const { rows } = await db.query('SELECT film_id FROM watched_films WHERE user_id = ANY($1)', [
+    userIds,
+  ]);
+  return rows.map((row) => row.film_id);
+}
