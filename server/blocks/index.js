@@ -1,3 +1,5 @@
-export function createBlocksFeature() {
-  return {};
+import { createBlockRoutes } from './routes.js';
+
+export function createBlocksFeature(context) {
+  return { routes: createBlockRoutes(context) };
 }
