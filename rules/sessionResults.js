@@ -1,0 +1,82 @@
+import { computeCouplePick } from './couplePick.js';
+import { isLoveOrHate } from './swipes.js';
+import { countVerdictsByFilm, isClash } from './tally.js';
+
+const CLOSEST_CALL_COUNT = 3;
+
+/**
+ * @typedef {object} FilmStanding
+ * @property {number} savedCount How many participants have the film on their watchlist.
+ * @property {number} loveShare Loves as a share of all its loves and hates in the app, 0 to 1.
+ */
+
+const getFilmId = (counts) => counts.filmId;
+
+// Array.prototype.sort is stable, so every sort here breaks its ties by the order before it.
+function rankFilms(filmCounts, standings, preferredFilmId) {
+  return [...filmCounts].sort((a, b) => {
+    const [first, second] = [standings.get(a.filmId), standings.get(b.filmId)];
+    return (
+      Number(b.filmId === preferredFilmId) - Number(a.filmId === preferredFilmId) ||
+      second.savedCount - first.savedCount ||
+      second.loveShare - first.loveShare
+    );
+  });
+}
+
+function listClosestCalls(rankedFilmCounts) {
+  return rankedFilmCounts
+    .filter(({ loves }) => loves > 0)
+    .sort((a, b) => b.loves - a.loves || a.hates - b.hates)
+    .slice(0, CLOSEST_CALL_COUNT);
+}
+
+/** The most evenly split first, then the one with more verdicts. */
+function listClashes(filmCounts) {
+  const getEvenness = ({ loves, hates }) => Math.min(loves, hates) / Math.max(loves, hates);
+  const countVerdicts = ({ loves, hates }) => loves + hates;
+  return filmCounts
+    .filter(isClash)
+    .sort((a, b) => getEvenness(b) - getEvenness(a) || countVerdicts(b) - countVerdicts(a));
+}
+
+function computeAgreement(filmIds, first, second) {
+  const judgedIds = filmIds.filter(
+    (id) => isLoveOrHate(first.votes[id]) && isLoveOrHate(second.votes[id]),
+  );
+  if (judgedIds.length === 0) return null;
+  const agreedIds = judgedIds.filter((id) => first.votes[id] === second.votes[id]);
+  return Math.round((100 * agreedIds.length) / judgedIds.length);
+}
+
+function listPairs({ filmIds, participants }) {
+  return participants.flatMap((first, index) =>
+    participants.slice(index + 1).map((second) => ({
+      userA: first.id,
+      userB: second.id,
+      agreement: computeAgreement(filmIds, first, second),
+    })),
+  );
+}
+
+/**
+ * Returns the `results` of a finished session.
+ *
+ * @param {import('./sessions.js').VotedSession & { kind: string }} session
+ * @param {Map<string, FilmStanding>} standings By film id, for the whole deck.
+ * @param {string} [preferredFilmId] The film from whose notice the host ended the session.
+ */
+export function computeResults(session, standings, preferredFilmId) {
+  const filmCounts = countVerdictsByFilm(session);
+  const ranked = rankFilms(filmCounts, standings, preferredFilmId);
+  const loved = ranked.filter((counts) => counts.isLovedByAll).map(getFilmId);
+  const clashes = listClashes(filmCounts).map(getFilmId);
+  const results = { loved, closestCalls: [], clashes, pairs: listPairs(session) };
+
+  if (session.kind === 'couple') {
+    return { ...results, ...computeCouplePick(session.participants, ranked) };
+  }
+  if (loved.length > 0) return { ...results, pick: loved[0] };
+  const closestCalls = listClosestCalls(ranked).map(getFilmId);
+  return { ...results, closestCalls, pick: closestCalls[0] ?? null };
+}

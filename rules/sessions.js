@@ -1,0 +1,58 @@
+import { DAY_MS, HOUR_MS, SECOND_MS } from './time.js';
+
+export const SESSION_KINDS = ['friends', 'couple'];
+export const SESSION_SOURCES = ['feed', 'watchlists', 'genre'];
+export const VOTE_VERDICTS = ['love', 'hate', 'skip'];
+export const MIN_PARTICIPANTS = 2;
+export const MAX_PARTICIPANTS = 8;
+export const DROP_TIMEOUT_MS = 60 * SECOND_MS;
+export const LOBBY_TIMEOUT_MS = 2 * HOUR_MS;
+export const SESSION_LIMIT_WINDOW_MS = DAY_MS;
+
+/**
+ * What the rules read of a session.
+ *
+ * @typedef {object} VotedSession
+ * @property {string[]} filmIds The deck, in order.
+ * @property {{ id: string, dropped: boolean, votes: Record<string, string> }[]} participants
+ *   In order of joining. `votes` holds verdicts by film id.
+ */
+
+export function isSessionOpen({ state }) {
+  return state === 'lobby' || state === 'active';
+}
+
+export function findParticipant({ participants }, userId) {
+  return participants.find((participant) => participant.id === userId);
+}
+
+export function listRemainingParticipants({ participants }) {
+  return participants.filter((participant) => !participant.dropped);
+}
+
+export function countVotes({ votes }) {
+  return Object.keys(votes).length;
+}
+
+export function hasVotesLeft(session, participant) {
+  return countVotes(participant) < session.filmIds.length;
+}
+
+/** True when everyone still in has voted on the whole deck, or nobody is left. */
+export function isVotingComplete(session) {
+  return !listRemainingParticipants(session).some((it) => hasVotesLeft(session, it));
+}
+
+/** Returns 'dropped', 'done', 'here' or 'away'. */
+export function getParticipantStatus(session, participant) {
+  if (participant.dropped) return 'dropped';
+  if (session.filmIds.length > 0 && !hasVotesLeft(session, participant)) return 'done';
+  return participant.isConnected ? 'here' : 'away';
+}
+
+/** Keeps the host if still in; otherwise the earliest to have joined takes over. */
+export function chooseHostId(session) {
+  const remainingIds = listRemainingParticipants(session).map((participant) => participant.id);
+  if (remainingIds.length === 0 || remainingIds.includes(session.hostId)) return session.hostId;
+  return remainingIds[0];
+}

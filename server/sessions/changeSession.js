@@ -1,0 +1,76 @@
+import { chooseHostId, isVotingComplete } from '../../rules/sessions.js';
+import { computeResults } from '../../rules/sessionResults.js';
+import { isConnectionError } from '../database/errors.js';
+import { runTransaction } from '../database/pool.js';
+import { requestRescoring } from '../matches/rescoringQueries.js';
+import { notifyUsers } from '../realtime/userEvents.js';
+import { createNotFoundError } from './guards.js';
+import { listInvolvedUserIds } from './listQueries.js';
+import {
+  findSession,
+  getFilmStandings,
+  lockSession,
+  markSessionExpired,
+  markSessionFinished,
+  updateHost,
+} from './queries.js';
+
+export const SESSION_LIST_CHANGED = { type: 'sessionListChanged' };
+
+/** Stores the results of a locked, active session, and returns it as finished. */
+export async function finishSession(db, session, now, preferredFilmId) {
+  const userIds = session.participants.map((participant) => participant.id);
+  const standings = await getFilmStandings(db, session.filmIds, userIds);
+  const results = computeResults(session, standings, preferredFilmId);
+  await markSessionFinished(db, session.id, results, now);
+  await requestRescoring(db, userIds);
+  return { ...session, state: 'finished', results, endedAt: now };
+}
+
+/** Applies what can follow from any change: the finish, an empty lobby's expiry, a new host. */
+async function applyTransitions(db, session, now) {
+  if (session.state === 'lobby' && session.participants.length === 0) {
+    await markSessionExpired(db, session.id, now);
+    return { ...session, state: 'expired', endedAt: now };
+  }
+  const hosted = { ...session, hostId: chooseHostId(session) };
+  if (hosted.hostId !== session.hostId) await updateHost(db, session.id, hosted.hostId);
+  const shouldFinish = hosted.state === 'active' && isVotingComplete(hosted);
+  return shouldFinish ? finishSession(db, hosted, now) : hosted;
+}
+
+async function commitChange({ db: pool, clock, rooms }, sessionId, applyChange) {
+  return runTransaction(pool, async (db) => {
+    const before = await lockSession(db, sessionId);
+    if (!before) throw createNotFoundError();
+    const change = await applyChange(db, before);
+    if (!change) return { session: before };
+
+    const changed = change.session ?? (await findSession(db, sessionId));
+    const after = await applyTransitions(db, changed, clock.now());
+    if (after.state !== before.state) {
+      await notifyUsers(db, await listInvolvedUserIds(db, sessionId), SESSION_LIST_CHANGED);
+    }
+    const version = await rooms.publish(db, sessionId, change.events);
+    return { session: { ...after, version }, events: change.events };
+  });
+}
+
+/**
+ * The one way to change a session: lock it, write, raise its version, commit, then tell its rooms.
+ * Resolves to the session after the change.
+ *
+ * `applyChange(db, session)` returns null if it wrote nothing, or else `{ events, session }`.
+ * Without `session`, the changed session is loaded again.
+ */
+export async function changeSession(context, sessionId, applyChange) {
+  try {
+    const { session, events } = await commitChange(context, sessionId, applyChange);
+    if (events) await context.rooms.broadcast(sessionId, events, session);
+    return session;
+  } catch (error) {
+    // A connection that is lost during COMMIT leaves it unknown whether the change was stored.
+    if (isConnectionError(error)) context.rooms.markStale(sessionId);
+    throw error;
+  }
+}

@@ -1,0 +1,55 @@
+import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
+import { buildBlockedInSessionSql } from './participantQueries.js';
+
+/**
+ * Invites those of `inviteeIds` who could join and have no invitation waiting, and returns their
+ * ids. It passes over the others silently, so that a block is not revealed.
+ */
+export async function insertInvitations(db, sessionId, inviterId, inviteeIds) {
+  const { rows } = await db.query(
+    `INSERT INTO session_invitations (session_id, inviter_id, user_id)
+     SELECT $1, $2, id FROM users
+     WHERE id = ANY($3) AND ${buildVisibleSql('users', '$2')}
+       AND NOT ${buildBlockedInSessionSql('$1', 'users.id')}
+       AND id NOT IN (SELECT user_id FROM session_participants WHERE session_id = $1)
+     ON CONFLICT (session_id, user_id) DO UPDATE SET is_declined = false, inviter_id = $2
+     WHERE session_invitations.is_declined
+     RETURNING user_id`,
+    [sessionId, inviterId, inviteeIds],
+  );
+  return rows.map((row) => row.user_id);
+}
+
+export async function deleteInvitation(db, sessionId, userId) {
+  await db.query('DELETE FROM session_invitations WHERE session_id = $1 AND user_id = $2', [
+    sessionId,
+    userId,
+  ]);
+}
+
+/** Returns false if no invitation was waiting. */
+export async function markInvitationDeclined(db, sessionId, userId) {
+  const { rowCount } = await db.query(
+    `UPDATE session_invitations SET is_declined = true
+     WHERE session_id = $1 AND user_id = $2 AND NOT is_declined`,
+    [sessionId, userId],
+  );
+  return rowCount === 1;
+}
+
+/** Returns the invitations that the user can still accept, the latest first. */
+export async function listInvitations(db, userId, limit) {
+  const { rows } = await db.query(
+    `SELECT sessions.id AS "sessionId", code, kind, ${buildUserSummarySql('inviter')} AS inviter
+     FROM session_invitations invitation
+     JOIN sessions ON sessions.id = invitation.session_id
+     JOIN users inviter ON inviter.id = invitation.inviter_id
+     WHERE invitation.user_id = $1 AND NOT is_declined AND state IN ('lobby', 'active')
+       AND ${buildVisibleSql('inviter', '$1')}
+       AND NOT ${buildBlockedInSessionSql('sessions.id', '$1')}
+       AND (kind = 'friends' OR inviter.id = (SELECT partner_id FROM partners WHERE user_id = $1))
+     ORDER BY sessions.id DESC LIMIT $2`,
+    [userId, limit],
+  );
+  return rows;
+}

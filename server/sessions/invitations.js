@@ -1,0 +1,39 @@
+import { AppError } from '../../rules/errors.js';
+import { findParticipant, MAX_PARTICIPANTS } from '../../rules/sessions.js';
+import { notifyUsers } from '../realtime/userEvents.js';
+import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
+import { createNotFoundError, requireOpenSession, requireParticipant } from './guards.js';
+import { insertInvitations, markInvitationDeclined } from './invitationQueries.js';
+import { touchSession } from './queries.js';
+import { SESSION_CHANGED } from './rooms.js';
+
+/** Stores invitations from the participant `inviterId`, and tells the invitees at the commit. */
+export async function sendInvitations(db, session, inviterId, inviteeIds) {
+  const invitedIds = await insertInvitations(db, session.id, inviterId, inviteeIds);
+  const { id, handle, photoUrl } = findParticipant(session, inviterId);
+  const { id: sessionId, code, kind } = session;
+  const invitation = { sessionId, code, kind, inviter: { id, handle, photoUrl } };
+  await notifyUsers(db, invitedIds, { type: 'sessionInvitation', invitation });
+}
+
+export function inviteToSession(context, sessionId, inviterId, inviteeIds) {
+  return changeSession(context, sessionId, async (db, session) => {
+    requireParticipant(session, inviterId);
+    requireOpenSession(session, context.clock.now());
+    if (session.kind === 'couple') {
+      throw new AppError('forbidden', 'A couple session is just for the two of you.');
+    }
+    if (session.participants.length >= MAX_PARTICIPANTS) throw new AppError('session_full');
+    await sendInvitations(db, session, inviterId, inviteeIds);
+    await touchSession(db, sessionId, context.clock.now());
+    return { events: [SESSION_CHANGED] };
+  });
+}
+
+export function declineInvitation(context, sessionId, userId) {
+  return changeSession(context, sessionId, async (db) => {
+    if (!(await markInvitationDeclined(db, sessionId, userId))) throw createNotFoundError();
+    await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
+    return { events: [SESSION_CHANGED] };
+  });
+}

@@ -1,0 +1,107 @@
+import { parseCode } from '../../rules/codes.js';
+import { AppError } from '../../rules/errors.js';
+import { findParticipant, isSessionOpen, MAX_PARTICIPANTS } from '../../rules/sessions.js';
+import { findPartner } from '../couples/queries.js';
+import { notifyUsers } from '../realtime/userEvents.js';
+import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
+import { requireSessionAllowance } from './dailyLimit.js';
+import { createNotFoundError, isExpired, requireOpenSession } from './guards.js';
+import { deleteInvitation } from './invitationQueries.js';
+import {
+  deleteParticipant,
+  insertParticipant,
+  isBlockedInSession,
+  updatePresence,
+} from './participantQueries.js';
+import { findSessionByCode, touchSession } from './queries.js';
+import { SESSION_CHANGED } from './rooms.js';
+
+async function isVisibleToNewcomer(db, session, userId) {
+  if (await isBlockedInSession(db, session.id, userId)) return false;
+  if (session.kind !== 'couple') return true;
+  // Checking every participant keeps a later partner out of a former couple's session.
+  const partner = await findPartner(db, userId);
+  return session.participants.every((participant) => participant.id === partner?.id);
+}
+
+async function addParticipant(db, session, userId, { isConnected, now }) {
+  if (!(await isVisibleToNewcomer(db, session, userId))) throw createNotFoundError();
+  requireOpenSession(session, now);
+  // Dropped participants keep their seats, because they can come back.
+  if (session.participants.length >= MAX_PARTICIPANTS) throw new AppError('session_full');
+  await requireSessionAllowance(db, userId, now);
+
+  await insertParticipant(db, session.id, userId, { isConnected, now });
+  await deleteInvitation(db, session.id, userId);
+  await touchSession(db, session.id, now);
+  await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
+  return { events: [SESSION_CHANGED] };
+}
+
+async function restoreParticipant(db, session, participant, { isConnected, now }) {
+  const hasChanged = participant.dropped || (isConnected && !participant.isConnected);
+  if (!isSessionOpen(session) || !hasChanged) return null;
+  await updatePresence(db, session.id, participant.id, {
+    dropped: false,
+    isConnected,
+    seenAt: now,
+  });
+  return { events: [SESSION_CHANGED] };
+}
+
+/** Seats a newcomer or brings a participant back. `isConnected` is true for a join by socket. */
+export function joinSession(context, sessionId, { userId, isConnected }) {
+  return changeSession(context, sessionId, (db, session) => {
+    const now = context.clock.now();
+    if (isExpired(session, now)) throw createNotFoundError();
+    const participant = findParticipant(session, userId);
+    return participant
+      ? restoreParticipant(db, session, participant, { isConnected, now })
+      : addParticipant(db, session, userId, { isConnected, now });
+  });
+}
+
+export async function joinSessionByCode(context, codeText, joiner) {
+  const found = await findSessionByCode(context.db, joiner.userId, parseCode(codeText));
+  // A participant's reconnect is no guess, so wrong codes never lock anyone out of their own room.
+  if (found?.isParticipant) return joinSession(context, found.id, joiner);
+  return context.limitGuesses(joiner.userId, () => {
+    if (!found) throw createNotFoundError();
+    return joinSession(context, found.id, joiner);
+  });
+}
+
+/** Frees the seat in a locked lobby, or drops the participant from a locked, active session. */
+export async function removeParticipant(db, session, userId, now) {
+  if (session.state === 'lobby') await deleteParticipant(db, session.id, userId);
+  else
+    await updatePresence(db, session.id, userId, {
+      dropped: true,
+      isConnected: false,
+      seenAt: now,
+    });
+}
+
+export function leaveSession(context, sessionId, userId) {
+  return changeSession(context, sessionId, async (db, session) => {
+    const participant = findParticipant(session, userId);
+    if (!participant || participant.dropped || !isSessionOpen(session)) return null;
+    await removeParticipant(db, session, userId, context.clock.now());
+    await touchSession(db, sessionId, context.clock.now());
+    await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
+    return { events: [SESSION_CHANGED] };
+  });
+}
+
+/** Marks a participant as here or away. The drop timeout runs from `seenAt`. */
+export function setConnected(context, { sessionId, userId }, { isConnected, seenAt }) {
+  return changeSession(context, sessionId, async (db, session) => {
+    const participant = findParticipant(session, userId);
+    if (!participant || participant.dropped || !isSessionOpen(session)) return null;
+    if (participant.isConnected === isConnected) return null;
+    // A socket may have come or gone while this transaction waited for the lock.
+    if (context.rooms.hasUser(sessionId, userId) !== isConnected) return null;
+    await updatePresence(db, sessionId, userId, { dropped: false, isConnected, seenAt });
+    return { events: [SESSION_CHANGED] };
+  });
+}

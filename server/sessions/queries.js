@@ -1,0 +1,147 @@
+import { buildUserSummarySql } from '../people/visibility.js';
+
+const PARTICIPANTS_SQL = `
+  SELECT coalesce(json_agg(json_build_object(
+    'user', ${buildUserSummarySql('users')},
+    'dropped', is_dropped,
+    'isConnected', is_connected,
+    'votes', (
+      SELECT coalesce(json_object_agg(film_id, verdict), '{}') FROM session_votes vote
+      WHERE vote.session_id = participant.session_id AND vote.user_id = participant.user_id
+    )
+  ) ORDER BY join_order), '[]')
+  FROM session_participants participant JOIN users ON users.id = participant.user_id
+  WHERE participant.session_id = sessions.id`;
+
+const INVITEES_SQL = `
+  SELECT coalesce(json_agg(json_build_object(
+    'user', ${buildUserSummarySql('users')},
+    'declined', is_declined
+  ) ORDER BY users.id), '[]')
+  FROM session_invitations invitation JOIN users ON users.id = invitation.user_id
+  WHERE invitation.session_id = sessions.id AND users.status = 'active'`;
+
+const mergeUser = ({ user, ...fields }) => ({ ...user, ...fields });
+
+/** Returns a session with everyone's votes. Only buildSessionView() makes it fit to send. */
+export async function findSession(db, sessionId) {
+  const { rows } = await db.query({
+    name: 'find-session',
+    text: `
+      SELECT id, code, host_id AS "hostId", kind, state, version, source, genre,
+        max_runtime AS "maxRuntime", max_rating AS "maxRating",
+        previous_session_id AS "previousSessionId", to_json(film_ids) AS "filmIds",
+        topped_up_count AS "toppedUpCount", results, created_at AS "createdAt",
+        touched_at AS "touchedAt", ended_at AS "endedAt",
+        (${PARTICIPANTS_SQL}) AS participants,
+        CASE WHEN state = 'lobby' THEN (${INVITEES_SQL}) ELSE '[]' END AS invitees
+      FROM sessions WHERE id = $1`,
+    values: [sessionId],
+  });
+  return rows.map((row) => ({
+    ...row,
+    participants: row.participants.map(mergeUser),
+    invitees: row.invitees.map(mergeUser),
+  }))[0];
+}
+
+export async function lockSession(db, sessionId) {
+  await db.query({
+    name: 'lock-session',
+    text: 'SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE',
+    values: [sessionId],
+  });
+  // A second statement sees the child rows that the previous holder of the lock committed.
+  return findSession(db, sessionId);
+}
+
+/** Returns `{ id, isParticipant }`, or undefined for an unknown code. */
+export async function findSessionByCode(db, userId, code) {
+  const { rows } = await db.query(
+    `SELECT id, EXISTS (
+       SELECT FROM session_participants WHERE session_id = sessions.id AND user_id = $1
+     ) AS "isParticipant"
+     FROM sessions WHERE code = $2`,
+    [userId, code],
+  );
+  return rows[0];
+}
+
+export async function findOpenNextSessionId(db, previousSessionId) {
+  const { rows } = await db.query(
+    `SELECT id FROM sessions WHERE previous_session_id = $1 AND state IN ('lobby', 'active')`,
+    [previousSessionId],
+  );
+  return rows[0]?.id;
+}
+
+/** Returns `{ id }`, or undefined if `code` is taken. */
+export async function insertSession(db, { code, hostId, setup, now }) {
+  const { kind, source, genre, maxRuntime, maxRating, previousSessionId } = setup;
+  const { rows } = await db.query(
+    `INSERT INTO sessions (code, host_id, kind, source, genre, max_runtime, max_rating,
+       previous_session_id, created_at, touched_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9)
+     ON CONFLICT (code) DO NOTHING RETURNING id`,
+    [code, hostId, kind, source, genre, maxRuntime, maxRating, previousSessionId, now],
+  );
+  return rows[0];
+}
+
+/** Raises the version and notifies `channel` in one round trip. Returns the new version. */
+export async function publishNewVersion(db, sessionId, channel, payload) {
+  const { rows } = await db.query({
+    name: 'publish-session-version',
+    text: `UPDATE sessions SET version = version + 1 WHERE id = $1
+           RETURNING version, pg_notify($2, $3)`,
+    values: [sessionId, channel, JSON.stringify(payload)],
+  });
+  return rows[0].version;
+}
+
+export async function touchSession(db, sessionId, now) {
+  await db.query('UPDATE sessions SET touched_at = $2 WHERE id = $1', [sessionId, now]);
+}
+
+export async function updateHost(db, sessionId, hostId) {
+  await db.query('UPDATE sessions SET host_id = $2 WHERE id = $1', [sessionId, hostId]);
+}
+
+export async function markSessionActive(db, sessionId, { filmIds, toppedUpCount }, now) {
+  await db.query(
+    `UPDATE sessions SET state = 'active', film_ids = $2, topped_up_count = $3, started_at = $4
+     WHERE id = $1`,
+    [sessionId, filmIds, toppedUpCount, now],
+  );
+}
+
+export async function markSessionFinished(db, sessionId, results, now) {
+  await db.query({
+    name: 'mark-session-finished',
+    text: `UPDATE sessions SET state = 'finished', results = $2, ended_at = $3 WHERE id = $1`,
+    values: [sessionId, results, now],
+  });
+}
+
+export async function markSessionExpired(db, sessionId, now) {
+  await db.query(`UPDATE sessions SET state = 'expired', ended_at = $2 WHERE id = $1`, [
+    sessionId,
+    now,
+  ]);
+}
+
+/** @returns {Promise<Map<string, import('../../rules/sessionResults.js').FilmStanding>>} */
+export async function getFilmStandings(db, filmIds, userIds) {
+  const { rows } = await db.query({
+    name: 'get-film-standings',
+    text: `
+      SELECT deck.id,
+        (SELECT count(*)::integer FROM watchlist_items
+         WHERE user_id = ANY($2) AND film_id = deck.id) AS "savedCount",
+        coalesce((SELECT loves::float / nullif(loves + hates, 0) FROM film_counts
+                  WHERE film_id = deck.id), 0) AS "loveShare"
+      FROM unnest($1::text[]) deck (id)`,
+    values: [filmIds, userIds],
+  });
+  return new Map(rows.map(({ id, ...standing }) => [id, standing]));
+}

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { findParticipant, isSessionOpen } from '../../rules/sessions.js';
+import { listFilmsByIds } from '../films/queries.js';
+import { findSession, publishNewVersion } from './queries.js';
+import { buildSessionView } from './view.js';
+
+const CHANNEL = 'session_changes';
+
+export const SESSION_CHANGED = { type: 'sessionChanged' };
+export const TALLY = { type: 'tally' };
+const SESSION_FINISHED = { type: 'sessionFinished' };
+
+/**
+ * Sends committed session changes to the sockets of this process. A room is the local sockets
+ * that have joined one session, and a socket is in at most one room.
+ */
+export function createRooms({ db: pool, notifications, settings }) {
+  const serverId = randomUUID();
+  const roomsBySessionId = new Map();
+  const roomsByConnection = new Map();
+
+  function detach(connection) {
+    const room = roomsByConnection.get(connection);
+    if (!room) return;
+    roomsByConnection.delete(connection);
+    room.connections.delete(connection);
+    if (room.connections.size === 0) roomsBySessionId.delete(room.sessionId);
+  }
+
+  function getOrCreateRoom(sessionId) {
+    if (!roomsBySessionId.has(sessionId)) {
+      const room = { sessionId, connections: new Set(), session: null, films: [], isStale: false };
+      roomsBySessionId.set(sessionId, room);
+    }
+    return roomsBySessionId.get(sessionId);
+  }
+
+  /** Loads can complete out of order, so a room keeps the highest version that it has seen. */
+  async function updateRoom(room, session) {
+    if (room.films.length === 0 && session.filmIds.length > 0) {
+      room.films = await listFilmsByIds(pool, session.filmIds);
+    }
+    if (!room.session || session.version > room.session.version) room.session = session;
+  }
+
+  function sendEvents({ session, films }, connection, events) {
+    const allEvents = session.state === 'finished' ? [...events, SESSION_FINISHED] : events;
+    for (const event of allEvents) {
+      const view = buildSessionView(session, connection.userId, {
+        films: event.type === 'tally' ? undefined : films,
+        publicUrl: settings.PUBLIC_URL,
+      });
+      connection.send({ ...event, session: view });
+    }
+    // Detaching here sends each socket sessionFinished once, and a former participant nothing more.
+    if (!isSessionOpen(session) || !findParticipant(session, connection.userId)) detach(connection);
+  }
+
+  /** Sends `events` to the room, with `session` or else with a fresh load of it. */
+  async function broadcast(sessionId, events, session) {
+    const room = roomsBySessionId.get(sessionId);
+    if (!room) return;
+    try {
+      await updateRoom(room, session ?? (await findSession(pool, sessionId)));
+    } catch (error) {
+      room.isStale = true;
+      throw error;
+    }
+    for (const connection of room.connections) sendEvents(room, connection, events);
+  }
+
+  async function refreshStaleRooms() {
+    for (const room of roomsBySessionId.values()) {
+      if (!room.isStale) continue;
+      room.isStale = false;
+      const isActive = room.session?.state === 'active';
+      await broadcast(room.sessionId, isActive ? [SESSION_CHANGED, TALLY] : [SESSION_CHANGED]);
+    }
+  }
+
+  // The process that makes a change broadcasts it directly, which saves it a reload.
+  notifications.subscribe(CHANNEL, async ({ sessionId, events, senderId }) => {
+    if (senderId !== serverId) await broadcast(sessionId, events);
+  });
+  notifications.onReconnect(async () => {
+    for (const room of roomsBySessionId.values()) room.isStale = true;
+    await refreshStaleRooms();
+  });
+
+  return {
+    broadcast,
+    detach,
+    refreshStaleRooms,
+
+    /** Puts a participant's socket in the session's room, and sends it the current state. */
+    async attach(connection, session) {
+      if (roomsByConnection.get(connection)?.sessionId !== session.id) detach(connection);
+      const room = getOrCreateRoom(session.id);
+      room.connections.add(connection);
+      roomsByConnection.set(connection, room);
+      await updateRoom(room, session);
+      // Another server's notification may have arrived before this room existed.
+      await updateRoom(room, await findSession(pool, session.id));
+      if (room.connections.has(connection)) sendEvents(room, connection, [SESSION_CHANGED]);
+    },
+
+    /** Tells the other servers of `events` when `db` commits, and returns the new version. */
+    publish(db, sessionId, events) {
+      return publishNewVersion(db, sessionId, CHANNEL, { sessionId, events, senderId: serverId });
+    },
+
+    /** Has the next refreshStaleRooms() resend the session. */
+    markStale(sessionId) {
+      const room = roomsBySessionId.get(sessionId);
+      if (room) room.isStale = true;
+    },
+
+    getSessionId(connection) {
+      return roomsByConnection.get(connection)?.sessionId;
+    },
+
+    hasUser(sessionId, userId) {
+      const connections = roomsBySessionId.get(sessionId)?.connections ?? [];
+      return [...connections].some((connection) => connection.userId === userId);
+    },
+
+    /** Returns `{ sessionId, userId }` for each attached socket. */
+    listSeats() {
+      return [...roomsByConnection].map(([{ userId }, { sessionId }]) => ({ sessionId, userId }));
+    },
+  };
+}

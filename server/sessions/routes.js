@@ -1,0 +1,121 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { codeEntrySchema } from '../../rules/schemas/codes.js';
+import { idSchema } from '../../rules/schemas/common.js';
+import {
+  invitationSchema,
+  sessionEndSchema,
+  sessionSetupSchema,
+} from '../../rules/schemas/sessions.js';
+import { MINUTE_MS } from '../../rules/time.js';
+import { listFilmsByIds } from '../films/queries.js';
+import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
+import { parseInput, parsePathParameter } from '../platform/parseInput.js';
+import { createLocalRateLimit } from '../platform/rateLimits.js';
+import { requireParticipant } from './guards.js';
+import { listInvitations } from './invitationQueries.js';
+import { declineInvitation, inviteToSession } from './invitations.js';
+import { joinSessionByCode } from './joining.js';
+import { continueSession, createSession, endSession, startSession } from './lifecycle.js';
+import { listSessionSummaries } from './listQueries.js';
+import { findSession } from './queries.js';
+import { buildSessionView } from './view.js';
+
+const MAX_LISTED_INVITATIONS = 20;
+// An invitation interrupts its recipient, and anyone can be invited by handle.
+const INVITATION_REQUEST_LIMIT = { limit: 30, windowMs: 10 * MINUTE_MS };
+const STATES_BY_FILTER = { open: ['lobby', 'active'], finished: ['finished'] };
+
+const listQuerySchema = createPageQuerySchema(idSchema).extend({
+  state: z.enum(Object.keys(STATES_BY_FILTER)).default('open'),
+});
+
+const getSessionId = (request) => parsePathParameter(idSchema, request.params.sessionId);
+
+export function createSessionRoutes(context) {
+  const { db, settings } = context;
+  const invitationLimit = createLocalRateLimit(INVITATION_REQUEST_LIMIT);
+  const router = Router();
+
+  /** Returns a handler that responds with the user's view of what `getSession` resolves to. */
+  function respondWithSession(getSession) {
+    return async (request, response) => {
+      const userId = request.user.id;
+      const session = await getSession(request, userId);
+      requireParticipant(session, userId);
+      const films = await listFilmsByIds(db, session.filmIds);
+      response.json(buildSessionView(session, userId, { films, publicUrl: settings.PUBLIC_URL }));
+    };
+  }
+
+  router.get('/sessions', async (request, response) => {
+    const { state, cursor, limit } = parseInput(listQuerySchema, request.query);
+    const filter = { states: STATES_BY_FILTER[state], beforeId: cursor, limit: limit + 1 };
+    const rows = await listSessionSummaries(db, request.user.id, filter);
+    response.json(buildPage(rows, limit, (row) => row.id));
+  });
+
+  router.post(
+    '/sessions',
+    respondWithSession(async (request, userId) => {
+      const setup = parseInput(sessionSetupSchema, request.body);
+      if (setup.inviteeIds.length > 0) await invitationLimit.consume(userId);
+      return createSession(context, userId, setup);
+    }),
+  );
+
+  router.post(
+    '/sessions/join',
+    respondWithSession((request, userId) => {
+      const { code } = parseInput(codeEntrySchema, request.body);
+      return joinSessionByCode(context, code, { userId, isConnected: false });
+    }),
+  );
+
+  router.get(
+    '/sessions/:sessionId',
+    respondWithSession((request) => findSession(db, getSessionId(request))),
+  );
+
+  router.post(
+    '/sessions/:sessionId/start',
+    respondWithSession((request, userId) => startSession(context, getSessionId(request), userId)),
+  );
+
+  router.post(
+    '/sessions/:sessionId/end',
+    respondWithSession((request, userId) => {
+      const { filmId } = parseInput(sessionEndSchema, request.body);
+      return endSession(context, getSessionId(request), userId, filmId);
+    }),
+  );
+
+  router.post(
+    '/sessions/:sessionId/next',
+    respondWithSession(async (request, userId) => {
+      await invitationLimit.consume(userId);
+      return continueSession(context, getSessionId(request), userId);
+    }),
+  );
+
+  router.post(
+    '/sessions/:sessionId/invitations',
+    respondWithSession(async (request, userId) => {
+      const { inviteeIds } = parseInput(invitationSchema, request.body);
+      await invitationLimit.consume(userId);
+      return inviteToSession(context, getSessionId(request), userId, inviteeIds);
+    }),
+  );
+
+  router.get('/session-invitations', async (request, response) => {
+    const invitations = await listInvitations(db, request.user.id, MAX_LISTED_INVITATIONS);
+    response.json(buildSinglePage(invitations));
+  });
+
+  router.delete('/session-invitations/:sessionId', async (request, response) => {
+    await declineInvitation(context, getSessionId(request), request.user.id);
+    response.status(204).end();
+  });
+
+  return router;
+}

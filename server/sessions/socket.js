@@ -1,0 +1,75 @@
+import { codeEntrySchema } from '../../rules/schemas/codes.js';
+import { unvoteSchema, voteSchema } from '../../rules/schemas/sessions.js';
+import { addMilliseconds, SECOND_MS } from '../../rules/time.js';
+import { parseInput } from '../platform/parseInput.js';
+import { requireParticipant } from './guards.js';
+import { joinSessionByCode, leaveSession, setConnected } from './joining.js';
+import { findSession } from './queries.js';
+import { castVote, withdrawVote } from './voting.js';
+
+const PING_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Returns the feature's `frames` and `onDisconnect`. */
+export function createSessionSocketHandlers(context) {
+  const { db, clock, rooms } = context;
+
+  /** A socket that died without closing counts as gone from its first unanswered ping. */
+  function getDisconnectTime(connection) {
+    const nextPingAt = addMilliseconds(connection.lastSeenAt, PING_INTERVAL_MS);
+    return nextPingAt < clock.now() ? nextPingAt : clock.now();
+  }
+
+  /** Takes the socket out of its room. The participant keeps the seat and shows as away. */
+  async function exitRoom(connection) {
+    const sessionId = rooms.getSessionId(connection);
+    if (!sessionId) return;
+    rooms.detach(connection);
+    const presence = { isConnected: false, seenAt: getDisconnectTime(connection) };
+    await setConnected(context, { sessionId, userId: connection.userId }, presence);
+  }
+
+  async function enterRoom(connection, session) {
+    if (rooms.getSessionId(connection) !== session.id) await exitRoom(connection);
+    await rooms.attach(connection, session);
+  }
+
+  /** A participant may vote on a socket that has not joined, and is still owed the tally. */
+  async function ensureInRoom(connection, sessionId) {
+    if (rooms.getSessionId(connection) === sessionId) return;
+    const session = await findSession(db, sessionId);
+    const { dropped } = requireParticipant(session, connection.userId);
+    if (session.state === 'active' && !dropped) await enterRoom(connection, session);
+  }
+
+  function createVoteHandler(schema, applyVote) {
+    return async (connection, frame) => {
+      const vote = parseInput(schema, frame);
+      await ensureInRoom(connection, vote.sessionId);
+      await applyVote(context, connection.userId, vote);
+    };
+  }
+
+  async function handleJoin(connection, frame) {
+    const { code } = parseInput(codeEntrySchema, frame);
+    const joiner = { userId: connection.userId, isConnected: true };
+    await enterRoom(connection, await joinSessionByCode(context, code, joiner));
+  }
+
+  async function handleLeave(connection) {
+    const sessionId = rooms.getSessionId(connection);
+    if (!sessionId) return;
+    await leaveSession(context, sessionId, connection.userId);
+    rooms.detach(connection);
+  }
+
+  return {
+    frames: {
+      join: handleJoin,
+      vote: createVoteHandler(voteSchema, castVote),
+      unvote: createVoteHandler(unvoteSchema, withdrawVote),
+      away: exitRoom,
+      leave: handleLeave,
+    },
+    onDisconnect: exitRoom,
+  };
+}
