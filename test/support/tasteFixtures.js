@@ -40,3 +40,11 @@ export async function swipeInCommon(server, [first, second], { agreementCount, c
   await second.swipeFilms(filmIds.slice(agreementCount), 'hate');
   return filmIds;
 }
+
+/** Inserts a user who has a handle but cannot sign in, and returns the id. */
+export async function insertUser(db) {
+  const { rows } = await db.query(
+    'INSERT INTO users (handle, created_at) VALUES (left(md5(random()::text), 20), now()) RETURNING id',
+  );
+  return rows[0].id;
+}
