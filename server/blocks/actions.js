@@ -14,6 +14,7 @@ export async function blockUser(context, blockerId, blockedId) {
     // A running rescoring has not seen the block, and could store the match again.
     await lockMatches(db);
     await deleteMatches(db, blockerId, [blockedId]);
+    await requestRescoring(db, [blockerId, blockedId]);
     await notifyUsers(db, [blockerId, blockedId], { type: 'resync' });
   });
 }

@@ -4,7 +4,7 @@ import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { encodeFeedCursor } from '../../server/feed/cursor.js';
 import { buildSwipe } from '../support/apiClient.js';
 import { createRandom } from '../support/random.js';
-import { buildFilms, getIds, insertFilms, replaceCatalogue } from '../support/tasteFixtures.js';
+import { buildFilms, getIds, insertTestFilms, replaceCatalogue } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -142,7 +142,7 @@ describe('paging the feed', () => {
 
   it('deals a film that was imported during the pass', async () => {
     const { lastPage } = await readPass();
-    await insertFilms(server.db, [{ id: 'imported' }]);
+    await insertTestFilms(server.db, [{ id: 'imported' }]);
     assert.deepEqual(getIds((await getPage(lastPage.nextCursor)).items), ['imported']);
   });
 

@@ -1,11 +1,12 @@
+import { insertFilms } from '../../server/catalogue/queries.js';
+import { createFallbackDesign } from '../../server/posters/fallbackDesign.js';
+
 /** Inserts films, which need only an `id`. */
-export async function insertFilms(db, films) {
-  await db.query(
-    `INSERT INTO films (id, title, search_title, year, genres, fame, runtime, rating, poster_design)
-     SELECT id, id, id, 2000, coalesce(genres, '{}'), fame, runtime, rating, '{}'
-     FROM json_to_recordset($1) AS film (id text, genres text[], fame int, runtime int, rating text)`,
-    [JSON.stringify(films)],
-  );
+export async function insertTestFilms(db, partialFilms) {
+  const films = partialFilms
+    .map((film) => ({ title: film.id, year: 2000, genres: [], synopsis: '', ...film }))
+    .map((film) => ({ ...film, poster: createFallbackDesign(film) }));
+  await insertFilms(db, films);
 }
 
 /** Builds `count` films with the ids `PREFIX-1`, `PREFIX-2` and so on. */
@@ -25,7 +26,7 @@ export async function deleteAllSwipes(db) {
 export async function replaceCatalogue(db, films) {
   await deleteAllSwipes(db);
   await db.query('DELETE FROM films');
-  await insertFilms(db, films);
+  await insertTestFilms(db, films);
 }
 
 export function getIds(items) {
