@@ -9,7 +9,7 @@ import { createConnection } from './connection.js';
 const MAX_FRAME_BYTES = 64 * 1024;
 const MAX_SOCKETS_PER_USER = 20;
 const FRAME_LIMIT = { limit: 300, windowMs: 5 * SECOND_MS };
-const PING_INTERVAL_MS = 10 * SECOND_MS;
+export const PING_INTERVAL_MS = 10 * SECOND_MS;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 

@@ -1,0 +1,11 @@
+export const fetchConfig = (api) => api.get('/config');
+
+export const requestSignInCode = (api, email) => api.post('/auth/code', { email });
+
+export const submitLogin = (api, credentials) => api.post('/auth/login', credentials);
+
+export const revokeToken = (api) => api.post('/auth/logout');
+
+export const fetchAccount = (api) => api.get('/me');
+
+export const updateProfile = (api, changes) => api.patch('/me', changes);

@@ -1,0 +1,56 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import KeyboardAvoider from '../layout/KeyboardAvoider';
+import Text from '../ui/Text';
+
+const FADE_DURATION_MS = 150;
+
+export default function Dialog({ isVisible, title, message, onClose, onHidden, children }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_DURATION_MS}
+      animationOutTiming={FADE_DURATION_MS}
+      backdropTransitionOutTiming={FADE_DURATION_MS}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      }
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      statusBarTranslucent
+    >
+      <KeyboardAvoider style={styles.container}>
+        <View style={styles.dialog} onAccessibilityEscape={onClose}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {Boolean(message) && <Text color="muted">{message}</Text>}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoider>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.column - 2 * spacing.xxl,
+    maxHeight: '90%',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+}));

@@ -1,0 +1,57 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { isLoveOrHate } from '../../../rules/swipes.js';
+import { useFilm, useOpenFilm } from '../../hooks/films/useFilm';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { ACTION_STYLES } from '../../theme/swipeActions';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { formatPercent } from '../../utils/format';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+const PAST_TENSES = { love: 'loved', hate: 'hated', save: 'saved', skip: 'skipped' };
+
+function describeOutcome(action, { loves, hates } = {}) {
+  if (!isLoveOrHate(action) || loves === undefined) return PAST_TENSES[action];
+  if (loves + hates <= 1) return 'first verdict';
+  return `${formatPercent((100 * (action === 'love' ? loves : hates)) / (loves + hates))} agree`;
+}
+
+export default function LastSwipeChip({ film, action }) {
+  const styles = useStyles();
+  const openFilm = useOpenFilm();
+  const outcome = describeOutcome(action, useFilm(film.id).data);
+  const { icon, color } = ACTION_STYLES[action];
+
+  return (
+    <Touchable
+      aria-label={`Last swiped: ${film.title}, ${outcome}`}
+      onPress={() => openFilm(film)}
+      style={styles.touchArea}
+    >
+      <Row gap="xs" style={styles.chip}>
+        <Icon icon={icon} color={color} size={sizes.smallIcon} />
+        <Text variant="smallStrong" numberOfLines={1} style={styles.title}>
+          {film.title}
+        </Text>
+        <Text variant="small" color="muted">
+          · {outcome}
+        </Text>
+        <Icon icon={ChevronRight} color="muted" size={sizes.smallIcon} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  touchArea: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
+  chip: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs + 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,55 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, overlayColors, palettes, radii, sizes, spacing } from '../../theme/tokens';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+function Direction({ icon, color, label }) {
+  return (
+    <Row gap="xs" style={styles.direction}>
+      <Icon icon={icon} color={palettes.dark[color]} size={sizes.smallIcon} />
+      <Text variant="smallStrong" style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** The four directions, shown over a new user's first card. It takes no touches. */
+export default function SwipeHint() {
+  return (
+    <View style={styles.hint}>
+      <Direction icon={ArrowUp} color="accent" label="Save for later" />
+      <Row justify="space-between" style={styles.verdicts}>
+        <Direction icon={ArrowLeft} color="hate" label="Hate it" />
+        <Direction icon={ArrowRight} color="love" label="Love it" />
+      </Row>
+      <Direction icon={ArrowDown} color="muted" label="Skip if you haven’t seen it" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    position: 'absolute',
+    top: spacing.sm,
+    bottom: '40%',
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  verdicts: { alignSelf: 'stretch' },
+  direction: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs + spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(overlayColors.shade, 0.88),
+  },
+  label: { color: overlayColors.text },
+});

@@ -1,0 +1,41 @@
+import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAppearance } from '../../context/AppearanceContext';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { DISPLAY_FONT, sizes } from '../../theme/tokens';
+import Toast from './Toast';
+
+SplashScreen.preventAutoHideAsync();
+
+/** Holds the splash screen until the font has loaded, then shows the app as a centred column. */
+export default function AppFrame({ children }) {
+  const styles = useStyles();
+  const { scheme } = useAppearance();
+  const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Fredoka_600SemiBold });
+
+  if (!isFontLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView style={styles.window} onLayout={() => SplashScreen.hide()}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View role="main" style={styles.column}>
+        {children}
+        <Toast />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.raised },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+}));

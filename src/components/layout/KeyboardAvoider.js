@@ -1,0 +1,12 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+
+/** Android draws edge to edge and does not resize the window, so it needs padding as iOS does. */
+export default function KeyboardAvoider({ style, children }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.container, style]}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,64 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { spacing } from '../../theme/tokens';
+import OfflineBanner from '../states/OfflineBanner';
+import Header from './Header';
+import KeyboardAvoider from './KeyboardAvoider';
+
+/**
+ * The frame of every screen: safe areas, header, offline banner, keyboard avoidance and a fixed
+ * `footer`. With `scrolls`, the children are padded, spaced and scrollable; without it they fill
+ * the space, as a list does.
+ */
+export default function Screen({
+  title,
+  actions,
+  onBack,
+  backdrop,
+  banner = <OfflineBanner />,
+  footer,
+  scrolls,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInNavigator = useContext(NavigationRouteContext) !== undefined;
+  const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
+
+  return (
+    <KeyboardAvoider style={styles.screen}>
+      {backdrop}
+      <View style={[styles.fill, safeArea]}>
+        {title !== undefined && (
+          <Header
+            title={title}
+            actions={actions}
+            hasBackButton={isInNavigator && !isTab}
+            onBack={onBack}
+          />
+        )}
+        {banner}
+        {scrolls ? (
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoider>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { overflow: 'hidden', backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

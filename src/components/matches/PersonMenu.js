@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import { useState } from 'react';
+import { useBlockUser } from '../../hooks/matches/useBlocks';
+import { showToast } from '../../services/toasts';
+import { formatHandle } from '../../utils/format';
+import ConfirmDialog from '../dialogs/ConfirmDialog';
+import MenuButton from '../dialogs/MenuButton';
+
+/** The header menu of a screen about one person. Blocking them leaves that screen. */
+export default function PersonMenu({ user }) {
+  const navigation = useNavigation();
+  const handle = formatHandle(user);
+  const [openDialog, setOpenDialog] = useState(null);
+  const block = useBlockUser({
+    onBlocked() {
+      showToast(`${handle} is blocked`);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <>
+      <MenuButton
+        label={`More about ${handle}`}
+        title={handle}
+        items={[{ label: 'Block', icon: Ban, onPress: () => setOpenDialog('block') }]}
+      />
+      <ConfirmDialog
+        isVisible={openDialog === 'block'}
+        title={`Block ${handle}?`}
+        message="You won’t see each other in matches, sessions, messages or takes. You can undo this in Settings."
+        confirmLabel="Block"
+        isLoading={block.isPending}
+        onConfirm={() => block.mutate(user.id)}
+        onClose={() => setOpenDialog(null)}
+      />
+    </>
+  );
+}

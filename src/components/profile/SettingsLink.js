@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Icon from '../ui/Icon';
+import ListRow from '../ui/ListRow';
+
+export default function SettingsLink({ icon, title, screen }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Icon icon={icon} color="accent" />}
+      title={title}
+      trailing={<Icon icon={ChevronRight} color="muted" />}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { sizes } from '../../theme/tokens';
+import { ACTION_VECTORS, getDragTransform } from './directions';
+import Stamp from './Stamp';
+import { EXIT_SLOT_COUNT } from './useStackMotion';
+
+// Reanimated skips this animation when the system asks for reduced motion.
+const EXIT_TIMING = { duration: 260, easing: Easing.out(Easing.quad) };
+const DEFAULT_EXIT = { action: 'skip', x: 0, y: 0 };
+
+/** The card's offset on one axis: the drag while it is on top, plus its flight out or back. */
+function useCardOffset({ axis, index, motion, exitProgress, exitDistance }) {
+  const { topIndex, exits } = motion;
+  const drag = axis === 'x' ? motion.dragX : motion.dragY;
+  return useDerivedValue(() => {
+    const exit = exits.get()[index % EXIT_SLOT_COUNT] ?? DEFAULT_EXIT;
+    const flight = exitProgress.get() * ACTION_VECTORS[exit.action][axis] * exitDistance;
+    if (index < topIndex.get()) return exit[axis] + flight;
+    return index === topIndex.get() ? drag.get() + flight : flight;
+  });
+}
+
+/** Moves one card of the stack. `labels` has the stamp of each action. */
+export default function AnimatedCard({ index, motion, labels, children }) {
+  const { topIndex } = motion;
+  const windowSize = useWindowDimensions();
+  const exitProgress = useDerivedValue(() =>
+    withTiming(index < topIndex.get() ? 1 : 0, EXIT_TIMING),
+  );
+  const card = { index, motion, exitProgress };
+  const x = useCardOffset({ ...card, axis: 'x', exitDistance: 1.4 * sizes.column });
+  const y = useCardOffset({ ...card, axis: 'y', exitDistance: windowSize.height });
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: exitProgress.get() === 1 ? 0 : 1,
+    transform: getDragTransform(x.get(), y.get()),
+  }));
+
+  return (
+    <Animated.View style={[styles.card, animatedStyle]}>
+      {children}
+      {Object.entries(labels).map(([action, label]) => (
+        <Stamp key={action} action={action} label={label} x={x} y={y} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser would otherwise start its own drag of the poster image.
+  card: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,154 @@
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { clamp, withTiming } from 'react-native-reanimated';
+import { Carousel } from 'react-native-reanimated-carousel';
+import { createStore, useStore } from 'zustand';
+import { playSwipeFeedback } from '../../utils/feedback';
+import AnimatedCard from './AnimatedCard';
+import CardOverlay from './CardOverlay';
+import { useStackGesture } from './useStackGesture';
+import { useStackMotion } from './useStackMotion';
+
+const RENDER_WINDOW_SIZE = 4;
+const TOP_Z_INDEX = 1_000_000;
+const RISE_TIMING = { duration: 180 };
+
+function getStackedStyle(relativeProgress, index) {
+  'worklet';
+  const depth = clamp(Math.round(relativeProgress), 0, 1);
+  return {
+    zIndex: TOP_Z_INDEX - index,
+    transform: [{ scale: withTiming(1 - 0.05 * depth, RISE_TIMING) }],
+  };
+}
+
+/**
+ * The swipeable stack of the feed and the session room. It is controlled: `onSwipe(card, action)`
+ * must advance `topIndex` in the same tick, or the card comes back. Lowering `topIndex` is an undo.
+ *
+ * @param {object} props
+ * @param {{ description: string, labels: Record<string, string> }[]} props.cards
+ *   May only grow; remount the stack to remove cards. `description` is what a screen reader says,
+ *   and `labels` names the card's actions, for its stamps and screen reader actions.
+ * @param {string[]} props.actions The actions that a drag may commit.
+ * @param {import('react').Ref<{ swipe: (action: string) => void }>} props.ref For buttons and keys.
+ * @param {import('react').ReactNode} [props.children] Controls that lie over the top card.
+ */
+export default function CardStack({
+  ref,
+  cards,
+  topIndex,
+  actions,
+  isEnabled = true,
+  renderCard,
+  onSwipe,
+  onPress,
+  children,
+}) {
+  const carouselRef = useRef(null);
+  const [layout, setLayout] = useState(null);
+  const motion = useStackMotion(topIndex);
+  // The motion's top index as the JavaScript thread knows it, which is current between renders.
+  const [reportedIndexStore] = useState(() => createStore(() => topIndex));
+  const reportedIndex = useStore(reportedIndexStore);
+  const visibleIndex = Math.min(topIndex, cards.length - 1);
+  const topCard = cards[topIndex];
+
+  function reportSwipe(index, action) {
+    reportedIndexStore.setState(index + 1);
+    playSwipeFeedback();
+    onSwipe(cards[index], action);
+  }
+
+  function swipe(action) {
+    const index = reportedIndexStore.getState();
+    if (!isEnabled || index >= cards.length || !actions.includes(action)) return;
+    motion.dismissCard(index, action);
+    reportSwipe(index, action);
+  }
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+    if (actionName === 'activate') onPress(topCard);
+    else swipe(actionName);
+  }
+
+  // A browser reports a hidden screen as having no size.
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0)
+      setLayout({ size: { width, height }, firstIndex: layout?.firstIndex ?? visibleIndex });
+  }
+
+  const gesture = useStackGesture({
+    motion,
+    cardCount: cards.length,
+    actions,
+    isEnabled,
+    onSwipe: reportSwipe,
+    onTap: (index) => onPress(cards[index]),
+  });
+
+  useImperativeHandle(ref, () => ({ swipe }));
+
+  useLayoutEffect(() => {
+    if (topIndex === reportedIndex) return;
+    reportedIndexStore.setState(topIndex);
+    motion.moveTo(topIndex);
+  }, [topIndex, reportedIndex, reportedIndexStore, motion]);
+
+  useEffect(() => {
+    carouselRef.current?.scrollTo({ index: visibleIndex, animated: false });
+  }, [visibleIndex, cards.length, layout]);
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="card-stack"
+          collapsable={false}
+          style={styles.fill}
+          {...(topCard && {
+            accessible: true,
+            role: 'group',
+            'aria-label': topCard.description,
+            accessibilityActions: listAccessibilityActions(topCard),
+            onAccessibilityAction: handleAccessibilityAction,
+          })}
+        >
+          {layout && (
+            <Carousel
+              ref={carouselRef}
+              data={cards}
+              defaultIndex={layout.firstIndex}
+              loop={false}
+              scrollEnabled={false}
+              renderWindowSize={RENDER_WINDOW_SIZE}
+              itemAnimation={getStackedStyle}
+              style={[styles.carousel, layout.size]}
+              contentContainerStyle={styles.carouselContent}
+              renderItem={({ item, index }) => (
+                <AnimatedCard index={index} motion={motion} labels={item.labels}>
+                  {renderCard(item)}
+                </AnimatedCard>
+              )}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      <CardOverlay motion={motion}>{children}</CardOverlay>
+    </View>
+  );
+}
+
+function listAccessibilityActions(card) {
+  const swipeActions = Object.entries(card.labels).map(([name, label]) => ({ name, label }));
+  return [{ name: 'activate' }, ...swipeActions];
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, zIndex: 1 },
+  fill: { flex: 1 },
+  carousel: { position: 'absolute', overflow: 'visible' },
+  carouselContent: { overflow: 'visible' },
+});

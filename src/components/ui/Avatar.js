@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { avatarColors, radii } from '../../theme/tokens';
+import ServerImage from './ServerImage';
+import Text from './Text';
+
+const INITIAL_TO_AVATAR_RATIO = 0.46;
+
+/** A user's photo, or their initial on a colour that is always the same for them. Decorative. */
+export default function Avatar({ user, size = 44, style }) {
+  const backgroundColor = avatarColors[Number(user.id) % avatarColors.length];
+  const initialStyle = { fontSize: size * INITIAL_TO_AVATAR_RATIO, lineHeight: size };
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor }, style]}
+    >
+      <Text variant="heading" color="onPrimary" allowFontScaling={false} style={initialStyle}>
+        {user.handle?.[0].toUpperCase() ?? '?'}
+      </Text>
+      {Boolean(user.photoUrl) && (
+        <ServerImage url={user.photoUrl} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,16 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { updateProfile } from '../../api/account';
+import { useAccount } from '../../context/AccountContext';
+
+export function useUpdateProfile({ showsErrorInline = true } = {}) {
+  const { api, setUser } = useAccount();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes) => updateProfile(api, changes),
+    onSuccess(user) {
+      queryClient.setQueryData(['account'], user);
+      setUser(user);
+    },
+    meta: { showsErrorInline },
+  });
+}

@@ -1,0 +1,2 @@
+/** Phones have no key events; see useKeyBindings.web.js. */
+export function useKeyBindings() {}

@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { useAppearance } from '../context/AppearanceContext';
+import { useServices } from '../context/ServicesContext';
+import { useAccountSync } from '../hooks/account/useAccountSync';
+import { palettes } from '../theme/tokens';
+import { OVERLAYS, SCREENS } from './areas';
+import { createLinking } from './linking';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const DOCUMENT_TITLE = { formatter: () => 'Thumbwar' };
+
+function createNavigationTheme(scheme) {
+  const { accent, background, text, border, hate } = palettes[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { primary: accent, background, card: background, text, border, notification: hate },
+  };
+}
+
+export default function AppNavigator() {
+  const { serverUrl } = useServices();
+  const { scheme } = useAppearance();
+  const [linking] = useState(() => createLinking(serverUrl));
+  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  useAccountSync();
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {SCREENS.map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+      {OVERLAYS.map((Overlay, index) => (
+        <Overlay key={index} />
+      ))}
+    </NavigationContainer>
+  );
+}

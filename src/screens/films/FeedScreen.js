@@ -1,0 +1,76 @@
+import Search from 'lucide-react-native/icons/search';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import FeedStack from '../../components/feed/FeedStack';
+import LastSwipeChip from '../../components/feed/LastSwipeChip';
+import PosterBackdrop from '../../components/films/PosterBackdrop';
+import Logo from '../../components/layout/Logo';
+import Screen from '../../components/layout/Screen';
+import SwipeControls from '../../components/stack/SwipeControls';
+import OfflineBanner from '../../components/states/OfflineBanner';
+import Button from '../../components/ui/Button';
+import IconButton from '../../components/ui/IconButton';
+import { useWaitingSwipeCount } from '../../context/SwipeQueueContext';
+import { useFeed } from '../../hooks/feed/useFeed';
+import { sizes, spacing } from '../../theme/tokens';
+import { FILM_LABELS } from '../../utils/feedCards';
+import { formatCount } from '../../utils/format';
+
+function QueueBanner() {
+  const count = useWaitingSwipeCount();
+  const detail = count > 0 && `${formatCount(count, 'swipe')} waiting`;
+  return <OfflineBanner isDisconnected={count > 0} detail={detail} />;
+}
+
+export default function FeedScreen({ navigation }) {
+  const feed = useFeed();
+  const stackRef = useRef(null);
+  const topCard = feed.cards[feed.topIndex];
+  const swipeTopCard = (action) => stackRef.current?.swipe(action);
+
+  return (
+    <Screen
+      title={<Logo />}
+      actions={
+        <IconButton
+          icon={Search}
+          label="Search films"
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+      backdrop={<PosterBackdrop film={topCard?.film} />}
+      banner={<QueueBanner />}
+    >
+      <View style={styles.content}>
+        <FeedStack ref={stackRef} feed={feed} />
+        <View style={styles.lastSwipe}>
+          {feed.lastSwipe && (
+            <LastSwipeChip film={feed.lastSwipe.film} action={feed.lastSwipe.action} />
+          )}
+        </View>
+        <SwipeControls
+          labels={topCard?.film ? topCard.labels : FILM_LABELS}
+          canSwipe={Boolean(topCard)}
+          canUndo={Boolean(feed.lastSwipe)}
+          onSwipe={swipeTopCard}
+          onUndo={feed.undo}
+        >
+          {topCard?.ad && (
+            <Button
+              label="Next film"
+              variant="secondary"
+              onPress={() => swipeTopCard('hate')}
+              style={styles.nextButton}
+            />
+          )}
+        </SwipeControls>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  lastSwipe: { alignItems: 'center', height: sizes.touchTarget },
+  nextButton: { paddingHorizontal: spacing.xxl },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import FilmActions from '../../components/films/FilmActions';
+import FilmFacts from '../../components/films/FilmFacts';
+import Poster from '../../components/films/Poster';
+import PosterBackdrop from '../../components/films/PosterBackdrop';
+import VerdictSplit from '../../components/films/VerdictSplit';
+import Screen from '../../components/layout/Screen';
+import QueryView from '../../components/states/QueryView';
+import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
+import Section from '../../components/ui/Section';
+import Text from '../../components/ui/Text';
+import { useFilm } from '../../hooks/films/useFilm';
+import { spacing } from '../../theme/tokens';
+
+function FilmSummary({ film }) {
+  return (
+    <View style={styles.summary}>
+      <Row gap="lg">
+        <Poster film={film} width="40%" />
+        <View style={styles.facts}>
+          <Text variant="title" role="heading" aria-level={2}>
+            {film.title}
+          </Text>
+          <FilmFacts film={film} />
+          {Boolean(film.director) && (
+            <Text variant="small" color="muted">
+              Directed by {film.director}
+            </Text>
+          )}
+          {film.genres.length > 1 && (
+            <Text variant="small" color="muted">
+              {film.genres.join(', ')}
+            </Text>
+          )}
+        </View>
+      </Row>
+      {Boolean(film.synopsis) && <Text>{film.synopsis}</Text>}
+      <FilmActions film={film} />
+    </View>
+  );
+}
+
+export default function FilmScreen({ route }) {
+  const query = useFilm(route.params.filmId);
+  // The film can be known, from its card, before its counts are.
+  const countsQuery = { ...query, data: query.data?.loves === undefined ? undefined : query.data };
+
+  return (
+    <Screen title="Film" backdrop={<PosterBackdrop film={query.data} />} scrolls>
+      <QueryView query={query} subject="this film">
+        {(film) => (
+          <>
+            <FilmSummary film={film} />
+            <Section title="Everyone’s verdict">
+              <Panel>
+                <QueryView query={countsQuery} subject="the verdicts">
+                  {({ loves, hates }) => <VerdictSplit loves={loves} hates={hates} />}
+                </QueryView>
+              </Panel>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.lg },
+  facts: { flex: 1, gap: spacing.sm },
+});

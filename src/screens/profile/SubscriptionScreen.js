@@ -1,0 +1,55 @@
+import { PRODUCT_IDS } from '../../../rules/plans.js';
+import PlanPanel from '../../components/billing/PlanPanel';
+import PurchaseOutcome from '../../components/billing/PurchaseOutcome';
+import Screen from '../../components/layout/Screen';
+import QueryView from '../../components/states/QueryView';
+import Button from '../../components/ui/Button';
+import Text from '../../components/ui/Text';
+import { useProducts, useRestorePurchases } from '../../hooks/useBilling';
+
+function RestoreButton() {
+  const restore = useRestorePurchases();
+  return (
+    <>
+      <PurchaseOutcome result={restore.data} successMessage="Your purchases are restored." />
+      <Button
+        label="Restore purchases"
+        variant="text"
+        isLoading={restore.isPending}
+        onPress={() => restore.mutate()}
+      />
+    </>
+  );
+}
+
+function Footer({ products }) {
+  if (products.length > 0) return <RestoreButton />;
+  return (
+    <Text color="muted" align="center">
+      Plans can’t be bought in this build.
+    </Text>
+  );
+}
+
+export default function SubscriptionScreen({ route }) {
+  const query = useProducts();
+  const productIds =
+    route.params?.productId === 'couple' ? [...PRODUCT_IDS].reverse() : PRODUCT_IDS;
+
+  return (
+    <Screen title="Subscription" footer={query.data && <Footer products={query.data} />} scrolls>
+      <QueryView query={query} subject="the plans">
+        {(products) =>
+          productIds.map((productId, index) => (
+            <PlanPanel
+              key={productId}
+              productId={productId}
+              price={products.find((product) => product.id === productId)?.price}
+              isFeatured={index === 0}
+            />
+          ))
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { showToast } from './toasts';
+
+const STALE_TIME_MS = 5000;
+
+// By default NetInfo polls a third party's URL. Only the link state is used here.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+);
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
+  return () => subscription.remove();
+});
+
+/** Calls `onResume` when the network or the app's foreground returns. Returns the unsubscriber. */
+export function subscribeToResume(onResume) {
+  const subscriptions = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isActive) => isActive && onResume()),
+  );
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+function shouldRetry(failureCount, error) {
+  const isTransient = error.status === 0 || error.status >= 500;
+  return failureCount === 0 && isTransient && onlineManager.isOnline();
+}
+
+/** A failed mutation shows a toast, unless it has `meta: { showsErrorInline: true }`. */
+export function createQueryClient() {
+  return new QueryClient({
+    // 'always' lets a request fail while offline, so that screens can say so, instead of pausing.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: shouldRetry,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (!mutation.meta?.showsErrorInline) showToast(error.message);
+      },
+    }),
+  });
+}

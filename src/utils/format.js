@@ -1,0 +1,37 @@
+/** A deleted or suspended account has no handle. */
+export function formatHandle(user) {
+  return user.handle ? `@${user.handle}` : 'Former member';
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPercent(percent) {
+  return percent === null ? '–' : `${Math.round(percent)}%`;
+}
+
+export function formatRuntime(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours && `${hours}h`, minutes && `${minutes}m`].filter(Boolean).join(' ');
+}
+
+export function formatDate(instant) {
+  return new Date(instant).toLocaleDateString(undefined, { dateStyle: 'medium' });
+}
+
+export function formatTime(instant) {
+  return new Date(instant).toLocaleTimeString(undefined, { timeStyle: 'short' });
+}
+
+/** Returns those of year, genre, running time and age certificate that the film has. */
+export function listFilmFacts(film) {
+  const runtime = film.runtime && formatRuntime(film.runtime);
+  return [String(film.year), film.genre, runtime, film.rating].filter(Boolean);
+}
+
+/** What a screen reader says for a film's card. */
+export function describeFilm(film) {
+  return `${film.title}. ${listFilmFacts(film).join(', ')}. ${film.synopsis}`;
+}
