@@ -15,7 +15,7 @@ export async function lockCatalogue(db) {
   await db.query('LOCK TABLE catalogue_origin IN EXCLUSIVE MODE');
 }
 
-/** Records `origin` ('starter' or 'import') unless one is recorded, and returns the recorded one. */
+/** Records `origin` ('starter' or 'import') if none is recorded. Returns the recorded one. */
 export async function ensureOrigin(db, origin) {
   await db.query('INSERT INTO catalogue_origin VALUES ($1) ON CONFLICT DO NOTHING', [origin]);
   const { rows } = await db.query('SELECT origin FROM catalogue_origin');

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-// In every palette, `tone` is close to `background`, and `highlight` and `foreground` contrast with it.
+// `tone` is close to `background`; `highlight` and `foreground` contrast with it.
 const PALETTES = {
   bright: [
     { background: '#f6c91f', tone: '#efa81a', highlight: '#b8261f', foreground: '#22160a' },

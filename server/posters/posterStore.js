@@ -15,7 +15,7 @@ export function createPosterStore(db, renderPoster) {
     return image;
   }
 
-  /** Resolves to the WebP image, or to undefined for an unknown `key`. Concurrent calls share a load. */
+  /** Resolves to the image, or undefined for an unknown `key`. Concurrent calls share a load. */
   function getPoster(key) {
     if (!pendingLoads.has(key)) {
       const load = loadPoster(key).finally(() => pendingLoads.delete(key));

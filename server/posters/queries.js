@@ -19,7 +19,7 @@ export async function insertPosterImage(db, key, image) {
   ]);
 }
 
-/** Returns the keys of the posters that the first `filmCount` films need and that are not stored. */
+/** Returns the poster keys of the first `filmCount` films that have no stored image. */
 export async function listUnrenderedPosterKeys(db, filmCount) {
   const { rows } = await db.query(
     `SELECT poster_key AS key

@@ -19,7 +19,7 @@ function findHeader(text, mapping) {
       ...PARSER_OPTIONS,
       delimiter,
       to_line: MAX_HEADER_ROW_NUMBER,
-      // The wrong delimiters misread quoted fields. parseRecords reports errors under the right one.
+      // A wrong delimiter misreads quoted fields. parseRecords reports the real errors.
       skip_records_with_error: true,
     }).map((cells, index) => ({
       delimiter,

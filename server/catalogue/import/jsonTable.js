@@ -8,7 +8,9 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new ImportError(`The file is not valid JSON: ${error.message}.`, { cause: error });
+    // error.message quotes the text near the fault, line breaks included.
+    const reason = error.message.replace(/\s+/g, ' ');
+    throw new ImportError(`The file is not valid JSON: ${reason}.`, { cause: error });
   }
 }
 
