@@ -1,0 +1,43 @@
+export async function insertPhoto(db, { url, userId, image, now }) {
+  await db.query('INSERT INTO photos (url, user_id, image, created_at) VALUES ($1, $2, $3, $4)', [
+    url,
+    userId,
+    image,
+    now,
+  ]);
+}
+
+export async function findVisibleImage(db, url) {
+  const { rows } = await db.query(
+    `SELECT image FROM photos JOIN users ON users.id = photos.user_id
+     WHERE url = $1 AND NOT is_hidden AND users.status = 'active'`,
+    [url],
+  );
+  return rows[0]?.image;
+}
+
+/** Returns whether the user has this photo, which can then be neither hidden nor deleted. */
+export async function lockOwnPhoto(db, userId, url) {
+  const { rowCount } = await db.query(
+    'SELECT FROM photos WHERE url = $2 AND user_id = $1 AND NOT is_hidden FOR SHARE',
+    [userId, url],
+  );
+  return rowCount > 0;
+}
+
+export async function markPhotosHidden(db, urls) {
+  await db.query('UPDATE photos SET is_hidden = true WHERE url = ANY($1)', [urls]);
+}
+
+/** Clears each avatar and banner that is one of `urls`, and returns the ids of those users. */
+export async function clearProfilePhotos(db, urls) {
+  const { rows } = await db.query(
+    `UPDATE users SET
+       photo_url = CASE WHEN photo_url = ANY($1) THEN NULL ELSE photo_url END,
+       banner_url = CASE WHEN banner_url = ANY($1) THEN NULL ELSE banner_url END
+     WHERE photo_url = ANY($1) OR banner_url = ANY($1)
+     RETURNING id`,
+    [urls],
+  );
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,11 @@
+import { createPicture } from '../../support/photos.js';
+
+/** Presses `button` and answers the file chooser with `file`, by default a small JPEG. */
+export async function choosePhoto(button, file) {
+  const buffer = file ?? (await createPicture().jpeg().toBuffer());
+  const [fileChooser] = await Promise.all([
+    button.page().waitForEvent('filechooser'),
+    button.click(),
+  ]);
+  await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
