@@ -1,4 +1,4 @@
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library/legacy';
 
 const IS_WRITE_ONLY = false;
 // Without this list, Android also asks for videos and audio.
