@@ -17,6 +17,7 @@ CREATE TABLE takes (
 );
 CREATE INDEX ON takes (user_id, film_id);
 CREATE INDEX ON takes (film_id, score, id);
+CREATE INDEX ON takes (film_id, created_at);
 CREATE INDEX ON takes (score, id);
 CREATE INDEX ON takes (recent_vote_count, id) WHERE recent_vote_count > 0;
 CREATE INDEX ON takes (created_at);
@@ -48,3 +49,12 @@ END $$;
 
 CREATE TRIGGER count_take_vote AFTER INSERT OR UPDATE OR DELETE ON take_votes
 FOR EACH ROW EXECUTE FUNCTION count_take_vote();
+
+-- The index repeats the view's expressions, so that the Controversial list needs no sort.
+CREATE VIEW film_controversies AS
+SELECT film_id, loves, hates, loves + hates AS verdict_count,
+  least(loves, hates)::float8 / greatest(loves, hates, 1) AS controversy
+FROM film_totals;
+CREATE INDEX ON film_totals (
+  (least(loves, hates)::float8 / greatest(loves, hates, 1)), (loves + hates), film_id
+);

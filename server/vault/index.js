@@ -1,3 +1,5 @@
-export function createVaultFeature() {
-  return {};
+import { createVaultRoutes } from './routes.js';
+
+export function createVaultFeature(context) {
+  return { routes: createVaultRoutes(context) };
 }

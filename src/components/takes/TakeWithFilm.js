@@ -1,0 +1,15 @@
+import Panel from '../ui/Panel';
+import Divider from './Divider';
+import FilmLink from './FilmLink';
+import Take from './Take';
+
+/** A take away from its film's page. `rank` and `caption` are as in FilmLink. */
+export default function TakeWithFilm({ take, rank, caption }) {
+  return (
+    <Panel>
+      <FilmLink film={take.film} rank={rank} caption={caption} />
+      <Divider />
+      <Take take={take} />
+    </Panel>
+  );
+}
