@@ -5,7 +5,7 @@ export const MIN_MATCH_SCORE = 70;
 export const MAX_KEPT_MATCHES = 200;
 
 /** Returns the unrounded score from 0 to 100, or null if `overlap` is too small. */
-export function calculateScore({ agreementCount, overlap }) {
+export function calculateScore(agreementCount, overlap) {
   return overlap >= MIN_OVERLAP ? (100 * agreementCount) / overlap : null;
 }
 

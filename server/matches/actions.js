@@ -6,7 +6,7 @@ import { getPlan } from '../people/plans.js';
 import { listRelations } from '../people/queries.js';
 import { getInsights } from './insights.js';
 import { countVerdicts, listMatches } from './queries.js';
-import { createScorer } from './scoring.js';
+import { compareWithEveryone } from './scoring.js';
 import { suggestFilms } from './watchTogether.js';
 
 export async function getMatchesPage({ db, rescorer }, userId, { cursor, limit }) {
@@ -22,7 +22,7 @@ export async function getMatchesPage({ db, rescorer }, userId, { cursor, limit }
 }
 
 /** Returns the page of the viewer and one of their contacts, at any score. */
-export async function getPair({ db, clock, taste, rescorer }, viewerId, otherId) {
+export async function getPairPage({ db, clock, taste, rescorer }, viewerId, otherId) {
   const user = await getProfile(db, viewerId, otherId, clock.now());
   const relations = await listRelations(db, viewerId, otherId);
   if (relations.length === 0) throw new AppError('not_found', "You two aren't a match right now.");
@@ -31,8 +31,8 @@ export async function getPair({ db, clock, taste, rescorer }, viewerId, otherId)
   await rescorer.rescoreIfStale(viewerId);
   await rescorer.rescoreIfStale(otherId);
   const tasteIndex = await taste.getCurrentIndex(db);
-  const scoreProfile = createScorer(tasteIndex, tasteIndex.getProfile(viewerId));
-  const { score, overlap } = scoreProfile(tasteIndex.getProfile(otherId));
+  const comparison = await compareWithEveryone(tasteIndex, tasteIndex.getProfile(viewerId));
+  const { score, overlap } = comparison.getPair(otherId);
 
   const { tier } = await getPlan(db, viewerId, clock.now());
   return {

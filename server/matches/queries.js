@@ -24,10 +24,11 @@ export async function listMatches(db, userId, { after = [null, null, null], limi
 }
 
 export async function countUnseenMatches(db, userId) {
+  // With a join in place of the subquery, the planner scans all users.
   const { rows } = await db.query(
-    `SELECT count(*)::integer
-     FROM match_pairs pair JOIN users ON users.id = other_id
-     WHERE user_id = $1 AND ${IS_NEW_SQL} AND ${buildVisibleSql('users', '$1')}`,
+    `SELECT count(*)::integer FROM match_pairs pair
+     WHERE user_id = $1 AND ${IS_NEW_SQL}
+       AND (SELECT ${buildVisibleSql('users', '$1')} FROM users WHERE users.id = other_id)`,
     [userId],
   );
   return rows[0].count;

@@ -9,7 +9,7 @@ import {
   saveScoredChangeCount,
   upsertMatches,
 } from './rescoringQueries.js';
-import { createScorer, findBestMatches } from './scoring.js';
+import { compareWithEveryone } from './scoring.js';
 
 function indexByOtherId(matches) {
   return new Map(matches.map((match) => [match.otherId, match]));
@@ -17,12 +17,12 @@ function indexByOtherId(matches) {
 
 /** Returns the user's best matches, and the pairs that others keep and that still match. */
 async function calculateMatches(tasteIndex, profile, storedMatches, blockedIds) {
-  const scoreProfile = createScorer(tasteIndex, profile);
+  const comparison = await compareWithEveryone(tasteIndex, profile);
   const keptByOthers = [...storedMatches.values()]
     .filter((match) => match.isKeptByOther)
-    .map((match) => scoreProfile(tasteIndex.getProfile(match.otherId)))
+    .map((match) => comparison.getPair(match.otherId))
     .filter((pair) => isMatchScore(pair.score));
-  const best = await findBestMatches(tasteIndex, profile, blockedIds);
+  const best = profile.isActive ? comparison.listBestMatches(blockedIds) : [];
   const bestIds = new Set(best.map((pair) => pair.otherId));
 
   return indexByOtherId(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from '../../rules/schemas/common.js';
 import { createPageQuerySchema } from '../http/pagination.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
-import { getMatchesPage, getPair } from './actions.js';
+import { getMatchesPage, getPairPage } from './actions.js';
 import { countUnseenMatches, markMatchesSeen } from './queries.js';
 
 const matchesQuerySchema = createPageQuerySchema(z.tuple([z.number(), z.int32(), idSchema]));
@@ -28,7 +28,7 @@ export function createMatchRoutes(context) {
 
   router.get('/matches/:userId', async (request, response) => {
     const otherId = parsePathParameter(idSchema, request.params.userId);
-    response.json(await getPair(context, request.user.id, otherId));
+    response.json(await getPairPage(context, request.user.id, otherId));
   });
 
   return router;

@@ -1,48 +1,70 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { calculateScore, isMatchScore, MAX_KEPT_MATCHES } from '../../rules/matches.js';
 import { selectTop } from '../taste/selectTop.js';
-import { getOppositeCode } from '../taste/verdictCodes.js';
+import { getOppositeCode, getOrdinal } from '../taste/verdictCodes.js';
 
-// About a millisecond of work, which is as long as a live vote waits for a scan.
-const PROFILES_PER_CHUNK = 2500;
+// About a millisecond of counting. Live votes share this thread.
+const INCREMENTS_PER_YIELD = 300_000;
 
-/** Returns a function that scores another profile against `profile`. */
-export function createScorer(tasteIndex, profile) {
-  const hasCode = new Uint8Array(tasteIndex.codeCount);
-  for (const code of profile.verdictCodes) hasCode[code] = 1;
+function incrementCounts(counts, profileIndexes) {
+  for (let position = 0; position < profileIndexes.length; position += 1) {
+    counts[profileIndexes[position]] += 1;
+  }
+}
 
-  return function scoreProfile({ userId, verdictCodes }) {
-    let agreementCount = 0;
-    let clashCount = 0;
-    for (let index = 0; index < verdictCodes.length; index += 1) {
-      // A film imported during a scan has codes past the end of `hasCode`.
-      agreementCount += hasCode[verdictCodes[index]] ?? 0;
-      clashCount += hasCode[getOppositeCode(verdictCodes[index])] ?? 0;
+/** Returns everyone's agreements and clashes with `profile`, by index in `tasteIndex.profiles`. */
+async function countSharedVerdicts(tasteIndex, profile) {
+  const agreementCounts = new Int32Array(tasteIndex.profiles.length);
+  const clashCounts = new Int32Array(tasteIndex.profiles.length);
+  let incrementCount = 0;
+  for (const code of profile.verdictCodes) {
+    incrementCounts(agreementCounts, tasteIndex.listProfileIndexes(code));
+    incrementCounts(clashCounts, tasteIndex.listProfileIndexes(getOppositeCode(code)));
+    incrementCount += tasteIndex.countVerdicts(getOrdinal(code));
+    if (incrementCount >= INCREMENTS_PER_YIELD) {
+      incrementCount = 0;
+      await yieldToEventLoop();
     }
-    const overlap = agreementCount + clashCount;
-    return { otherId: userId, score: calculateScore({ agreementCount, overlap }), overlap };
-  };
+  }
+  return { agreementCounts, clashCounts };
 }
 
-function compareMatches(a, b) {
-  return b.score - a.score || b.overlap - a.overlap || Number(b.otherId) - Number(a.otherId);
-}
+/** Scores `profile` against every user. A pair is `{ otherId, score, overlap }`. */
+export async function compareWithEveryone(tasteIndex, profile) {
+  const { profiles } = tasteIndex;
+  const { agreementCounts, clashCounts } = await countSharedVerdicts(tasteIndex, profile);
+  const getOverlap = (index) => agreementCounts[index] + clashCounts[index];
+  const getScore = (index) => calculateScore(agreementCounts[index], getOverlap(index));
 
-/** Scores `profile` against everyone, and returns the best `{ otherId, score, overlap }`. */
-export async function findBestMatches(tasteIndex, profile, blockedIds) {
-  if (!profile.isActive) return [];
-  const scoreProfile = createScorer(tasteIndex, profile);
-  const excludedIds = new Set([profile.userId, ...blockedIds]);
-  let matches = [];
-  for (let start = 0; start < tasteIndex.profiles.length; start += PROFILES_PER_CHUNK) {
-    for (const other of tasteIndex.profiles.slice(start, start + PROFILES_PER_CHUNK)) {
-      const pair = scoreProfile(other);
-      if (isMatchScore(pair.score) && other.isActive && !excludedIds.has(other.userId)) {
-        matches.push(pair);
+  // The newer account wins a tie, as in the Matches list.
+  function compareMatches(a, b) {
+    return (
+      getScore(b) - getScore(a) ||
+      getOverlap(b) - getOverlap(a) ||
+      Number(profiles[b].userId) - Number(profiles[a].userId)
+    );
+  }
+
+  function getPair(otherId) {
+    const index = tasteIndex.getProfileIndex(otherId);
+    const isCounted = index !== undefined && index < agreementCounts.length;
+    if (!isCounted) return { otherId, score: null, overlap: 0 };
+    return { otherId, score: getScore(index), overlap: getOverlap(index) };
+  }
+
+  function listBestMatches(blockedIds) {
+    const excluded = new Set(
+      [profile.userId, ...blockedIds].map((id) => tasteIndex.getProfileIndex(id)),
+    );
+    const matchIndexes = [];
+    for (let index = 0; index < agreementCounts.length; index += 1) {
+      if (isMatchScore(getScore(index)) && profiles[index].isActive && !excluded.has(index)) {
+        matchIndexes.push(index);
       }
     }
-    matches = selectTop(matches, MAX_KEPT_MATCHES, compareMatches);
-    await yieldToEventLoop();
+    const bestIndexes = selectTop(matchIndexes, MAX_KEPT_MATCHES, compareMatches);
+    return bestIndexes.map((index) => getPair(profiles[index].userId));
   }
-  return matches;
+
+  return { getPair, listBestMatches };
 }

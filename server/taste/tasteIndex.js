@@ -1,3 +1,4 @@
+import { PostingList } from './postingList.js';
 import { getHateCode, getLoveCode } from './verdictCodes.js';
 
 /**
@@ -10,6 +11,13 @@ import { getHateCode, getLoveCode } from './verdictCodes.js';
 
 function createProfile({ userId, changeCount = 0, isActive = false, verdictCodes = [] }) {
   return { userId, changeCount, isActive, verdictCodes: new Int32Array(verdictCodes) };
+}
+
+/** Returns the verdict codes that `profile` has and `other` lacks. */
+function subtractCodes(profile, other) {
+  if (other.verdictCodes.length === 0) return profile.verdictCodes;
+  const otherCodes = new Set(other.verdictCodes);
+  return profile.verdictCodes.filter((code) => !otherCodes.has(code));
 }
 
 /** Every film and everyone's verdicts, in memory. tasteIndexLoader.js keeps it current. */
@@ -25,7 +33,8 @@ export class TasteIndex {
   #filmsById = new Map();
   #filmsByOrdinal = new Map();
   #profileIndexes = new Map();
-  #countsByCode = new Int32Array(0);
+  // An inverted index: for each verdict code, the indexes in `profiles` of those who gave it.
+  #postingLists = [];
 
   /** The length of an array that is indexed by verdict code. */
   get codeCount() {
@@ -40,18 +49,28 @@ export class TasteIndex {
     return this.#filmsByOrdinal.get(ordinal);
   }
 
+  /** Returns the user's index in `profiles`, or undefined if they have never swiped. */
+  getProfileIndex(userId) {
+    return this.#profileIndexes.get(userId);
+  }
+
   /** Returns an empty profile for a user who has never swiped. */
   getProfile(userId) {
     const index = this.#profileIndexes.get(userId);
     return index === undefined ? createProfile({ userId }) : this.profiles[index];
   }
 
+  /** Returns the indexes in `profiles` of everyone who gave this verdict. */
+  listProfileIndexes(code) {
+    return this.#postingLists[code].getValues();
+  }
+
   countLoves(ordinal) {
-    return this.#countsByCode[getLoveCode(ordinal)];
+    return this.#postingLists[getLoveCode(ordinal)].length;
   }
 
   countVerdicts(ordinal) {
-    return this.countLoves(ordinal) + this.#countsByCode[getHateCode(ordinal)];
+    return this.countLoves(ordinal) + this.#postingLists[getHateCode(ordinal)].length;
   }
 
   /** Ignores an older version, so that concurrent reads may arrive in any order. */
@@ -62,10 +81,7 @@ export class TasteIndex {
     this.#filmsById = new Map(films.map((film) => [film.id, film]));
     this.#filmsByOrdinal = new Map(films.map((film) => [film.ordinal, film]));
     this.ordinalCount = Math.max(this.ordinalCount, (films.at(-1)?.ordinal ?? 0) + 1);
-
-    const countsByCode = new Int32Array(this.codeCount);
-    countsByCode.set(this.#countsByCode);
-    this.#countsByCode = countsByCode;
+    while (this.#postingLists.length < this.codeCount) this.#postingLists.push(new PostingList());
   }
 
   /** Ignores an older `row`, so that concurrent reads may arrive in any order. */
@@ -73,11 +89,11 @@ export class TasteIndex {
     const previous = this.getProfile(row.userId);
     if (row.changeCount <= previous.changeCount) return;
     const profile = createProfile(row);
-    for (const code of previous.verdictCodes) this.#countsByCode[code] -= 1;
-    for (const code of profile.verdictCodes) this.#countsByCode[code] += 1;
-
     const index = this.#profileIndexes.get(row.userId) ?? this.profiles.length;
     this.#profileIndexes.set(row.userId, index);
     this.profiles[index] = profile;
+
+    for (const code of subtractCodes(previous, profile)) this.#postingLists[code].remove(index);
+    for (const code of subtractCodes(profile, previous)) this.#postingLists[code].add(index);
   }
 }
