@@ -1,3 +1,5 @@
-export function createTribesFeature() {
-  return {};
+import { createTribeRoutes } from './routes.js';
+
+export function createTribesFeature(context) {
+  return { routes: createTribeRoutes(context) };
 }

@@ -1,0 +1,74 @@
+import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
+
+/** Returns every member's id, longest-standing first. */
+export async function listMemberIds(db, tribeId) {
+  const { rows } = await db.query(
+    'SELECT user_id FROM tribe_members WHERE tribe_id = $1 ORDER BY join_order',
+    [tribeId],
+  );
+  return rows.map((row) => row.user_id);
+}
+
+/** Returns the ids of the members and the invited: everyone whose screens show the Tribe. */
+export async function listAudienceIds(db, tribeId) {
+  const { rows } = await db.query(
+    `SELECT user_id FROM tribe_members WHERE tribe_id = $1
+     UNION SELECT user_id FROM tribe_invitations WHERE tribe_id = $1`,
+    [tribeId],
+  );
+  return rows.map((row) => row.user_id);
+}
+
+export async function listVisibleMembers(db, viewerId, tribeId) {
+  const { rows } = await db.query(
+    `SELECT ${buildUserSummarySql('users')} AS user
+     FROM tribe_members JOIN users ON users.id = user_id
+     WHERE tribe_id = $2 AND ${buildVisibleSql('users', '$1')}
+     ORDER BY join_order`,
+    [viewerId, tribeId],
+  );
+  return rows.map((row) => row.user);
+}
+
+/** Adds a member, which uses up their invitation and clears an earlier removal. */
+export async function insertMember(db, tribeId, userId) {
+  await db.query(
+    `WITH used_invitation AS (DELETE FROM tribe_invitations WHERE tribe_id = $1 AND user_id = $2),
+       cleared_removal AS (DELETE FROM tribe_removals WHERE tribe_id = $1 AND user_id = $2)
+     INSERT INTO tribe_members (tribe_id, user_id) VALUES ($1, $2)`,
+    [tribeId, userId],
+  );
+}
+
+export async function deleteMember(db, tribeId, userId) {
+  await db.query('DELETE FROM tribe_members WHERE tribe_id = $1 AND user_id = $2', [
+    tribeId,
+    userId,
+  ]);
+}
+
+export async function insertRemoval(db, tribeId, userId) {
+  await db.query('INSERT INTO tribe_removals (tribe_id, user_id) VALUES ($1, $2)', [
+    tribeId,
+    userId,
+  ]);
+}
+
+/** Leaves out those who are already members or already invited. */
+export async function insertInvitations(db, tribeId, userIds, now) {
+  await db.query(
+    `INSERT INTO tribe_invitations (tribe_id, user_id, created_at)
+     SELECT $1, invitees.id, $3 FROM unnest($2::bigint[]) invitees (id)
+     WHERE NOT EXISTS (SELECT FROM tribe_members WHERE tribe_id = $1 AND user_id = invitees.id)
+     ON CONFLICT DO NOTHING`,
+    [tribeId, userIds, now],
+  );
+}
+
+/** Deletes a user's invitation to one Tribe, or all of them if `tribeId` is null. */
+export async function deleteInvitations(db, userId, tribeId) {
+  await db.query(
+    'DELETE FROM tribe_invitations WHERE user_id = $1 AND ($2::bigint IS NULL OR tribe_id = $2)',
+    [userId, tribeId],
+  );
+}

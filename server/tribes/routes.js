@@ -1,0 +1,103 @@
+import { Router } from 'express';
+import { idSchema } from '../../rules/schemas/common.js';
+import {
+  partySchema,
+  rsvpSchema,
+  tribeInvitationSchema,
+  tribeSchema,
+  tribeSearchSchema,
+} from '../../rules/schemas/tribes.js';
+import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
+import { parseInput, parsePathParameter } from '../platform/parseInput.js';
+import { declineTribeInvitation, inviteToTribe } from './invitations.js';
+import { createTribe, joinTribe, leaveTribe, removeMember } from './membership.js';
+import { cancelParty, getParties, scheduleParty, setRsvp } from './parties.js';
+import { listInvitingTribes, listJoinedTribes, searchPublicTribes } from './tribeQueries.js';
+import { getTribe } from './view.js';
+
+const searchQuerySchema = createPageQuerySchema(idSchema).extend({ search: tribeSearchSchema });
+
+const parseTribeId = (request) => parsePathParameter(idSchema, request.params.tribeId);
+
+function parsePartyKey(request) {
+  const partyId = parsePathParameter(idSchema, request.params.partyId);
+  return { tribeId: parseTribeId(request), partyId };
+}
+
+export function createTribeRoutes(context) {
+  const { db } = context;
+  const router = Router();
+
+  router.get('/tribes', async (request, response) => {
+    response.json(buildSinglePage(await listJoinedTribes(db, request.user.id)));
+  });
+
+  router.post('/tribes', async (request, response) => {
+    const details = parseInput(tribeSchema, request.body);
+    response.status(201).json(await createTribe(context, request.user.id, details));
+  });
+
+  router.get('/tribes/public', async (request, response) => {
+    const { search, cursor, limit } = parseInput(searchQuerySchema, request.query);
+    const filter = { search, beforeId: cursor, limit: limit + 1 };
+    const tribes = await searchPublicTribes(db, request.user.id, filter);
+    response.json(buildPage(tribes, limit, (tribe) => tribe.id));
+  });
+
+  router.get('/tribes/invitations', async (request, response) => {
+    response.json(buildSinglePage(await listInvitingTribes(db, request.user.id)));
+  });
+
+  router.get('/tribes/:tribeId', async (request, response) => {
+    response.json(await getTribe(db, request.user.id, parseTribeId(request)));
+  });
+
+  router.post('/tribes/:tribeId/join', async (request, response) => {
+    response.json(await joinTribe(context, request.user.id, parseTribeId(request)));
+  });
+
+  router.post('/tribes/:tribeId/leave', async (request, response) => {
+    await leaveTribe(context, request.user.id, parseTribeId(request));
+    response.status(204).end();
+  });
+
+  router.post('/tribes/:tribeId/invitations', async (request, response) => {
+    const { inviteeIds } = parseInput(tribeInvitationSchema, request.body);
+    await inviteToTribe(context, request.user.id, parseTribeId(request), inviteeIds);
+    response.status(204).end();
+  });
+
+  router.post('/tribes/:tribeId/decline', async (request, response) => {
+    await declineTribeInvitation(context, request.user.id, parseTribeId(request));
+    response.status(204).end();
+  });
+
+  router.delete('/tribes/:tribeId/members/:userId', async (request, response) => {
+    const memberId = parsePathParameter(idSchema, request.params.userId);
+    await removeMember(context, request.user.id, parseTribeId(request), memberId);
+    response.status(204).end();
+  });
+
+  router.get('/tribes/:tribeId/parties', async (request, response) => {
+    const parties = await getParties(context, request.user.id, parseTribeId(request));
+    response.json(buildSinglePage(parties));
+  });
+
+  router.post('/tribes/:tribeId/parties', async (request, response) => {
+    const details = parseInput(partySchema, request.body);
+    const party = await scheduleParty(context, request.user.id, parseTribeId(request), details);
+    response.status(201).json(party);
+  });
+
+  router.delete('/tribes/:tribeId/parties/:partyId', async (request, response) => {
+    await cancelParty(context, request.user.id, parsePartyKey(request));
+    response.status(204).end();
+  });
+
+  router.put('/tribes/:tribeId/parties/:partyId/rsvp', async (request, response) => {
+    const { answer } = parseInput(rsvpSchema, request.body);
+    response.json(await setRsvp(context, request.user.id, parsePartyKey(request), answer));
+  });
+
+  return router;
+}
