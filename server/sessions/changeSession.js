@@ -12,6 +12,7 @@ import {
   lockSession,
   markSessionExpired,
   markSessionFinished,
+  publishNewVersion,
   updateHost,
 } from './queries.js';
 
@@ -39,7 +40,7 @@ async function applyTransitions(db, session, now) {
   return shouldFinish ? finishSession(db, hosted, now) : hosted;
 }
 
-async function commitChange({ db: pool, clock, rooms }, sessionId, applyChange) {
+function commitChange({ db: pool, clock, rooms }, sessionId, applyChange) {
   return runTransaction(pool, async (db) => {
     const before = await lockSession(db, sessionId);
     if (!before) throw createNotFoundError();
@@ -51,26 +52,33 @@ async function commitChange({ db: pool, clock, rooms }, sessionId, applyChange) 
     if (after.state !== before.state) {
       await notifyUsers(db, await listInvolvedUserIds(db, sessionId), SESSION_LIST_CHANGED);
     }
-    const version = await rooms.publish(db, sessionId, change.events);
+    const notification = rooms.buildNotification(sessionId, change.events);
+    const version = await publishNewVersion(db, sessionId, notification);
     return { session: { ...after, version }, events: change.events };
   });
 }
 
+/** Awaits `commit`, which resolves to `{ session, events }`, and sends any events to the room. */
+export async function broadcastAfterCommit(rooms, sessionId, commit) {
+  try {
+    const { session, events } = await commit;
+    if (events) await rooms.broadcast(sessionId, events, session);
+    return session;
+  } catch (error) {
+    // A connection that is lost during COMMIT leaves it unknown whether the change was stored.
+    if (isConnectionError(error)) rooms.markStale(sessionId);
+    throw error;
+  }
+}
+
 /**
- * The one way to change a session: lock it, write, raise its version, commit, then tell its rooms.
- * Resolves to the session after the change.
+ * Changes a session: lock it, write, raise its version, commit, then tell its rooms. Resolves to
+ * the session after the change.
  *
  * `applyChange(db, session)` returns null if it wrote nothing, or else `{ events, session }`.
  * Without `session`, the changed session is loaded again.
  */
-export async function changeSession(context, sessionId, applyChange) {
-  try {
-    const { session, events } = await commitChange(context, sessionId, applyChange);
-    if (events) await context.rooms.broadcast(sessionId, events, session);
-    return session;
-  } catch (error) {
-    // A connection that is lost during COMMIT leaves it unknown whether the change was stored.
-    if (isConnectionError(error)) context.rooms.markStale(sessionId);
-    throw error;
-  }
+export function changeSession(context, sessionId, applyChange) {
+  const commit = commitChange(context, sessionId, applyChange);
+  return broadcastAfterCommit(context.rooms, sessionId, commit);
 }

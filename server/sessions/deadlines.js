@@ -78,6 +78,7 @@ export function createDeadlineJob(context) {
 
   async function run() {
     try {
+      await context.voteNotifier.flush();
       await context.rooms.refreshStaleRooms();
       await renewLeases(context);
       await settleOverdueSeats(context, availableSince);

@@ -88,15 +88,24 @@ export async function insertSession(db, { code, hostId, setup, now }) {
   return rows[0];
 }
 
-/** Raises the version and notifies `channel` in one round trip. Returns the new version. */
-export async function publishNewVersion(db, sessionId, channel, payload) {
+/** Raises the version and sends `notification` in one round trip. Returns the new version. */
+export async function publishNewVersion(db, sessionId, { channel, payload }) {
   const { rows } = await db.query({
     name: 'publish-session-version',
     text: `UPDATE sessions SET version = version + 1 WHERE id = $1
            RETURNING version, pg_notify($2, $3)`,
-    values: [sessionId, channel, JSON.stringify(payload)],
+    values: [sessionId, channel, payload],
   });
   return rows[0].version;
+}
+
+/** Sends `{ channel, payload }` notifications in one round trip. */
+export async function publishNotifications(db, notifications) {
+  await db.query({
+    name: 'publish-notifications',
+    text: 'SELECT pg_notify(channel, payload) FROM json_to_recordset($1) AS (channel text, payload text)',
+    values: [JSON.stringify(notifications)],
+  });
 }
 
 export async function touchSession(db, sessionId, now) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findParticipant, isSessionOpen } from '../../rules/sessions.js';
 import { listFilmsByIds } from '../films/queries.js';
-import { findSession, publishNewVersion } from './queries.js';
+import { findSession } from './queries.js';
 import { buildSessionView } from './view.js';
 
 const CHANNEL = 'session_changes';
@@ -29,8 +29,14 @@ export function createRooms({ db: pool, notifications, settings }) {
 
   function getOrCreateRoom(sessionId) {
     if (!roomsBySessionId.has(sessionId)) {
-      const room = { sessionId, connections: new Set(), session: null, films: [], isStale: false };
-      roomsBySessionId.set(sessionId, room);
+      roomsBySessionId.set(sessionId, {
+        sessionId,
+        connections: new Set(),
+        session: null,
+        films: [],
+        isStale: false,
+        taskQueue: Promise.resolve(),
+      });
     }
     return roomsBySessionId.get(sessionId);
   }
@@ -104,9 +110,24 @@ export function createRooms({ db: pool, notifications, settings }) {
       if (room.connections.has(connection)) sendEvents(room, connection, [SESSION_CHANGED]);
     },
 
-    /** Tells the other servers of `events` when `db` commits, and returns the new version. */
-    publish(db, sessionId, events) {
-      return publishNewVersion(db, sessionId, CHANNEL, { sessionId, events, senderId: serverId });
+    /** Returns the PostgreSQL notification that has the other servers broadcast `events`. */
+    buildNotification(sessionId, events) {
+      return {
+        channel: CHANNEL,
+        payload: JSON.stringify({ sessionId, events, senderId: serverId }),
+      };
+    },
+
+    /**
+     * Runs `task(session)` after the room's earlier tasks, with the latest committed session that
+     * this process knows of, or with null if it knows of none.
+     */
+    enqueueTask(sessionId, task) {
+      const room = roomsBySessionId.get(sessionId);
+      if (!room) return task(null);
+      const result = room.taskQueue.then(() => task(room.session));
+      room.taskQueue = Promise.allSettled([result]);
+      return result;
     },
 
     /** Has the next refreshStaleRooms() resend the session. */

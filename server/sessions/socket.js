@@ -1,13 +1,12 @@
 import { codeEntrySchema } from '../../rules/schemas/codes.js';
 import { unvoteSchema, voteSchema } from '../../rules/schemas/sessions.js';
-import { addMilliseconds, SECOND_MS } from '../../rules/time.js';
+import { addMilliseconds } from '../../rules/time.js';
 import { parseInput } from '../platform/parseInput.js';
+import { PING_INTERVAL_MS } from '../realtime/socketServer.js';
 import { requireParticipant } from './guards.js';
 import { joinSessionByCode, leaveSession, setConnected } from './joining.js';
 import { findSession } from './queries.js';
 import { castVote, withdrawVote } from './voting.js';
-
-const PING_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Returns the feature's `frames` and `onDisconnect`. */
 export function createSessionSocketHandlers(context) {
@@ -45,7 +44,7 @@ export function createSessionSocketHandlers(context) {
     return async (connection, frame) => {
       const vote = parseInput(schema, frame);
       await ensureInRoom(connection, vote.sessionId);
-      await applyVote(context, connection.userId, vote);
+      await applyVote(context, { ...vote, userId: connection.userId, now: clock.now() });
     };
   }
 

@@ -1,3 +1,25 @@
+/**
+ * Stores a first vote on a film with its swipe, and raises the session's version, in one statement.
+ * Returns false, having done nothing, unless the session is still at `expectedVersion`.
+ */
+export async function insertVoteAtVersion(db, vote, expectedVersion) {
+  const { sessionId, userId, filmId, verdict, now } = vote;
+  const { rowCount } = await db.query({
+    name: 'insert-session-vote-at-version',
+    text: `
+      WITH session AS (
+        UPDATE sessions SET version = version + 1 WHERE id = $1 AND version = $6 RETURNING id
+      ), swipe AS (
+        INSERT INTO swipe_events (user_id, id, film_id, action, source, swiped_at)
+        SELECT $2, gen_random_uuid(), $3, $4, 'session', $5 FROM session RETURNING id
+      )
+      INSERT INTO session_votes (session_id, user_id, film_id, verdict, swipe_event_id)
+      SELECT $1, $2, $3, $4, id FROM swipe`,
+    values: [sessionId, userId, filmId, verdict, now, expectedVersion],
+  });
+  return rowCount === 1;
+}
+
 /** Stores a vote and its swipe, and undoes the swipe of the vote that it replaces. */
 export async function saveVote(db, { sessionId, userId, filmId, verdict, now }) {
   await db.query({

@@ -59,6 +59,13 @@ function retryWhileUnavailable(sendRequest) {
 }
 
 describe('with the room spread over two server processes', () => {
+  it('a vote reaches the partner on the other server', async () => {
+    const { players, filmIds } = await startSession(await signUpAcrossServers(2));
+    await players[0].vote(filmIds[0], 'love');
+    const { session } = await players[1].socket.waitForEvent('tally');
+    assert.equal(session.participants[0].votedCount, 1);
+  });
+
   it('eight last votes at the same instant finish the session once', async () => {
     const { players, filmIds } = await startSession(await signUpAcrossServers(8));
     await Promise.all(players.map((player) => player.voteOnAll(filmIds.slice(1), 'hate')));

@@ -6,7 +6,18 @@ import { joinAsPlayer, openLobby, signUpUsers, startSession } from '../support/s
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const server = await startTestServer();
+/** Moves only by advance(), so that real elapsed time does not count towards the 60 seconds. */
+function createFrozenClock() {
+  let timeMs = Date.now();
+  return {
+    now: () => new Date(timeMs),
+    advance(milliseconds) {
+      timeMs += milliseconds;
+    },
+  };
+}
+
+const server = await startTestServer({ clock: createFrozenClock() });
 after(() => server.close());
 // Nobody is dropped in a server's first minute.
 server.clock.advance(MINUTE_MS);
@@ -39,7 +50,7 @@ describe('in an active session', () => {
 
   it('a participant who is gone for under 60 seconds is away', async () => {
     await disconnectPlayer(third);
-    await server.advanceTime(50 * SECOND_MS);
+    await server.advanceTime(59 * SECOND_MS);
     assert.equal(await getStatus(third), 'away');
   });
 
