@@ -1,0 +1,22 @@
+const getSessionPath = (sessionId) => `/sessions/${encodeURIComponent(sessionId)}`;
+
+export const fetchSession = (api, sessionId) => api.get(getSessionPath(sessionId));
+export const fetchSessions = (api, state, cursor) =>
+  api.get('/sessions', { params: { state, cursor } });
+export const createSession = (api, setup) => api.post('/sessions', setup);
+export const joinSession = (api, code) => api.post('/sessions/join', { code });
+export const startSession = (api, sessionId) => api.post(`${getSessionPath(sessionId)}/start`);
+export const continueSession = (api, sessionId) => api.post(`${getSessionPath(sessionId)}/next`);
+export const endSession = (api, { sessionId, filmId }) =>
+  api.post(`${getSessionPath(sessionId)}/end`, { filmId });
+
+export const inviteToSession = (api, { sessionId, inviteeIds }) =>
+  api.post(`${getSessionPath(sessionId)}/invitations`, { inviteeIds });
+export const fetchInvitations = (api) => api.get('/session-invitations');
+export const declineInvitation = (api, sessionId) =>
+  api.delete(`/session-invitations/${sessionId}`);
+
+export const fetchContacts = (api) => api.get('/contacts');
+export const fetchPerson = (api, userId) => api.get(`/people/${encodeURIComponent(userId)}`);
+export const fetchPersonByHandle = (api, handle) =>
+  api.get(`/handles/${encodeURIComponent(handle)}`);

@@ -1,0 +1,31 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useOpenSession } from '../../hooks/sessions/useOpenSession';
+import { formatDate, formatHandle } from '../../utils/format';
+import FilmRow from '../films/FilmRow';
+import Icon from '../ui/Icon';
+import Section from '../ui/Section';
+import PartnerAvatars from './PartnerAvatars';
+
+/** A linked couple and their latest pick. */
+export default function CoupleSummary({ couple: { partner, latestPick }, message }) {
+  const openSession = useOpenSession();
+  return (
+    <>
+      <PartnerAvatars
+        partner={partner}
+        title={`You & ${formatHandle(partner)}`}
+        message={message}
+      />
+      {latestPick && (
+        <Section title="Latest pick">
+          <FilmRow
+            film={latestPick.film}
+            subtitle={`Picked on ${formatDate(latestPick.pickedAt)}`}
+            trailing={<Icon icon={ChevronRight} color="muted" />}
+            onPress={() => openSession(latestPick.sessionId)}
+          />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useUnlinkPartner } from '../../hooks/couples/useCouple';
+import { formatHandle } from '../../utils/format';
+import ConfirmDialog from '../dialogs/ConfirmDialog';
+import HeaderButton from '../sessions/HeaderButton';
+
+export default function UnlinkButton({ partner }) {
+  const unlinking = useUnlinkPartner();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <HeaderButton label="Unlink" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={`Unlink from ${formatHandle(partner)}?`}
+        message="You’ll stop seeing each other’s watchlists. The Couple Pass stays with whoever bought it."
+        confirmLabel="Unlink us"
+        isLoading={unlinking.isPending}
+        error={unlinking.error?.message}
+        onConfirm={unlinking.mutate}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

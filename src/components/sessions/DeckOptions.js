@@ -1,0 +1,54 @@
+import { RATING_LIMITS } from '../../../rules/certificates.js';
+import { GENRES } from '../../../rules/genres.js';
+import { formatRuntime } from '../../utils/format';
+import RadioChips from '../ui/RadioChips';
+import Section from '../ui/Section';
+import Text from '../ui/Text';
+
+const NO_LIMIT = { value: null, label: 'Any' };
+const SOURCE_OPTIONS = [
+  {
+    value: 'feed',
+    label: 'Our tastes',
+    hint: 'Films from the feed that you’re all likely to love.',
+  },
+  { value: 'watchlists', label: 'Watchlists', hint: 'Your watchlists merged, shared films first.' },
+  { value: 'genre', label: 'A genre', hint: 'The best of one genre for your tastes.' },
+];
+const GENRE_OPTIONS = GENRES.map((value) => ({ value, label: value }));
+const RATING_OPTIONS = [NO_LIMIT, ...RATING_LIMITS.map((value) => ({ value, label: value }))];
+const RUNTIME_OPTIONS = [
+  NO_LIMIT,
+  ...[90, 120, 150].map((value) => ({ value, label: formatRuntime(value) })),
+];
+
+/** Edits `setup`, which is `{ source, genre, maxRuntime, maxRating }`. */
+export default function DeckOptions({ setup, onChange }) {
+  function renderChoice(field, title, options) {
+    const hint = options.find((option) => option.value === setup[field])?.hint;
+    return (
+      <Section title={title}>
+        <RadioChips
+          label={title}
+          options={options}
+          value={setup[field]}
+          onChange={(value) => onChange({ ...setup, [field]: value })}
+        />
+        {hint && (
+          <Text variant="small" color="muted">
+            {hint}
+          </Text>
+        )}
+      </Section>
+    );
+  }
+
+  return (
+    <>
+      {renderChoice('source', 'Films from', SOURCE_OPTIONS)}
+      {setup.source === 'genre' && renderChoice('genre', 'Genre', GENRE_OPTIONS)}
+      {renderChoice('maxRuntime', 'Longest running time', RUNTIME_OPTIONS)}
+      {renderChoice('maxRating', 'Highest age rating', RATING_OPTIONS)}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findParticipant, MAX_PARTICIPANTS } from '../../../rules/sessions.js';
+import { useAccount } from '../../context/AccountContext';
+import { sizes, spacing } from '../../theme/tokens';
+import { formatHandle, formatPercent } from '../../utils/format';
+import Button from '../ui/Button';
+import ProgressBar from '../ui/ProgressBar';
+import Section from '../ui/Section';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+// Enough for all of the viewer's own pairs.
+const INITIAL_PAIR_COUNT = MAX_PARTICIPANTS - 1;
+
+/** Returns `{ key, label, agreement, other }` rows. The viewer's own, with `other`, come first. */
+function listPairRows(session, viewerId) {
+  const rows = session.results.pairs.map(({ userA, userB, agreement }) => {
+    const users = [userA, userB]
+      .filter((id) => id !== viewerId)
+      .map((id) => findParticipant(session, id));
+    const other = users.length === 1 ? users[0] : null;
+    const label = other ? `You & ${formatHandle(other)}` : users.map(formatHandle).join(' & ');
+    return { key: `${userA}-${userB}`, label, agreement, other };
+  });
+  rows.sort((a, b) => (b.agreement ?? -1) - (a.agreement ?? -1));
+  return [...rows.filter((row) => row.other), ...rows.filter((row) => !row.other)];
+}
+
+function PairRow({ row: { label, agreement, other } }) {
+  const navigation = useNavigation();
+  const onPress = other?.handle && (() => navigation.navigate('Match', { userId: other.id }));
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} {...(onPress && { onPress })}>
+      <Text numberOfLines={2} style={styles.label}>
+        {label}
+      </Text>
+      <View aria-hidden style={styles.bar}>
+        <ProgressBar label="Agreement" progress={(agreement ?? 0) / 100} />
+      </View>
+      <Text variant="bodyStrong" align="right" style={styles.percent}>
+        {formatPercent(agreement)}
+      </Text>
+    </Container>
+  );
+}
+
+export default function PairAgreements({ session }) {
+  const rows = listPairRows(session, useAccount().user.id);
+  const [shownCount, setShownCount] = useState(INITIAL_PAIR_COUNT);
+  return (
+    <Section title="Agreement">
+      <View>
+        {rows.slice(0, shownCount).map((row) => (
+          <PairRow key={row.key} row={row} />
+        ))}
+      </View>
+      {rows.length > shownCount && (
+        <Button
+          label={`Show all ${rows.length} pairs`}
+          variant="text"
+          onPress={() => setShownCount(rows.length)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  label: { flex: 1 },
+  bar: { width: '34%' },
+  percent: { minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,17 @@
+import { formatHandle } from '../../utils/format';
+import ProgressBar from '../ui/ProgressBar';
+
+const STATUS_COLORS = { here: 'accent', done: 'love', away: 'muted', dropped: 'muted' };
+
+export default function ParticipantBar({ session, participant, height }) {
+  const { votedCount, status } = participant;
+  const filmCount = session.filmIds.length;
+  return (
+    <ProgressBar
+      label={`${formatHandle(participant)}, ${status}, ${votedCount} of ${filmCount}`}
+      progress={votedCount / filmCount}
+      color={STATUS_COLORS[status]}
+      height={height}
+    />
+  );
+}

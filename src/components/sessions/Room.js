@@ -1,0 +1,120 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findParticipant, VOTE_VERDICTS } from '../../../rules/sessions.js';
+import { useAccount } from '../../context/AccountContext';
+import { useRealtimeEvent } from '../../context/RealtimeContext';
+import { useOpenFilm } from '../../hooks/films/useFilm';
+import { usePosterPrefetch } from '../../hooks/films/usePosterPrefetch';
+import { useEndSession } from '../../hooks/sessions/useSession';
+import { useVoting } from '../../hooks/sessions/useVoting';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { showToast } from '../../services/toasts';
+import { spacing } from '../../theme/tokens';
+import { describeFilm, formatHandle } from '../../utils/format';
+import ConfirmDialog from '../dialogs/ConfirmDialog';
+import PosterBackdrop from '../films/PosterBackdrop';
+import Screen from '../layout/Screen';
+import CardStack from '../stack/CardStack';
+import DetailButton from '../stack/DetailButton';
+import FilmCard from '../stack/FilmCard';
+import SwipeControls from '../stack/SwipeControls';
+import HeaderButton from './HeaderButton';
+import LeaveGuard from './LeaveGuard';
+import ProgressStrip from './ProgressStrip';
+import RoomBanner from './RoomBanner';
+import RoomNotice from './RoomNotice';
+import TallyBar from './TallyBar';
+import WaitingView from './WaitingView';
+
+const VOTE_LABELS = { love: 'Love', hate: 'Hate', skip: 'Not tonight' };
+
+const buildCard = (film) => ({ film, description: describeFilm(film), labels: VOTE_LABELS });
+const renderCard = ({ film }) => <FilmCard film={film} />;
+
+export default function Room({ session, connection }) {
+  const isHost = useAccount().user.id === session.hostId;
+  const isCompact = useIsCompact();
+  const openFilm = useOpenFilm();
+  const ending = useEndSession();
+  const { topIndex, castVote, undoVote } = useVoting(session);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const stackRef = useRef(null);
+  const { films } = session;
+  const cards = useMemo(() => films.map(buildCard), [films]);
+  const topFilm = films[topIndex];
+  const isEnabled = connection.isReady;
+  const endSession = (filmId) => ending.mutate({ sessionId: session.id, filmId });
+
+  usePosterPrefetch(films);
+  useRealtimeEvent('participantDropped', (event) => {
+    const handle = formatHandle(findParticipant(event.session, event.userId));
+    showToast(`${handle} dropped out. Their votes still count.`);
+  });
+
+  return (
+    <Screen
+      title={topFilm ? `Film ${topIndex + 1} of ${films.length}` : 'All done'}
+      actions={
+        isHost && (
+          <HeaderButton
+            label="End"
+            disabled={!isEnabled}
+            onPress={() => setIsConfirmingEnd(true)}
+          />
+        )
+      }
+      backdrop={<PosterBackdrop film={topFilm ?? films.at(-1)} />}
+      banner={<RoomBanner connection={connection} />}
+    >
+      <View style={[styles.content, isCompact && styles.compactContent]}>
+        <ProgressStrip session={session} />
+        <TallyBar tally={session.tally} />
+        <View style={styles.stack}>
+          <CardStack
+            ref={stackRef}
+            cards={cards}
+            topIndex={topIndex}
+            actions={VOTE_VERDICTS}
+            isEnabled={isEnabled}
+            renderCard={renderCard}
+            onSwipe={({ film }, verdict) => castVote(film.id, verdict)}
+            onPress={({ film }) => openFilm(film)}
+          >
+            {topFilm && <DetailButton film={topFilm} />}
+          </CardStack>
+          {!topFilm && <WaitingView session={session} />}
+        </View>
+        <RoomNotice
+          session={session}
+          isEnabled={isEnabled}
+          onEnd={isHost ? endSession : undefined}
+        />
+        <SwipeControls
+          labels={VOTE_LABELS}
+          canSwipe={isEnabled && Boolean(topFilm)}
+          canUndo={isEnabled && topIndex > 0}
+          onSwipe={(verdict) => stackRef.current.swipe(verdict)}
+          onUndo={undoVote}
+        />
+      </View>
+      <LeaveGuard hasVotesLeft={Boolean(topFilm)} onLeave={connection.leave} />
+      <ConfirmDialog
+        isVisible={isConfirmingEnd}
+        title="End for everyone?"
+        message="The results come from the votes so far."
+        confirmLabel="End and see results"
+        cancelLabel={topFilm ? 'Keep swiping' : 'Keep waiting'}
+        isDestructive={false}
+        isLoading={ending.isPending}
+        onConfirm={endSession}
+        onClose={() => setIsConfirmingEnd(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  compactContent: { gap: spacing.xs + spacing.xxs, paddingBottom: spacing.sm },
+  stack: { flex: 1, zIndex: 1 },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../utils/format';
+import ProgressBar from '../ui/ProgressBar';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+export default function TallyBar({ tally: { agreements, clashes } }) {
+  return (
+    <Row>
+      <Text variant="smallStrong" color="love">
+        {agreements} agreed
+      </Text>
+      <View style={styles.bar}>
+        <ProgressBar
+          label="Agreement so far"
+          progress={agreements > 0 ? agreements / (agreements + clashes) : 0}
+          trackColor={clashes > 0 ? 'hate' : 'border'}
+        />
+      </View>
+      <Text variant="smallStrong" color="hate">
+        {formatCount(clashes, 'clash', 'clashes')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { flex: 1 } });

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
+import Screen from '../../components/layout/Screen';
+import DeckOptions from '../../components/sessions/DeckOptions';
+import ParticipantPicker from '../../components/sessions/ParticipantPicker';
+import SessionError from '../../components/sessions/SessionError';
+import Spinner from '../../components/states/Spinner';
+import Button from '../../components/ui/Button';
+import InlineError from '../../components/ui/InlineError';
+import Section from '../../components/ui/Section';
+import Text from '../../components/ui/Text';
+import { useAccount } from '../../context/AccountContext';
+import { usePerson } from '../../hooks/sessions/usePeople';
+import { useCreateSession } from '../../hooks/sessions/useSession';
+import { useIsOnline } from '../../hooks/useIsOnline';
+
+function SessionSetup({ isCouple, inviteeQuery }) {
+  const navigation = useNavigation();
+  const { user } = useAccount();
+  const isOnline = useIsOnline();
+  const creation = useCreateSession(({ id }) => navigation.popTo('Session', { sessionId: id }));
+  const [invitees, setInvitees] = useState(inviteeQuery.data ? [inviteeQuery.data] : []);
+  const [setup, setSetup] = useState({
+    kind: isCouple ? 'couple' : 'friends',
+    source: isCouple ? 'watchlists' : 'feed',
+    genre: user.genres[0],
+    maxRuntime: null,
+    maxRating: null,
+  });
+
+  const footer = (
+    <>
+      <SessionError error={creation.error} />
+      <Button
+        label={invitees.length > 0 ? `Create and invite ${invitees.length}` : 'Create session'}
+        disabled={!isOnline}
+        isLoading={creation.isPending}
+        onPress={() => creation.mutate({ ...setup, inviteeIds: invitees.map(({ id }) => id) })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={isCouple ? 'Couple session' : 'New session'} footer={footer} scrolls>
+      {!isCouple && (
+        <Section title="Who’s watching?">
+          <ParticipantPicker
+            selectedUsers={invitees}
+            onChange={setInvitees}
+            limit={MAX_PARTICIPANTS - 1}
+          />
+          <InlineError message={inviteeQuery.error?.message} />
+          <Text variant="small" color="muted">
+            Anyone else can join with the code that you get next.
+          </Text>
+        </Section>
+      )}
+      <DeckOptions setup={setup} onChange={setSetup} />
+    </Screen>
+  );
+}
+
+/** Takes the optional params `inviteeId`, who starts out selected, and `kind`. */
+export default function NewSessionScreen({ route }) {
+  const { inviteeId, kind } = route.params ?? {};
+  const inviteeQuery = usePerson(inviteeId);
+  if (inviteeId && !inviteeQuery.isFetched) {
+    return (
+      <Screen title="New session">
+        <Spinner subject="the session setup" />
+      </Screen>
+    );
+  }
+  return <SessionSetup isCouple={kind === 'couple'} inviteeQuery={inviteeQuery} />;
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
+import Screen from '../../components/layout/Screen';
+import ParticipantPicker from '../../components/sessions/ParticipantPicker';
+import SessionError from '../../components/sessions/SessionError';
+import QueryView from '../../components/states/QueryView';
+import Button from '../../components/ui/Button';
+import Section from '../../components/ui/Section';
+import { useInviteToSession, useSession } from '../../hooks/sessions/useSession';
+
+export default function SessionInviteScreen({ navigation, route }) {
+  const { sessionId } = route.params;
+  const query = useSession(sessionId);
+  const invitation = useInviteToSession(() => navigation.popTo('Session', { sessionId }));
+  const [invitees, setInvitees] = useState([]);
+
+  const footer = (
+    <>
+      <SessionError error={invitation.error} />
+      <Button
+        label={invitees.length > 1 ? `Send ${invitees.length} invitations` : 'Send invitation'}
+        disabled={invitees.length === 0}
+        isLoading={invitation.isPending}
+        onPress={() => invitation.mutate({ sessionId, inviteeIds: invitees.map(({ id }) => id) })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Invite" footer={footer} scrolls>
+      <QueryView query={query} subject="the session">
+        {({ participants }) => (
+          <Section title="Who else is watching?">
+            <ParticipantPicker
+              selectedUsers={invitees}
+              onChange={setInvitees}
+              limit={MAX_PARTICIPANTS - participants.length}
+              excludedIds={participants.map(({ id }) => id)}
+            />
+          </Section>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
