@@ -1,3 +1,5 @@
-export function createModerationFeature() {
-  return {};
+import { createModerationRoutes } from './routes.js';
+
+export function createModerationFeature(context) {
+  return { routes: createModerationRoutes(context) };
 }
