@@ -1,8 +1,6 @@
+import { MAX_UNREAD_COUNT } from '../../rules/chat.js';
 import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
 import { buildVisibleMessagesSql } from './messageQueries.js';
-
-// Counting stops here, so that a long unread thread costs no more than a short one.
-const MAX_UNREAD_COUNT = 10;
 
 // The threads that user $1 may read: a direct thread goes out of sight with its other user.
 const READABLE_THREADS_SQL = `

@@ -28,10 +28,11 @@ CREATE TABLE messages (
   -- Made on the device, so that a message which is sent twice is stored once.
   client_id uuid,
   text text,
-  photo_url text,
+  photo_url text REFERENCES photos,
   is_hidden boolean NOT NULL DEFAULT false,
   sent_at timestamptz NOT NULL,
   UNIQUE (sender_id, thread_id, client_id),
   CHECK (text IS NOT NULL OR photo_url IS NOT NULL)
 );
 CREATE INDEX ON messages (thread_id, id);
+CREATE INDEX ON messages (photo_url) WHERE photo_url IS NOT NULL;

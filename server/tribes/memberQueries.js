@@ -1,9 +1,10 @@
 import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
 
-/** Returns every member's id, longest-standing first. */
+/** Returns every member's id, longest-standing first. Accounts that are not active come last. */
 export async function listMemberIds(db, tribeId) {
   const { rows } = await db.query(
-    'SELECT user_id FROM tribe_members WHERE tribe_id = $1 ORDER BY join_order',
+    `SELECT user_id FROM tribe_members JOIN users ON users.id = user_id
+     WHERE tribe_id = $1 ORDER BY users.status <> 'active', join_order`,
     [tribeId],
   );
   return rows.map((row) => row.user_id);

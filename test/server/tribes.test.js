@@ -161,6 +161,13 @@ describe('leaving', () => {
     assert.equal((await ben.get(`/tribes/${tribe.id}`)).ownerId, cat.id);
   });
 
+  it('does not pass a Tribe to a suspended member', async () => {
+    const tribe = await createTribe(ana, { members: [cat, ben] });
+    await server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [cat.id]);
+    await leaveTribe(ana, tribe);
+    assert.equal((await ben.get(`/tribes/${tribe.id}`)).ownerId, ben.id);
+  });
+
   it('deletes the Tribe and its chat when all members leave at once', async () => {
     const tribe = await createTribe(ana, { members: [ben, cat] });
     const { id } = await sendMessage(ana, tribe.threadId, 'Bye');

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../context/AccountContext';
+import { spacing } from '../../theme/tokens';
+import { appendUnreadCount, formatSentAt, summarizeMessage } from '../../utils/chatText';
+import { formatHandle } from '../../utils/format';
+import TribeEmblem from '../tribes/TribeEmblem';
+import Avatar from '../ui/Avatar';
+import Badge from '../ui/Badge';
+import ListRow from '../ui/ListRow';
+import Text from '../ui/Text';
+
+export default function ThreadRow({ thread: { user, tribe, lastMessage, unreadCount } }) {
+  const navigation = useNavigation();
+  const viewerId = useAccount().user.id;
+  const title = tribe ? tribe.name : formatHandle(user);
+  const preview = lastMessage ? summarizeMessage(lastMessage, viewerId) : 'No messages';
+
+  function openChat() {
+    if (tribe) navigation.navigate('TribeChat', { tribeId: tribe.id });
+    else navigation.navigate('DirectChat', { userId: user.id });
+  }
+
+  return (
+    <ListRow
+      label={`${appendUnreadCount(title, unreadCount)}. ${preview}`}
+      leading={tribe ? <TribeEmblem tribe={tribe} /> : <Avatar user={user} />}
+      title={title}
+      subtitle={preview}
+      trailing={
+        <View style={styles.status}>
+          {lastMessage && (
+            <Text variant="caption" color={unreadCount > 0 ? 'accent' : 'muted'} align="right">
+              {formatSentAt(lastMessage.sentAt)}
+            </Text>
+          )}
+          <Badge count={unreadCount} />
+        </View>
+      }
+      onPress={openChat}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { maxWidth: '25%', alignItems: 'flex-end', gap: spacing.xs },
+});
