@@ -7,6 +7,25 @@ const databaseSettingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
+const providerSchema = z.object({
+  id: z.string('is required').regex(/^[a-z0-9-]+$/, 'must be a lower-case word, such as google'),
+  name: z.string('is required').min(1),
+  issuer: z.url({
+    protocol: /^https?$/,
+    error: 'must be a URL, such as https://accounts.google.com',
+  }),
+  clientId: z.string('is required').min(1),
+});
+
+function parseJson(text, parseContext) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    parseContext.addIssue(`must be JSON (${error.message})`);
+    return z.NEVER;
+  }
+}
+
 /** The settings that have defaults. */
 export const optionalSettingsSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
@@ -16,6 +35,7 @@ export const optionalSettingsSchema = z.object({
     .optional(),
   TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  OIDC_PROVIDERS: z.string().transform(parseJson).pipe(z.array(providerSchema)).default([]),
 });
 
 const serverSettingsSchema = z.object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { GENRES } from '../genres.js';
+import { photoUrlSchema } from './photos.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MIN_GENRES = 3;
@@ -33,6 +34,13 @@ export const codeLoginSchema = z.object({
     .regex(/^\d{6}$/, CODE_MESSAGE),
 });
 
+export const nonceRequestSchema = z.object({ provider: z.string() });
+
+export const socialLoginSchema = nonceRequestSchema.extend({
+  idToken: z.string(),
+  nonce: z.string(),
+});
+
 export const profileSchema = z.object({
   handle: handleSchema,
   genres: z
@@ -40,4 +48,14 @@ export const profileSchema = z.object({
     .overwrite((genres) => [...new Set(genres)])
     .min(MIN_GENRES, `Pick at least ${MIN_GENRES} genres.`)
     .max(MAX_GENRES, `Pick at most ${MAX_GENRES} genres.`),
+  photoUrl: photoUrlSchema.nullish(),
+  bannerUrl: photoUrlSchema.nullish(),
 });
+
+/** Returns the schema of a deletion request, which the user confirms by typing `ownHandle`. */
+export function createDeletionSchema(ownHandle) {
+  const isOwnHandle = (text) =>
+    handleSchema.safeParse(text).data?.toLowerCase() === ownHandle.toLowerCase();
+  const message = `Type ${ownHandle} to confirm.`;
+  return z.object({ handle: z.string(message).refine(isOwnHandle, message) });
+}

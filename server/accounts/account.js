@@ -1,8 +1,7 @@
 import { AppError } from '../../rules/errors.js';
-import { isUniqueViolation } from '../database/errors.js';
 import { applyTier } from '../people/actions.js';
 import { getPlan } from '../people/plans.js';
-import { findUser, updateUser } from './queries.js';
+import { findPurgeTime, findUser } from './queries.js';
 import { issueToken } from './tokens.js';
 
 /** Returns the User as its owner sees it. */
@@ -15,16 +14,8 @@ export async function getAccount(db, userId, now) {
 export async function completeSignIn(db, userId, now) {
   const user = await getAccount(db, userId, now);
   if (user.status === 'suspended') throw new AppError('account_suspended');
-  if (user.status === 'deletionPending') throw new AppError('deletion_pending');
-  return { token: await issueToken(db, userId, now), user };
-}
-
-export async function updateProfile({ db, clock }, userId, changes) {
-  try {
-    await updateUser(db, userId, changes);
-  } catch (error) {
-    if (!isUniqueViolation(error, 'users_handle_key')) throw error;
-    throw new AppError('handle_taken', undefined, { field: 'handle' });
+  if (user.status === 'deletionPending') {
+    throw new AppError('deletion_pending', undefined, { purgeAt: await findPurgeTime(db, userId) });
   }
-  return getAccount(db, userId, clock.now());
+  return { token: await issueToken(db, userId, now), user };
 }

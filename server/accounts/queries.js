@@ -21,7 +21,7 @@ export async function deleteSignInCode(db, email) {
   await db.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
 }
 
-/** Returns the id of the user with this address, whom it creates if there is none. */
+/** Returns the id of the user with `email`. Creates one if there is none, or `email` is null. */
 export async function upsertUserByEmail(db, email, now) {
   const { rows } = await db.query(
     `INSERT INTO users (email, created_at) VALUES ($1, $2)
@@ -42,11 +42,25 @@ export async function findUser(db, userId) {
   return rows[0];
 }
 
-export async function updateUser(db, userId, { handle, genres }) {
+/** An undefined field keeps its value, and null clears a photo. */
+export async function updateUser(db, userId, { handle, genres, photoUrl, bannerUrl }) {
   await db.query(
-    'UPDATE users SET handle = coalesce($2, handle), genres = coalesce($3, genres) WHERE id = $1',
-    [userId, handle, genres],
+    `UPDATE users SET
+       handle = coalesce($2, handle),
+       genres = coalesce($3, genres),
+       photo_url = CASE WHEN $4 THEN $5 ELSE photo_url END,
+       banner_url = CASE WHEN $6 THEN $7 ELSE banner_url END
+     WHERE id = $1`,
+    [userId, handle, genres, photoUrl !== undefined, photoUrl, bannerUrl !== undefined, bannerUrl],
   );
+}
+
+export async function findPurgeTime(db, userId) {
+  const { rows } = await db.query(
+    'SELECT purge_at AS "purgeAt" FROM deletion_requests WHERE user_id = $1',
+    [userId],
+  );
+  return rows[0]?.purgeAt;
 }
 
 export async function insertToken(db, { userId, tokenHash, expiresAt }) {
@@ -84,5 +98,6 @@ export async function deleteTokens(db, userId, tokenId) {
 
 export async function deleteExpiredCredentials(db, now) {
   await db.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
+  await db.query('DELETE FROM sign_in_nonces WHERE expires_at <= $1', [now]);
   await db.query('DELETE FROM tokens WHERE expires_at <= $1', [now]);
 }

@@ -2,7 +2,8 @@ import { Router } from 'express';
 import { profileSchema } from '../../rules/schemas/accounts.js';
 import { runTransaction } from '../database/pool.js';
 import { parseInput } from '../platform/parseInput.js';
-import { getAccount, updateProfile } from './account.js';
+import { getAccount } from './account.js';
+import { updateProfile } from './profile.js';
 import { revokeTokens } from './tokens.js';
 
 const profileChangesSchema = profileSchema.partial();

@@ -1,9 +1,15 @@
 import { Router } from 'express';
-import { codeLoginSchema, codeRequestSchema } from '../../rules/schemas/accounts.js';
+import {
+  codeLoginSchema,
+  codeRequestSchema,
+  socialLoginSchema,
+} from '../../rules/schemas/accounts.js';
 import { MINUTE_MS } from '../../rules/time.js';
 import { parseInput } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { createEmailSignIn } from './emailSignIn.js';
+import { createSocialSignInRoutes } from './social/routes.js';
+import { createSocialSignIn } from './social/socialSignIn.js';
 
 // Leaves room for a crowd behind one network address. The tight limits are per email address.
 const NETWORK_ADDRESS_LIMIT = { limit: 1000, windowMs: 10 * MINUTE_MS };
@@ -11,10 +17,14 @@ const NETWORK_ADDRESS_LIMIT = { limit: 1000, windowMs: 10 * MINUTE_MS };
 export function createSignInRoutes(context) {
   const router = Router();
   const emailSignIn = createEmailSignIn(context);
+  const socialSignIn = createSocialSignIn(context);
   const addressLimit = createLocalRateLimit(NETWORK_ADDRESS_LIMIT);
 
   router.get('/config', (_request, response) => {
-    response.json({ publicUrl: context.settings.PUBLIC_URL ?? null });
+    response.json({
+      publicUrl: context.settings.PUBLIC_URL ?? null,
+      providers: socialSignIn.listProviders(),
+    });
   });
 
   router.use('/auth', async (request, _response, next) => {
@@ -28,9 +38,14 @@ export function createSignInRoutes(context) {
     response.json({ email });
   });
 
-  router.post('/auth/login', async (request, response) => {
-    response.json(await emailSignIn.signInWithCode(parseInput(codeLoginSchema, request.body)));
+  router.post('/auth/login', async ({ body }, response) => {
+    const login = body?.provider
+      ? await socialSignIn.signInWithIdToken(parseInput(socialLoginSchema, body))
+      : await emailSignIn.signInWithCode(parseInput(codeLoginSchema, body));
+    response.json(login);
   });
+
+  router.use(createSocialSignInRoutes(socialSignIn));
 
   return router;
 }

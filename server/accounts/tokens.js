@@ -4,16 +4,20 @@ import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { publishNotification } from '../realtime/notificationListener.js';
 import { deleteTokens, findUserByToken, insertToken, listExistingTokenIds } from './queries.js';
 
-const TOKEN_BYTES = 32;
+const SECRET_BYTES = 32;
 const TOKEN_LIFETIME_MS = 365 * DAY_MS;
 const REVOCATION_CHANNEL = 'token_revocations';
+
+export function generateSecret() {
+  return randomBytes(SECRET_BYTES).toString('base64url');
+}
 
 export function hashSecret(secret) {
   return createHash('sha256').update(secret).digest();
 }
 
 export async function issueToken(db, userId, now) {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = generateSecret();
   const expiresAt = addMilliseconds(now, TOKEN_LIFETIME_MS);
   await insertToken(db, { userId, tokenHash: hashSecret(token), expiresAt });
   return token;

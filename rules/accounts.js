@@ -1,0 +1,5 @@
+/** The time between a deletion request and the purge. */
+export const PURGE_DELAY_DAYS = 7;
+
+/** Where the server sends a provider's answer, for each kind of client. See `scheme` in app.json. */
+export const SIGN_IN_RETURN_URLS = { web: '/app/sign-in', native: 'thumbwar://app/sign-in' };
