@@ -9,3 +9,7 @@ export const revokeToken = (api) => api.post('/auth/logout');
 export const fetchAccount = (api) => api.get('/me');
 
 export const updateProfile = (api, changes) => api.patch('/me', changes);
+
+export const requestNonce = (api, provider) => api.post('/auth/nonce', { provider });
+
+export const requestDeletion = (api, confirmation) => api.post('/me/deletion', confirmation);

@@ -1,19 +1,32 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { codeLoginSchema } from '../../../rules/schemas/accounts.js';
-import { useRequestCode, useSignIn } from '../../hooks/account/useSignIn';
+import { useRequestCode } from '../../hooks/account/useSignIn';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import Button from '../ui/Button';
 import FormField from '../ui/FormField';
 import InlineError from '../ui/InlineError';
 import Row from '../ui/Row';
 
-export default function CodeForm({ email, onChangeEmail }) {
+export default function CodeForm({ email, onCredentials, onChangeEmail }) {
   const resend = useRequestCode();
-  const signIn = useSignIn();
   const form = useSchemaForm({
     schema: codeLoginSchema,
     defaultValues: { email, code: '' },
-    onSubmit: signIn.mutateAsync,
+    onSubmit: onCredentials,
   });
+
+  // Each request uses up one of the code's tries.
+  function submitCode() {
+    if (!form.isSubmitting) form.submit();
+  }
+
+  const typedText = useWatch({ control: form.control, name: 'code' });
+  const { data: completeCode } = codeLoginSchema.shape.code.safeParse(typedText);
+  const onCodeComplete = useEffectEvent(submitCode);
+  useEffect(() => {
+    if (completeCode) onCodeComplete();
+  }, [completeCode]);
 
   return (
     <>
@@ -25,10 +38,10 @@ export default function CodeForm({ email, onChangeEmail }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submitCode}
       />
       <InlineError message={form.formError ?? resend.error?.message} />
-      <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button label="Sign in" isLoading={form.isSubmitting} onPress={submitCode} />
       <Row justify="center" gap="xxs" wrap>
         <Button
           label="Resend code"

@@ -1,10 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { uploadPhoto } from '../../api/photos';
 import { useApi } from '../../context/AccountContext';
 import { compressPhoto } from '../../services/photos/compressPhoto';
 import { createFormFile } from '../../services/photos/formFile';
 import { pickImage } from '../../services/photos/pickImage';
 import { usePhotoAccess } from './usePhotoAccess';
+
+const UPLOAD_KEY = ['photoUpload'];
+
+export function useIsUploadingPhoto() {
+  return useIsMutating({ mutationKey: UPLOAD_KEY }) > 0;
+}
 
 /**
  * `choosePhoto()` asks for library access, opens the picker, then compresses and uploads the choice
@@ -15,6 +21,7 @@ export function usePhotoUpload({ onUploaded }) {
   const { isAccessRefused, requestAccess } = usePhotoAccess();
 
   const upload = useMutation({
+    mutationKey: UPLOAD_KEY,
     mutationFn: async (image) => uploadPhoto(api, await createFormFile(await compressPhoto(image))),
     onSuccess: ({ url }) => onUploaded(url),
     meta: { showsErrorInline: true },

@@ -1,23 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import CodeForm from '../../components/account/CodeForm';
-import EmailForm from '../../components/account/EmailForm';
+import InvitationNotice from '../../components/account/InvitationNotice';
+import SignInOptions from '../../components/account/SignInOptions';
 import PosterFan from '../../components/films/PosterFan';
 import Logo from '../../components/layout/Logo';
 import Screen from '../../components/layout/Screen';
 import Text from '../../components/ui/Text';
-import { useServices } from '../../context/ServicesContext';
-import { usePendingEmail } from '../../hooks/account/useSignIn';
 import { SAMPLE_POSTERS } from '../../theme/samplePosters';
 import { spacing } from '../../theme/tokens';
 
 const POSTERS = [SAMPLE_POSTERS.alien, SAMPLE_POSTERS.jaws, SAMPLE_POSTERS.barbie];
 
 export default function WelcomeScreen() {
-  const { SignInFooter } = useServices();
-  const [email, setEmail] = usePendingEmail();
-
   return (
     <Screen title={<Logo />} scrolls>
+      <InvitationNotice />
       <View style={styles.posters}>
         <PosterFan sources={POSTERS} />
       </View>
@@ -31,9 +27,7 @@ export default function WelcomeScreen() {
         </Text>
       </View>
       <View style={styles.group}>
-        {email === null && <EmailForm onCodeSent={setEmail} />}
-        {Boolean(email) && <CodeForm email={email} onChangeEmail={() => setEmail(null)} />}
-        {SignInFooter && <SignInFooter email={email} />}
+        <SignInOptions />
       </View>
     </Screen>
   );
