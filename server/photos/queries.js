@@ -41,3 +41,18 @@ export async function clearProfilePhotos(db, urls) {
   );
   return rows.map((row) => row.id);
 }
+
+/** Skips a photo that a running request has locked in order to use it. */
+export async function deleteUnusedPhotos(db, uploadedBefore) {
+  await db.query(
+    `DELETE FROM photos WHERE url IN (
+       SELECT url FROM photos
+       WHERE created_at < $1
+         AND NOT EXISTS (SELECT FROM users WHERE photo_url = photos.url)
+         AND NOT EXISTS (SELECT FROM users WHERE banner_url = photos.url)
+         AND NOT EXISTS (SELECT FROM messages WHERE photo_url = photos.url)
+       FOR UPDATE SKIP LOCKED
+     )`,
+    [uploadedBefore],
+  );
+}

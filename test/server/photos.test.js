@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../../rules/photos.js';
-import { hidePhotos } from '../../server/photos/actions.js';
+import { DAY_MS, HOUR_MS } from '../../rules/time.js';
+import { runTransaction } from '../../server/database/pool.js';
+import { hidePhotos, requireOwnPhoto } from '../../server/photos/actions.js';
+import { openDirectThread, sendMessage } from '../support/chat.js';
 import { createPicture, fetchPhotoStatus, uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -118,5 +121,42 @@ describe('GET /photos/:name', () => {
     const url = await uploadPhoto(user);
     await hidePhotos(server.db, [url]);
     assert.equal(await fetchPhotoStatus(server, url), 404);
+  });
+});
+
+describe('the cleanup of uploads', () => {
+  it('keeps an unused upload for a day', async () => {
+    const url = await uploadPhoto(user);
+    await server.advanceTime(23 * HOUR_MS);
+    assert.equal(await fetchPhotoStatus(server, url), 200);
+    await server.advanceTime(HOUR_MS);
+    assert.equal(await fetchPhotoStatus(server, url), 404);
+  });
+
+  it('keeps an avatar, a banner and the photo of a message', async () => {
+    const urls = [await uploadPhoto(user), await uploadPhoto(user), await uploadPhoto(user)];
+    await server.grantProduct(user, 'premium');
+    await user.patch('/me', { photoUrl: urls[0], bannerUrl: urls[1] });
+    const threadId = await openDirectThread(server, user, await server.signUp());
+    await sendMessage(user, threadId, { photoUrl: urls[2] });
+
+    await server.advanceTime(DAY_MS);
+    for (const url of urls) assert.equal(await fetchPhotoStatus(server, url), 200);
+  });
+
+  it('deletes an avatar that was replaced', async () => {
+    const { photoUrl } = await user.patch('/me', { photoUrl: await uploadPhoto(user) });
+    await user.patch('/me', { photoUrl: await uploadPhoto(user) });
+    await server.advanceTime(DAY_MS);
+    assert.equal(await fetchPhotoStatus(server, photoUrl), 404);
+  });
+
+  it('keeps a photo that a running request is about to use', async () => {
+    const url = await uploadPhoto(user);
+    await runTransaction(server.db, async (db) => {
+      await requireOwnPhoto(db, user.id, url);
+      await server.advanceTime(DAY_MS);
+    });
+    assert.equal(await fetchPhotoStatus(server, url), 200);
   });
 });

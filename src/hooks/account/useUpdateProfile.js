@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { updateProfile } from '../../api/account';
 import { useAccount } from '../../context/AccountContext';
 
-export function useUpdateProfile({ showsErrorInline = true } = {}) {
+export function useUpdateProfile() {
   const { api, setUser } = useAccount();
   const queryClient = useQueryClient();
   return useMutation({
@@ -10,7 +10,9 @@ export function useUpdateProfile({ showsErrorInline = true } = {}) {
     onSuccess(user) {
       queryClient.setQueryData(['account'], user);
       setUser(user);
+      // Takes, messages and member lists show the handle and the photo too.
+      queryClient.invalidateQueries();
     },
-    meta: { showsErrorInline },
+    meta: { showsErrorInline: true },
   });
 }
