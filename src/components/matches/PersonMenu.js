@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useBlockUser } from '../../hooks/matches/useBlocks';
 import { showToast } from '../../services/toasts';
 import { formatHandle } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import MenuButton from '../dialogs/MenuButton';
+import ReportDialog from '../moderation/ReportDialog';
 
 /** The header menu of a screen about one person. Blocking them leaves that screen. */
 export default function PersonMenu({ user }) {
@@ -24,7 +26,16 @@ export default function PersonMenu({ user }) {
       <MenuButton
         label={`More about ${handle}`}
         title={handle}
-        items={[{ label: 'Block', icon: Ban, onPress: () => setOpenDialog('block') }]}
+        items={[
+          { label: 'Report', icon: Flag, onPress: () => setOpenDialog('report') },
+          { label: 'Block', icon: Ban, onPress: () => setOpenDialog('block') },
+        ]}
+      />
+      <ReportDialog
+        isVisible={openDialog === 'report'}
+        targetType="user"
+        targetId={user.id}
+        onClose={() => setOpenDialog(null)}
       />
       <ConfirmDialog
         isVisible={openDialog === 'block'}

@@ -7,9 +7,10 @@ export default function CardOverlay({ motion: { dragX, dragY }, children }) {
   const animatedStyle = useAnimatedStyle(() => ({
     transform: getDragTransform(dragX.get(), dragY.get()),
   }));
-  return <Animated.View style={[styles.overlay, animatedStyle]}>{children}</Animated.View>;
+  // In a browser, Reanimated passes 'box-none' on only as a prop, not as a style.
+  return (
+    <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
-
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});

@@ -10,6 +10,7 @@ import SwipeControls from '../../components/stack/SwipeControls';
 import OfflineBanner from '../../components/states/OfflineBanner';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
+import VaultButton from '../../components/vault/VaultButton';
 import { useWaitingSwipeCount } from '../../context/SwipeQueueContext';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { sizes, spacing } from '../../theme/tokens';
@@ -32,11 +33,14 @@ export default function FeedScreen({ navigation }) {
     <Screen
       title={<Logo />}
       actions={
-        <IconButton
-          icon={Search}
-          label="Search films"
-          onPress={() => navigation.navigate('Search')}
-        />
+        <>
+          <IconButton
+            icon={Search}
+            label="Search films"
+            onPress={() => navigation.navigate('Search')}
+          />
+          <VaultButton />
+        </>
       }
       backdrop={<PosterBackdrop film={topCard?.film} />}
       banner={<QueueBanner />}

@@ -6,6 +6,7 @@ import PosterBackdrop from '../../components/films/PosterBackdrop';
 import VerdictSplit from '../../components/films/VerdictSplit';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/states/QueryView';
+import FilmTakes from '../../components/takes/FilmTakes';
 import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
 import Section from '../../components/ui/Section';
@@ -59,6 +60,7 @@ export default function FilmScreen({ route }) {
                 </QueryView>
               </Panel>
             </Section>
+            <FilmTakes filmId={film.id} />
           </>
         )}
       </QueryView>

@@ -7,6 +7,7 @@ import PairSummary from '../../components/matches/PairSummary';
 import PersonMenu from '../../components/matches/PersonMenu';
 import ProfileHeader from '../../components/profile/ProfileHeader';
 import QueryView from '../../components/states/QueryView';
+import PinnedTake from '../../components/takes/PinnedTake';
 import Button from '../../components/ui/Button';
 import Row from '../../components/ui/Row';
 import Section from '../../components/ui/Section';
@@ -38,6 +39,12 @@ export default function MatchScreen({ navigation, route }) {
   const footer = (
     <Row>
       <Button
+        label="Message"
+        variant="secondary"
+        onPress={() => navigation.navigate('DirectChat', { userId })}
+        style={styles.footerButton}
+      />
+      <Button
         label="Start session"
         onPress={() => navigation.navigate('NewSession', { inviteeId: userId })}
         style={styles.footerButton}
@@ -57,6 +64,7 @@ export default function MatchScreen({ navigation, route }) {
           <>
             <ProfileHeader user={pair.user} />
             <PairSummary pair={pair} />
+            <PinnedTake user={pair.user} />
             <WatchTogether suggestions={pair.watchTogether} />
             {pair.insights ? (
               <Insights insights={pair.insights} user={pair.user} />

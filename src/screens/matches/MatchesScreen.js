@@ -1,3 +1,4 @@
+import ConversationsButton from '../../components/chat/ConversationsButton';
 import Screen from '../../components/layout/Screen';
 import NoMatches from '../../components/matches/NoMatches';
 import ScoreRing from '../../components/matches/ScoreRing';
@@ -35,7 +36,7 @@ function MatchRow({ match: { user, score, overlap, isNew }, onPress }) {
 export default function MatchesScreen({ navigation }) {
   const query = useMatches();
   return (
-    <Screen title="Matches">
+    <Screen title="Matches" actions={<ConversationsButton />}>
       <QueryList
         query={query}
         subject="your matches"

@@ -1,4 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import Screen from '../../components/layout/Screen';
 import ProfileHeader from '../../components/profile/ProfileHeader';
 import QueryList from '../../components/states/QueryList';
 import StatusMessage from '../../components/states/StatusMessage';
+import PinnedTake from '../../components/takes/PinnedTake';
 import IconButton from '../../components/ui/IconButton';
 import Section from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
@@ -50,11 +52,18 @@ export default function MyProfileScreen({ navigation }) {
     <Screen
       title="Profile"
       actions={
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            icon={Pencil}
+            label="Edit profile"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <QueryList
@@ -63,6 +72,7 @@ export default function MyProfileScreen({ navigation }) {
         header={
           <View style={styles.header}>
             <ProfileHeader user={user} />
+            <PinnedTake user={user} />
             <Section title="Watchlist" />
           </View>
         }

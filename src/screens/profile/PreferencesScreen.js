@@ -2,6 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import Crown from 'lucide-react-native/icons/crown';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import Screen from '../../components/layout/Screen';
 import SettingsLink from '../../components/profile/SettingsLink';
 import Button from '../../components/ui/Button';
@@ -34,10 +36,14 @@ export default function PreferencesScreen() {
       <Section title="Thumbwar">
         <SettingsLink icon={Crown} title="Subscription" screen="Subscription" />
         <SettingsLink icon={Ban} title="Blocked users" screen="BlockList" />
+        {user.isModerator && (
+          <SettingsLink icon={ShieldCheck} title="Moderation" screen="Moderation" />
+        )}
         <SettingsLink icon={Info} title="Credits" screen="Credits" />
       </Section>
       <Section title="Account">
         {Boolean(user.email) && <Text color="muted">{user.email}</Text>}
+        <SettingsLink icon={Trash} title="Delete my data" screen="DeleteAccount" />
         <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut} />
       </Section>
     </Screen>
