@@ -1,10 +1,14 @@
 import { expect } from '@playwright/test';
 
-const MOVE_EVENT_COUNT = 8;
-
 /** The stack's label is its top card's description, which starts with the title. */
 export function getCardStack(page) {
   return page.getByRole('group').and(page.getByTestId('card-stack'));
+}
+
+/** Returns the top card's title, or "Ad". */
+export async function readTopTitle(page) {
+  const description = await getCardStack(page).getAttribute('aria-label');
+  return description.match(/^(Ad(?=\. )|.*?(?=\. \d{4}[,.]))/)[0];
 }
 
 export async function expectTopCard(page, title) {
@@ -28,10 +32,10 @@ export async function touchCard(page) {
 
   return {
     /** Moves on to `x` and `y` from where the finger went down. */
-    async moveTo({ x = 0, y = 0, durationMs = 200 }) {
-      for (let step = 1; step <= MOVE_EVENT_COUNT; step += 1) {
-        const progress = step / MOVE_EVENT_COUNT;
-        timestamp += durationMs / 1000 / MOVE_EVENT_COUNT;
+    async moveTo({ x = 0, y = 0, durationMs = 200, eventCount = 8 }) {
+      for (let step = 1; step <= eventCount; step += 1) {
+        const progress = step / eventCount;
+        timestamp += durationMs / 1000 / eventCount;
         await dispatch('touchMove', [
           {
             x: start.x + offset.x + (x - offset.x) * progress,

@@ -1,0 +1,56 @@
+import { dragCard, expectTopCard, getCardStack } from './support/cardStack.js';
+import { listStoredSwipes, openFeed, pressKeyRepeatedly } from './support/feed.js';
+import { expect, test } from './support/fixtures.js';
+import { expectNoSeriousAxeFindings, getButton, getVisibleText } from './support/locators.js';
+
+async function swipeToFirstAd(fixtures) {
+  const feed = await openFeed(fixtures);
+  await pressKeyRepeatedly(feed.page, 'ArrowRight', 15);
+  await expectTopCard(feed.page, 'Ad');
+  return feed;
+}
+
+test('the count towards an ad survives a restart', async ({ server, openApp }) => {
+  const { page, films } = await openFeed({ server, openApp });
+  await pressKeyRepeatedly(page, 'ArrowDown', 9);
+  await page.reload();
+  await expectTopCard(page, films[9].title);
+  await pressKeyRepeatedly(page, 'ArrowDown', 6);
+  await expectTopCard(page, 'Ad');
+});
+
+test('an ad records nothing, and undo passes over it', async ({ server, openApp }) => {
+  const { page, user, films } = await swipeToFirstAd({ server, openApp });
+  await dragCard(page, { y: -180 });
+  await getButton(page, 'Undo').click();
+  await expectTopCard(page, films[14].title);
+  await expect.poll(() => listStoredSwipes(server, user)).toHaveLength(14);
+});
+
+test('an ad opens its plan, which the production build cannot sell', async ({
+  server,
+  openApp,
+}) => {
+  const { page } = await swipeToFirstAd({ server, openApp });
+  await expectNoSeriousAxeFindings(page);
+  await getButton(page, 'See Couple Pass').click();
+  await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Couple Pass');
+  await expect(getVisibleText(page, 'Plans can’t be bought in this build.')).toBeVisible();
+  await expect(getButton(page, /^Get /)).toHaveCount(0);
+});
+
+test.describe('with a billing service', () => {
+  test.use({ build: 'dev' });
+
+  test('a purchase removes the ad that is on top', async ({ server, openApp }) => {
+    const { page, user } = await swipeToFirstAd({ server, openApp });
+    await getButton(page, 'See Couple Pass').click();
+    await getButton(page, 'Get Couple Pass').click();
+    await expect(getVisibleText(page, 'Couple Pass is active')).toBeVisible();
+    await getButton(page, 'Back').click();
+
+    await expect(getCardStack(page)).not.toHaveAccessibleName(/^Ad\. /);
+    await dragCard(page, { x: 180 });
+    await expect.poll(() => listStoredSwipes(server, user)).toHaveLength(16);
+  });
+});
