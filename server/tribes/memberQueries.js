@@ -20,11 +20,12 @@ export async function listAudienceIds(db, tribeId) {
   return rows.map((row) => row.user_id);
 }
 
+/** The owner sees every member, or a member could escape removal by blocking the owner. */
 export async function listVisibleMembers(db, viewerId, tribeId) {
   const { rows } = await db.query(
     `SELECT ${buildUserSummarySql('users')} AS user
-     FROM tribe_members JOIN users ON users.id = user_id
-     WHERE tribe_id = $2 AND ${buildVisibleSql('users', '$1')}
+     FROM tribe_members JOIN users ON users.id = user_id JOIN tribes ON tribes.id = tribe_id
+     WHERE tribe_id = $2 AND (tribes.owner_id = $1 OR ${buildVisibleSql('users', '$1')})
      ORDER BY join_order`,
     [viewerId, tribeId],
   );

@@ -143,6 +143,13 @@ describe('removing a member', () => {
     assert.equal((await joinTribe(ben, tribe)).isMember, true);
   });
 
+  it('stays possible after they block the owner, who still sees them listed', async () => {
+    const tribe = await createTribe(ana, { members: [ben] });
+    await ben.put(`/blocks/${ana.id}`);
+    assert.deepEqual((await ana.get(`/tribes/${tribe.id}`)).memberIds, [ana.id, ben.id]);
+    await assert.doesNotReject(ana.delete(`/tribes/${tribe.id}/members/${ben.id}`));
+  });
+
   it('is refused for the owner', async () => {
     const tribe = await createTribe(ana);
     await assert.rejects(ana.delete(`/tribes/${tribe.id}/members/${ana.id}`), { status: 400 });

@@ -82,6 +82,7 @@ export default function Composer({ threadId }) {
 const useStyles = createStyleHook((colors) => ({
   composer: {
     gap: spacing.sm,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

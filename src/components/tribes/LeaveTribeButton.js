@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useLeaveTribe } from '../../hooks/tribes/useTribeMutations';
-import ConfirmedAction from './ConfirmedAction';
+import ConfirmButton from './ConfirmButton';
 
 function describeConsequence(tribe, isOwner) {
   if (tribe.memberCount === 1)
@@ -17,7 +17,7 @@ export default function LeaveTribeButton({ tribe, isOwner }) {
     onLeft: () => navigation.navigate('Tabs', { screen: 'Tribes' }, { pop: true }),
   });
   return (
-    <ConfirmedAction
+    <ConfirmButton
       icon={LogOut}
       label="Leave Tribe"
       title={`Leave ${tribe.name}?`}

@@ -8,12 +8,12 @@ import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
-import ConfirmedAction from './ConfirmedAction';
+import ConfirmButton from './ConfirmButton';
 
 function RemoveMemberButton({ tribe, member }) {
   const label = `Remove ${formatHandle(member)}`;
   return (
-    <ConfirmedAction
+    <ConfirmButton
       icon={UserMinus}
       label={label}
       title={`${label}?`}

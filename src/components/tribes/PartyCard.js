@@ -9,7 +9,7 @@ import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import ConfirmedAction from './ConfirmedAction';
+import ConfirmButton from './ConfirmButton';
 import PartyRsvps from './PartyRsvps';
 
 export default function PartyCard({ party, members, canCancel }) {
@@ -32,7 +32,7 @@ export default function PartyCard({ party, members, canCancel }) {
           </View>
         </Touchable>
         {canCancel && (
-          <ConfirmedAction
+          <ConfirmButton
             icon={CalendarX}
             label={`Cancel the party for ${film.title}`}
             title="Cancel this watch party?"

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { useSendRsvp } from '../../hooks/tribes/useTribeMutations';
+import { spacing } from '../../theme/tokens';
 import { formatHandle } from '../../utils/format';
 import InlineError from '../ui/InlineError';
 import RadioChips from '../ui/RadioChips';
@@ -27,7 +28,10 @@ export default function PartyRsvps({ party, members }) {
   const { user } = useAccount();
   const rsvp = useSendRsvp();
   return (
-    <>
+    <View style={styles.rsvps}>
+      <Text variant="smallStrong" color="muted" aria-hidden>
+        Are you coming?
+      </Text>
       <RadioChips
         label={`Are you coming to ${party.film.title}?`}
         options={OPTIONS}
@@ -35,20 +39,15 @@ export default function PartyRsvps({ party, members }) {
         onChange={(answer) => rsvp.mutate({ party, answer })}
       />
       <InlineError message={rsvp.error?.message} />
-      <View>
-        {Object.keys(party.rsvps).length === 0 && (
-          <Text variant="small" color="muted">
-            Are you coming? Be the first to answer.
-          </Text>
-        )}
-        {OPTIONS.map(({ value, label }) => (
-          <Respondents
-            key={value}
-            label={label}
-            users={members.filter(({ id }) => party.rsvps[id] === value)}
-          />
-        ))}
-      </View>
-    </>
+      {OPTIONS.map(({ value, label }) => (
+        <Respondents
+          key={value}
+          label={label}
+          users={members.filter(({ id }) => party.rsvps[id] === value)}
+        />
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ rsvps: { gap: spacing.sm } });

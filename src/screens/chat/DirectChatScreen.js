@@ -8,7 +8,8 @@ import { formatHandle } from '../../utils/format';
 
 export default function DirectChatScreen({ route }) {
   const query = useDirectThread(route.params.userId);
-  const user = query.data?.user;
+  // After a block the cache still holds the thread, but its menu no longer applies.
+  const user = query.error?.code === 'not_found' ? undefined : query.data?.user;
   return (
     <Screen
       title={user ? formatHandle(user) : 'Chat'}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { MAX_TRIBE_MEMBERS } from '../../../rules/tribes.js';
+import Screen from '../../components/layout/Screen';
+import ParticipantPicker from '../../components/sessions/ParticipantPicker';
+import QueryView from '../../components/states/QueryView';
+import Button from '../../components/ui/Button';
+import InlineError from '../../components/ui/InlineError';
+import Section from '../../components/ui/Section';
+import { useInviteToTribe } from '../../hooks/tribes/useTribeMutations';
+import { useTribe } from '../../hooks/tribes/useTribes';
+import { showToast } from '../../services/toasts';
+import { formatCount } from '../../utils/format';
+
+export default function TribeInviteScreen({ navigation, route }) {
+  const { tribeId } = route.params;
+  const query = useTribe(tribeId);
+  const [invitees, setInvitees] = useState([]);
+  const invitation = useInviteToTribe({
+    onInvited() {
+      showToast(`${formatCount(invitees.length, 'invitation')} sent`);
+      navigation.popTo('Tribe', { tribeId });
+    },
+  });
+
+  const footer = (
+    <>
+      <InlineError message={invitation.error?.message} />
+      <Button
+        label={invitees.length > 1 ? `Send ${invitees.length} invitations` : 'Send invitation'}
+        disabled={invitees.length === 0}
+        isLoading={invitation.isPending}
+        onPress={() => invitation.mutate({ tribeId, inviteeIds: invitees.map(({ id }) => id) })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Invite" footer={footer} scrolls>
+      <QueryView query={query} subject="this Tribe">
+        {(tribe) => (
+          <Section title={`Who should join ${tribe.name}?`}>
+            <ParticipantPicker
+              selectedUsers={invitees}
+              onChange={setInvitees}
+              limit={MAX_TRIBE_MEMBERS - tribe.memberCount}
+              excludedIds={tribe.memberIds}
+            />
+          </Section>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
