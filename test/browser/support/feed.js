@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
+import { OPENING_FILM_COUNT } from '../../../rules/feed.js';
 import { getCardStack } from './cardStack.js';
-
-const OPENING_FILM_COUNT = 15;
 
 /** Opens the Feed of `user`, or of a new user, and waits for its first card. */
 export async function openFeed({ server, openApp }, options = {}) {

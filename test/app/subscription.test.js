@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from './support/renderApp';
+import { buildUser } from './support/samples';
+
+const PREMIUM_USER = buildUser({ tier: 'premium', premiumExpiresAt: '2030-01-01T12:00:00Z' });
+
+/** Opens the Subscription screen with a BillingService whose calls all end in `result`. */
+function renderSubscription(result) {
+  const billing = {
+    getProducts: async () => [{ id: 'premium', price: '£1' }],
+    purchase: async () => result,
+    restore: async () => result,
+  };
+  return renderApp({ path: '/app/subscription', services: { createBilling: () => billing } });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('the Subscription screen', () => {
+  it('says that a cancelled purchase cost nothing', async () => {
+    await renderSubscription({ status: 'cancelled' });
+    await pressButton('Get Premium');
+    expect(await screen.findByText('Cancelled. You weren’t charged.')).toBeOnTheScreen();
+  });
+
+  it('shows why a purchase failed', async () => {
+    await renderSubscription({ status: 'failed', message: 'Your card was declined.' });
+    await pressButton('Get Premium');
+    expect(await screen.findByText('Your card was declined.')).toBeOnTheScreen();
+  });
+
+  it("shows a restored plan from the server's account", async () => {
+    const { rest } = await renderSubscription({ status: 'purchased' });
+    await screen.findByRole('button', { name: 'Get Premium' });
+    rest.routes['GET /me'] = PREMIUM_USER;
+    await pressButton('Restore purchases');
+    expect(await screen.findByText(/^Premium is active until/)).toBeOnTheScreen();
+  });
+});
