@@ -74,7 +74,7 @@ export default [
     },
   },
   {
-    files: ['*.config.js', 'server/**', 'dev/**', 'test/**', 'bench/**'],
+    files: ['*.config.js', '.ci/**', 'server/**', 'dev/**', 'test/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },

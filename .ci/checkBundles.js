@@ -1,0 +1,22 @@
+// Fails if an export's source maps name a file of dev/, test/ or bench/.
+// Usage: node .ci/checkBundles.js EXPORT_DIRECTORY
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const UNSHIPPED_SOURCE_PATTERN = /^\/?(dev|test|bench)\//;
+
+async function listSources(directory) {
+  const mapNames = (await readdir(directory)).filter((name) => name.endsWith('.map'));
+  const maps = await Promise.all(mapNames.map((name) => readFile(path.join(directory, name))));
+  return maps.flatMap((json) => JSON.parse(json).sources);
+}
+
+for (const platform of ['ios', 'android', 'web']) {
+  const sources = await listSources(path.join(process.argv[2], '_expo/static/js', platform));
+  // Proves that the maps spell paths as the pattern expects.
+  assert.ok(sources.includes('/App.js'), `The ${platform} source maps do not list /App.js.`);
+  const unshippedSources = sources.filter((source) => UNSHIPPED_SOURCE_PATTERN.test(source));
+  assert.deepEqual(unshippedSources, [], `The ${platform} bundle contains ${unshippedSources}.`);
+  console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or bench/`);
+}
