@@ -1,10 +1,9 @@
+import { OPENING_FILM_COUNT } from '../../rules/feed.js';
 import { HOUR_MS } from '../../rules/time.js';
 import { createPosterStore } from './posterStore.js';
 import { listUnrenderedPosterKeys } from './queries.js';
 import { createRenderWorker } from './renderWorker.js';
 import { createPosterRoutes } from './routes.js';
-
-const OPENING_FILM_COUNT = 15;
 
 export function createPostersFeature({ db }) {
   const worker = createRenderWorker();

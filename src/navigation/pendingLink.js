@@ -1,5 +1,6 @@
 import { getInitialURL, useLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
+import { SIGN_IN_RETURN_URLS } from '../../rules/accounts.js';
 import { readStoredValue, writeStoredValue } from '../services/storage';
 
 const STORAGE_KEY = 'pendingLink';
@@ -8,7 +9,9 @@ const STORAGE_KEY = 'pendingLink';
 export function usePendingLink({ isBlocked }) {
   const url = useLinkingURL();
   useEffect(() => {
-    if (isBlocked && url) writeStoredValue(STORAGE_KEY, url);
+    // Android also delivers the result of a social sign-in as a link.
+    const isDestination = url && !url.startsWith(SIGN_IN_RETURN_URLS.native);
+    if (isBlocked && isDestination) writeStoredValue(STORAGE_KEY, url);
   }, [isBlocked, url]);
 }
 
