@@ -8,6 +8,7 @@ export const MAX_GENRES = 10;
 
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 const CODE_MESSAGE = 'Enter the six digits from the email.';
+const WRONG_HANDLE_MESSAGE = "That isn't your handle.";
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
@@ -56,6 +57,7 @@ export const profileSchema = z.object({
 export function createDeletionSchema(ownHandle) {
   const isOwnHandle = (text) =>
     handleSchema.safeParse(text).data?.toLowerCase() === ownHandle.toLowerCase();
-  const message = `Type ${ownHandle} to confirm.`;
-  return z.object({ handle: z.string(message).refine(isOwnHandle, message) });
+  return z.object({
+    handle: z.string(WRONG_HANDLE_MESSAGE).refine(isOwnHandle, WRONG_HANDLE_MESSAGE),
+  });
 }

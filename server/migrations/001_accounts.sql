@@ -4,6 +4,7 @@
 -- other people's results remain whole.
 CREATE TABLE users (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  -- NULL for a social sign-in whose provider did not verify the address.
   email text UNIQUE,
   handle text CHECK (handle ~ '^[A-Za-z0-9_]{3,20}$'),
   genres text[] NOT NULL DEFAULT '{}',

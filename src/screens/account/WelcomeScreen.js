@@ -1,33 +1,55 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { StyleSheet, View } from 'react-native';
-import InvitationNotice from '../../components/account/InvitationNotice';
-import SignInOptions from '../../components/account/SignInOptions';
+import CodeForm from '../../components/account/CodeForm';
+import EmailForm from '../../components/account/EmailForm';
+import Greeting from '../../components/account/Greeting';
+import ProviderButtons from '../../components/account/ProviderButtons';
 import PosterFan from '../../components/films/PosterFan';
 import Logo from '../../components/layout/Logo';
 import Screen from '../../components/layout/Screen';
-import Text from '../../components/ui/Text';
+import { useServices } from '../../context/ServicesContext';
+import { usePendingEmail, useSignIn } from '../../hooks/account/useSignIn';
 import { SAMPLE_POSTERS } from '../../theme/samplePosters';
 import { spacing } from '../../theme/tokens';
+import DeletionPendingScreen from './DeletionPendingScreen';
 
 const POSTERS = [SAMPLE_POSTERS.alien, SAMPLE_POSTERS.jaws, SAMPLE_POSTERS.barbie];
 
+// In a browser, a provider's popup ends on this screen, and this hands the answer to its opener.
+maybeCompleteAuthSession();
+
 export default function WelcomeScreen() {
+  const { SignInFooter } = useServices();
+  const [email, setEmail] = usePendingEmail();
+  const signIn = useSignIn();
+
+  function resetSignIn() {
+    signIn.reset();
+    setEmail(null);
+  }
+
+  if (signIn.error?.code === 'deletion_pending') {
+    return <DeletionPendingScreen purgeAt={signIn.error.details.purgeAt} onDismiss={resetSignIn} />;
+  }
   return (
     <Screen title={<Logo />} scrolls>
-      <InvitationNotice />
       <View style={styles.posters}>
         <PosterFan sources={POSTERS} />
       </View>
       <View style={styles.group}>
-        <Text variant="display" role="heading" aria-level={2}>
-          What shall we watch? Settled.
-        </Text>
-        <Text color="muted">
-          Swipe films to love or hate, find people with your taste, and pick tonight’s film
-          together.
-        </Text>
+        <Greeting />
       </View>
       <View style={styles.group}>
-        <SignInOptions />
+        {email === null && (
+          <>
+            <EmailForm onCodeSent={setEmail} />
+            <ProviderButtons onCredentials={signIn.mutateAsync} />
+          </>
+        )}
+        {Boolean(email) && (
+          <CodeForm email={email} onCredentials={signIn.mutateAsync} onChangeEmail={resetSignIn} />
+        )}
+        {SignInFooter && <SignInFooter email={email} />}
       </View>
     </Screen>
   );

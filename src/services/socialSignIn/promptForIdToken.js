@@ -1,11 +1,8 @@
 import { AuthRequest } from 'expo-auth-session';
-import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { CALLBACK_PATH, RETURN_URL } from './redirect';
 
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
-
-// In a browser, the popup loads the app at the return URL, and this hands the answer to its opener.
-maybeCompleteAuthSession();
 
 /**
  * Opens the provider's sign-in page. Resolves to the ID token, or to null if the user cancels.

@@ -1,8 +1,9 @@
 import { useProviderPrompt } from '../../hooks/account/useProviderPrompt';
+import { useConfig } from '../../hooks/useConfig';
 import Button from '../ui/Button';
 import InlineError from '../ui/InlineError';
 
-export default function ProviderButton({ provider, onCredentials }) {
+function ProviderButton({ provider, onCredentials }) {
   const prompt = useProviderPrompt(provider, onCredentials);
   return (
     <>
@@ -15,4 +16,12 @@ export default function ProviderButton({ provider, onCredentials }) {
       <InlineError message={prompt.error?.message} />
     </>
   );
+}
+
+/** A button for each sign-in provider that the server has switched on. */
+export default function ProviderButtons({ onCredentials }) {
+  const { data: config } = useConfig();
+  return config?.providers.map((provider) => (
+    <ProviderButton key={provider.id} provider={provider} onCredentials={onCredentials} />
+  ));
 }

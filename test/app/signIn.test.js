@@ -1,0 +1,119 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { useLinkingURL } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { AppError } from '../../rules/errors.js';
+import { formatDate } from '../../src/utils/format';
+import { renderApp } from './support/renderApp';
+import { buildUser } from './support/samples';
+
+jest.mock('expo-web-browser', () => ({
+  maybeCompleteAuthSession: jest.fn(),
+  openAuthSessionAsync: jest.fn(),
+}));
+
+const AUTHORIZATION_ENDPOINT = 'https://provider.test/authorize';
+
+function renderWelcome(routes) {
+  return renderApp({
+    user: null,
+    routes: {
+      'GET /config': { providers: [{ id: 'apple', name: 'Apple' }] },
+      'POST /auth/code': {},
+      'POST /auth/nonce': {
+        nonce: 'nonce',
+        nonceHash: 'hash',
+        clientId: 'client',
+        authorizationEndpoint: AUTHORIZATION_ENDPOINT,
+      },
+      'POST /auth/login': { token: 'token', user: buildUser({ handle: null }) },
+      ...routes,
+    },
+  });
+}
+
+async function enterCode(code) {
+  await fireEventAsync.changeText(await screen.findByLabelText('Email'), 'sam@example.com');
+  await fireEventAsync.press(screen.getByLabelText('Email me a code'));
+  await fireEventAsync.changeText(await screen.findByLabelText('Six-digit code'), code);
+}
+
+/** Presses the provider's button. The browser returns with the request's state and `fields`. */
+async function continueWithProvider(fields) {
+  openAuthSessionAsync.mockImplementation(async (url, returnUrl) => {
+    const state = new URL(url).searchParams.get('state');
+    return { type: 'success', url: `${returnUrl}#${new URLSearchParams({ state, ...fields })}` };
+  });
+  await fireEventAsync.press(await screen.findByLabelText('Continue with Apple'));
+}
+
+afterEach(() => useLinkingURL.mockReturnValue(null));
+
+describe('the Welcome screen', () => {
+  it('submits a pasted code by itself', async () => {
+    const { rest } = await renderWelcome();
+    await enterCode('123 456');
+    await screen.findByText('Your profile');
+    expect(rest.listBodies('POST /auth/login')).toEqual([
+      { email: 'sam@example.com', code: '123456' },
+    ]);
+  });
+
+  it('shows no error while the code is incomplete', async () => {
+    await renderWelcome();
+    await enterCode('12345');
+    expect(screen.getByText('We sent it to sam@example.com.')).toBeOnTheScreen();
+  });
+
+  it('shows the date of a pending deletion', async () => {
+    const purgeAt = '2030-03-14T12:00:00Z';
+    await renderWelcome({
+      'POST /auth/login': () =>
+        Promise.reject(new AppError('deletion_pending', undefined, { purgeAt })),
+    });
+    await enterCode('123456');
+    expect(await screen.findByText(formatDate(purgeAt), { exact: false })).toBeOnTheScreen();
+  });
+
+  it('names the session whose link opened the app', async () => {
+    useLinkingURL.mockReturnValue('thumbwar://join/abc234');
+    await renderWelcome();
+    expect(await screen.findByText(/straight to session ABC234/)).toBeOnTheScreen();
+  });
+});
+
+describe('social sign-in', () => {
+  it("asks the provider to post to the server, and waits for the app's scheme", async () => {
+    await renderWelcome();
+    await continueWithProvider({ id_token: 'id-token' });
+    await screen.findByText('Your profile');
+
+    const [url, returnUrl] = openAuthSessionAsync.mock.lastCall;
+    expect(returnUrl).toBe('thumbwar://app/sign-in');
+    expect(Object.fromEntries(new URL(url).searchParams)).toEqual({
+      client_id: 'client',
+      nonce: 'hash',
+      redirect_uri: 'http://server.test/auth/callback/native',
+      response_mode: 'form_post',
+      response_type: 'code id_token',
+      scope: 'openid email',
+      state: expect.any(String),
+    });
+  });
+
+  it('sends the ID token with its nonce', async () => {
+    const { rest } = await renderWelcome();
+    await continueWithProvider({ id_token: 'id-token' });
+    await screen.findByText('Your profile');
+    expect(rest.listBodies('POST /auth/login')).toEqual([
+      { provider: 'apple', idToken: 'id-token', nonce: 'nonce' },
+    ]);
+  });
+
+  it('refuses an answer with another state', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { rest } = await renderWelcome();
+    await continueWithProvider({ id_token: 'id-token', state: 'other' });
+    expect(await screen.findByText('Apple couldn’t sign you in. Try again.')).toBeOnTheScreen();
+    expect(rest.listBodies('POST /auth/login')).toEqual([]);
+  });
+});
