@@ -13,6 +13,7 @@ test('profile setup shows a taken handle inline, and keeps the photo and genres'
   const page = await openApp();
   await signInByEmail(page, server, 'newt@example.com');
   await choosePhoto(getButton(page, 'Add photo'));
+  await getButton(page, 'Change photo').waitFor();
   await fillProfile(page, 'rIPLEY');
   await getButton(page, 'Start swiping').click();
   await expect(page.getByRole('alert')).toHaveText('That handle is taken. Try another.');
@@ -27,14 +28,14 @@ test('profile setup shows a taken handle inline, and keeps the photo and genres'
 test('a premium member changes handle, genres and banner', async ({ server, openApp }) => {
   const user = await server.signUp();
   await server.grantProduct(user, 'premium');
-  const page = await openApp({ user, path: '/app/edit-profile' });
+  const page = await openApp({ user, path: '/app/profile' });
+  await getButton(page, 'Edit profile').click();
   await fillProfile(page, 'renamed', ['Action', 'Western']);
   await choosePhoto(getButton(page, 'Add banner'));
   await getButton(page, 'Change banner').waitFor();
   await expectNoSeriousAxeFindings(page);
   await getButton(page, 'Save').click();
 
-  await openTab(page, 'Profile');
   await expect(getHeading(page, '@renamed')).toBeVisible();
   await expect(page.getByText('Drama · Comedy · Western')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Banner', exact: true })).toBeVisible();

@@ -14,5 +14,5 @@ test('acceptance check 1: a new user saves a profile with 3 genres and sees film
   await getButton(page, 'Start swiping').click();
 
   const [firstFilm] = await server.listFilms(1);
-  await expectTopCard(page, firstFilm);
+  await expectTopCard(page, firstFilm.title);
 });

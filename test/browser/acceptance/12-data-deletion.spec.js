@@ -7,8 +7,9 @@ test('acceptance check 12: deleting with the typed handle leads to a notice at s
   openApp,
 }) => {
   const user = await server.signUp({ handle: 'leaver' });
-  const page = await openApp({ user, path: '/app/delete-account', locale: 'en-US' });
-  await getButton(page, 'Delete my data').waitFor();
+  const page = await openApp({ user, path: '/app/settings', locale: 'en-US' });
+  await getButton(page, 'Delete my data').click();
+  await getHeading(page, 'What happens').waitFor();
   await expectNoSeriousAxeFindings(page);
   await getButton(page, 'Delete my data').click();
 
