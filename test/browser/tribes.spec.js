@@ -1,0 +1,119 @@
+import { DAY_MS } from '../../rules/time.js';
+import { createTribe, inviteToTribe, scheduleParty } from '../support/tribes.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  expectNoSeriousAxeFindings,
+  getButton,
+  getHeading,
+  getVisibleText,
+  openTab,
+} from './support/locators.js';
+
+let ana;
+let ben;
+
+test.beforeEach(async ({ server }) => {
+  ana = await server.signUp({ handle: 'ana' });
+  ben = await server.signUp({ handle: 'ben' });
+});
+
+test('a new private Tribe is joined by invitation', async ({ openApp }) => {
+  const benPage = await openApp({ user: ben });
+  const page = await openApp({ user: ana, path: '/app/tribes' });
+  await getButton(page, 'Create a Tribe').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Secret Cinema');
+  await page.getByRole('radio', { name: 'Private' }).click();
+  await expectNoSeriousAxeFindings(page);
+  await getButton(page, 'Create Tribe').click();
+
+  await getButton(page, 'Invite').click();
+  await page.getByRole('textbox', { name: 'Handle' }).fill('ben');
+  await getButton(page, 'Add').click();
+  await expect(getButton(page, 'Send invitation')).toBeEnabled();
+  await expectNoSeriousAxeFindings(page);
+  await getButton(page, 'Send invitation').click();
+
+  await openTab(benPage, 'Tribes, 1 new');
+  await expectNoSeriousAxeFindings(benPage);
+  await getButton(benPage, 'Join Tribe').click();
+  await expect(getVisibleText(page, 'Private · 2 members')).toBeVisible();
+});
+
+test('a declined invitation disappears', async ({ openApp }) => {
+  await inviteToTribe(ana, await createTribe(ana, { visibility: 'private' }), [ben]);
+  const page = await openApp({ user: ben, path: '/app/tribes' });
+  await getButton(page, 'Decline').click();
+  await expect(getHeading(page, 'Night Owls')).toBeHidden();
+});
+
+test('a public Tribe is found, joined and left', async ({ openApp }) => {
+  await createTribe(ana, { name: 'Night Owls', description: 'Horror after dark' });
+  await createTribe(ana, { name: 'Early Birds' });
+  const page = await openApp({ user: ben, path: '/app/tribes' });
+  await getButton(page, 'Join a Tribe').click();
+  await expect(page.getByRole('button', { name: 'Early Birds' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name or topic' }).fill('horror');
+  await expect(page.getByRole('button', { name: 'Early Birds' })).toBeHidden();
+  await expectNoSeriousAxeFindings(page);
+  await page.getByRole('button', { name: 'Night Owls' }).click();
+  await getButton(page, 'Join Tribe').click();
+
+  await getButton(page, 'Leave Tribe').click();
+  await getButton(page, 'Leave').click();
+  await expect(getHeading(page, 'Find your people')).toBeVisible();
+});
+
+test("a watch party shows in each member's time zone", async ({ openApp }) => {
+  const tribe = await createTribe(ana, { members: [ben] });
+  const path = `/app/tribes/${tribe.id}`;
+  const date = new Date(Date.now() + 5 * DAY_MS).toISOString().slice(0, 10);
+  const page = await openApp({ user: ana, path, timezoneId: 'Asia/Tokyo' });
+  await getButton(page, 'Plan one').click();
+  await page.getByRole('textbox', { name: 'Film title' }).fill('Jaws');
+  await page.getByRole('button', { name: 'Jaws 1975' }).click();
+  await page.getByLabel('Date').fill(date);
+  await page.getByLabel('Time').fill('21:30');
+  await expectNoSeriousAxeFindings(page);
+  await getButton(page, 'Plan watch party').click();
+  await expect(getVisibleText(page, '21:30')).toBeVisible();
+
+  const benPage = await openApp({ user: ben, path, timezoneId: 'UTC' });
+  await expect(getVisibleText(benPage, '12:30')).toBeVisible();
+  const { items: parties } = await ben.get(`/tribes/${tribe.id}/parties`);
+  expect(parties[0].startsAt).toBe(`${date}T12:30:00.000Z`);
+});
+
+test('RSVPs and a cancellation reach the open pages', async ({ server, openApp }) => {
+  const tribe = await createTribe(ana, { members: [ben] });
+  await scheduleParty(server, ana, tribe);
+  const anaPage = await openApp({ user: ana, path: `/app/tribes/${tribe.id}` });
+  const benPage = await openApp({ user: ben, path: `/app/tribes/${tribe.id}` });
+
+  await benPage.getByRole('radio', { name: 'Maybe' }).click();
+  await expect(getVisibleText(anaPage, 'Maybe (1) @ben')).toBeVisible();
+  await expectNoSeriousAxeFindings(anaPage);
+
+  await anaPage.getByRole('button', { name: 'Cancel the party for' }).click();
+  await getButton(anaPage, 'Cancel party').click();
+  await expect(getVisibleText(benPage, 'Nothing planned yet')).toBeVisible();
+});
+
+test("removing a member closes the Tribe's chat on their screen", async ({ openApp }) => {
+  const tribe = await createTribe(ana, { members: [ben] });
+  const anaPage = await openApp({ user: ana, path: `/app/tribes/${tribe.id}` });
+  const benPage = await openApp({ user: ben, path: `/app/tribes/${tribe.id}` });
+  await getButton(benPage, 'Chat').click();
+  await benPage.getByRole('textbox', { name: 'Message' }).fill('Jaws is overrated');
+  await getButton(benPage, 'Send').click();
+  await expect(getButton(anaPage, 'Chat · new messages')).toBeVisible();
+
+  await getButton(anaPage, 'Remove @ben').click();
+  await getButton(anaPage, 'Remove').click();
+  await expect(getHeading(benPage, "Couldn't load this chat")).toBeVisible();
+});
+
+test("a Tribe mate is offered in a new session's participant picker", async ({ openApp }) => {
+  await createTribe(ana, { members: [ben] });
+  const page = await openApp({ user: ana, path: '/app/new-session' });
+  await expect(page.getByRole('checkbox', { name: '@ben' })).toContainText('Tribe');
+});
