@@ -18,9 +18,9 @@ CREATE TABLE takes (
 CREATE INDEX ON takes (user_id, film_id);
 CREATE INDEX ON takes (film_id, score, id);
 CREATE INDEX ON takes (film_id, created_at);
-CREATE INDEX ON takes (score, id);
-CREATE INDEX ON takes (recent_vote_count, id) WHERE recent_vote_count > 0;
-CREATE INDEX ON takes (created_at);
+-- created_at lets the Vault's period filter skip older takes without reading their rows.
+CREATE INDEX ON takes (score, id, created_at);
+CREATE INDEX ON takes (recent_vote_count, id, created_at) WHERE recent_vote_count > 0;
 
 ALTER TABLE users ADD FOREIGN KEY (pinned_take_id) REFERENCES takes ON DELETE SET NULL;
 CREATE INDEX ON users (pinned_take_id) WHERE pinned_take_id IS NOT NULL;

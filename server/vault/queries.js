@@ -8,6 +8,11 @@ const RANK_COLUMNS = { 'top-rated': 'score', 'most-debated': 'recent_vote_count'
 const GENRE_FILTER_SQL = '($2::text IS NULL OR films.genres @> ARRAY[$2])';
 const TAKE_FILTER_SQL = `($3::timestamptz IS NULL OR takes.created_at >= $3)
   AND ${buildListedTakeSql('$1')}`;
+// EXISTS would be planned as a join that reads every take of the period.
+const HAS_TAKE_SQL = `(
+  SELECT true FROM takes WHERE takes.film_id = films.id AND ${TAKE_FILTER_SQL}
+  ORDER BY created_at DESC LIMIT 1
+)`;
 
 /** Returns `{ id, position }` for the takes of the list 'top-rated' or 'most-debated'. */
 export async function rankTakes(db, list, { viewerId, genre, since, cursor = [], limit }) {
@@ -42,9 +47,7 @@ export async function rankFilms(db, { viewerId, genre, since, cursor = [], limit
        json_build_array(controversy, verdict_count, films.id) AS position
      FROM film_controversies ranked JOIN films ON films.id = ranked.film_id
      WHERE verdict_count >= $4 AND ${GENRE_FILTER_SQL}
-       AND ($3::timestamptz IS NULL OR EXISTS (
-         SELECT FROM takes WHERE takes.film_id = ranked.film_id AND ${TAKE_FILTER_SQL}
-       ))
+       AND ($3::timestamptz IS NULL OR ${HAS_TAKE_SQL})
        AND ($6::float8 IS NULL OR (controversy, verdict_count, ranked.film_id) < ($6, $7, $8))
      ORDER BY controversy DESC, verdict_count DESC, ranked.film_id DESC
      LIMIT $5`,

@@ -28,6 +28,7 @@ export default function FilterButton({ title, icon, options, value, onChange }) 
       />
       <Dialog isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <RadioChips label={title} options={options} value={value} onChange={selectValue} />
+        <Button label="Cancel" variant="text" onPress={() => setIsOpen(false)} />
       </Dialog>
     </>
   );

@@ -6,17 +6,29 @@ import { spacing } from '../../theme/tokens';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
-// In a narrower window, the label does not fit beside the logo and the search button.
-const MIN_WIDTH_FOR_LABEL = 360;
+// The window widths at which each part fits beside the logo and the search button.
+const MIN_WIDTH_FOR_LABEL = 320;
+const MIN_WIDTH_FOR_LABEL_AND_ICON = 360;
 
 export default function VaultButton() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const props = { icon: Vault, label: 'Vault', onPress: () => navigation.navigate('Vault') };
+  const scaledWidth = width / fontScale;
+  const openVault = () => navigation.navigate('Vault');
 
-  if (width / fontScale < MIN_WIDTH_FOR_LABEL) return <IconButton color="accent" {...props} />;
-  return <Button variant="text" style={styles.pill} {...props} />;
+  if (scaledWidth < MIN_WIDTH_FOR_LABEL) {
+    return <IconButton icon={Vault} label="Vault" color="accent" onPress={openVault} />;
+  }
+  return (
+    <Button
+      icon={scaledWidth < MIN_WIDTH_FOR_LABEL_AND_ICON ? undefined : Vault}
+      label="Vault"
+      variant="text"
+      onPress={openVault}
+      style={styles.pill}
+    />
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -1,0 +1,68 @@
+import {
+  DEFAULT_FILM_ID,
+  postTake,
+  sendReport,
+  signUpMany,
+  signUpModerator,
+} from '../support/takes.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  expectNoSeriousAxeFindings,
+  getButton,
+  getHeading,
+  getVisibleText,
+} from './support/locators.js';
+
+test('the third report hides a take until a moderator dismisses it', async ({
+  server,
+  openApp,
+}) => {
+  const [user, author, ...earlierReporters] = await signUpMany(server, 4);
+  const take = await postTake(author);
+  for (const reporter of earlierReporters) await sendReport(reporter, 'take', take);
+
+  const page = await openApp({ user, path: `/app/film/${DEFAULT_FILM_ID}` });
+  await getButton(page, `More about @${author.handle}’s take`).click();
+  await getButton(page, 'Report take').click();
+  await page.getByRole('radio', { name: 'Spam' }).check();
+  await getButton(page, 'Send report').click();
+  await expect(getVisibleText(page, 'A moderator will take a look')).toBeVisible();
+  await page.reload();
+  await expect(getVisibleText(page, 'No takes yet')).toBeVisible();
+
+  const moderatorPage = await openApp({
+    user: await signUpModerator(server),
+    path: '/app/settings',
+  });
+  await getButton(moderatorPage, 'Moderation').click();
+  await expect(moderatorPage.getByRole('article')).toContainText(/3 reports.*Abuse · Spam/);
+  await expectNoSeriousAxeFindings(moderatorPage);
+  await getButton(moderatorPage, 'Dismiss').click();
+  await expect(getHeading(moderatorPage, 'No open reports')).toBeVisible();
+
+  await page.reload();
+  await expect(getVisibleText(page, take.text)).toBeVisible();
+});
+
+test('a moderator hides a take, and its author is told', async ({ server, openApp }) => {
+  const [author, moderator] = [await server.signUp(), await signUpModerator(server)];
+  await sendReport(moderator, 'take', await postTake(author));
+  const moderatorPage = await openApp({ user: moderator, path: '/app/moderation' });
+  await getButton(moderatorPage, 'Hide').click();
+  await expect(getHeading(moderatorPage, 'No open reports')).toBeVisible();
+
+  const authorPage = await openApp({ user: author, path: `/app/film/${DEFAULT_FILM_ID}` });
+  await expect(getVisibleText(authorPage, 'Reported: only you can see it')).toBeVisible();
+});
+
+test("a suspension signs the person's open app out", async ({ server, openApp }) => {
+  const [user, moderator] = [await server.signUp(), await signUpModerator(server)];
+  await sendReport(moderator, 'user', user);
+  const page = await openApp({ user, path: '/app/vault' });
+  await expect(getHeading(page, 'Nothing in here yet')).toBeVisible();
+
+  const moderatorPage = await openApp({ user: moderator, path: '/app/moderation' });
+  await getButton(moderatorPage, 'Suspend').click();
+  await getButton(moderatorPage, 'Suspend account').click();
+  await expect(getButton(page, 'Email me a code')).toBeVisible();
+});
