@@ -53,6 +53,5 @@ export default function AnimatedCard({ index, motion, labels, children }) {
 }
 
 const styles = StyleSheet.create({
-  // A browser would otherwise start its own drag of the poster image.
-  card: { flex: 1, pointerEvents: 'none' },
+  card: { flex: 1 },
 });

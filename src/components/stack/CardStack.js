@@ -149,6 +149,7 @@ function listAccessibilityActions(card) {
 const styles = StyleSheet.create({
   container: { flex: 1, zIndex: 1 },
   fill: { flex: 1 },
-  carousel: { position: 'absolute', overflow: 'visible' },
+  // The carousel's own pan would take the drag, because it applies `scrollEnabled` a render late.
+  carousel: { position: 'absolute', overflow: 'visible', pointerEvents: 'none' },
   carouselContent: { overflow: 'visible' },
 });
