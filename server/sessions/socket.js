@@ -42,9 +42,10 @@ export function createSessionSocketHandlers(context) {
 
   function createVoteHandler(schema, applyVote) {
     return async (connection, frame) => {
-      const vote = parseInput(schema, frame);
+      const vote = { ...parseInput(schema, frame), userId: connection.userId, now: clock.now() };
       await ensureInRoom(connection, vote.sessionId);
-      await applyVote(context, { ...vote, userId: connection.userId, now: clock.now() });
+      const { version } = await applyVote(context, vote);
+      return { version };
     };
   }
 

@@ -95,6 +95,17 @@ describe('joining', () => {
   });
 });
 
+describe('eight people behind one network address', () => {
+  it('can each mistype the code twice, join and play', async () => {
+    const users = await signUpUsers(server, 8);
+    for (const user of [...users, ...users])
+      await assert.rejects(joinByCode(user, 'ZZZZZZ'), NOT_FOUND);
+    const { players, filmIds } = await startSession(users);
+    await Promise.all(players.map((player) => player.voteOnAll(filmIds, 'love')));
+    assert.equal((await players[0].getSession()).state, 'finished');
+  });
+});
+
 describe('after ten wrong codes', () => {
   beforeEach(async () => {
     for (let attempt = 0; attempt < 10; attempt += 1) {

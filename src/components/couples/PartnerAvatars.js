@@ -10,6 +10,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 const AVATAR_SIZE = 64;
+const LONG_TITLE_LENGTH = 24;
 
 /** The user beside their `partner`, or beside an empty place, above a title and a message. */
 export default function PartnerAvatars({ partner, title, message }) {
@@ -28,7 +29,12 @@ export default function PartnerAvatars({ partner, title, message }) {
           </View>
         )}
       </Row>
-      <Text variant="title" align="center" role="heading" aria-level={2}>
+      <Text
+        variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        align="center"
+        role="heading"
+        aria-level={2}
+      >
         {title}
       </Text>
       <Text color="muted" align="center">

@@ -38,6 +38,20 @@ function FilmCell({ film, listName }) {
   );
 }
 
+function ColumnHeading({ name, filmCount }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.column}>
+      <Text variant="heading" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="small" color="muted">
+        {formatCount(filmCount, 'film')} saved
+      </Text>
+    </View>
+  );
+}
+
 function pairUpFilms({ mine, theirs }) {
   const length = Math.max(mine.films.length, theirs.films.length);
   return Array.from({ length }, (_, index) => [mine.films[index], theirs.films[index]]);
@@ -57,11 +71,8 @@ export default function WatchlistComparison({ couple }) {
           message={`${formatCount(mine.commonCount, 'film')} on both watchlists`}
         />
         <Row>
-          {[`You · ${mine.filmCount}`, `${handle} · ${theirs.filmCount}`].map((title) => (
-            <Text key={title} variant="label" color="muted" style={styles.column}>
-              {title}
-            </Text>
-          ))}
+          <ColumnHeading name="You" filmCount={mine.filmCount} />
+          <ColumnHeading name={handle} filmCount={theirs.filmCount} />
         </Row>
       </View>
     );

@@ -13,7 +13,7 @@ const SOURCE_OPTIONS = [
     hint: 'Films from the feed that you’re all likely to love.',
   },
   { value: 'watchlists', label: 'Watchlists', hint: 'Your watchlists merged, shared films first.' },
-  { value: 'genre', label: 'A genre', hint: 'The best of one genre for your tastes.' },
+  { value: 'genre', label: 'Genre', hint: 'The best of one genre for your tastes.' },
 ];
 const GENRE_OPTIONS = GENRES.map((value) => ({ value, label: value }));
 const RATING_OPTIONS = [NO_LIMIT, ...RATING_LIMITS.map((value) => ({ value, label: value }))];
@@ -46,7 +46,7 @@ export default function DeckOptions({ setup, onChange }) {
   return (
     <>
       {renderChoice('source', 'Films from', SOURCE_OPTIONS)}
-      {setup.source === 'genre' && renderChoice('genre', 'Genre', GENRE_OPTIONS)}
+      {setup.source === 'genre' && renderChoice('genre', 'Which genre?', GENRE_OPTIONS)}
       {renderChoice('maxRuntime', 'Longest running time', RUNTIME_OPTIONS)}
       {renderChoice('maxRating', 'Highest age rating', RATING_OPTIONS)}
     </>

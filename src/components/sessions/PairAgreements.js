@@ -7,6 +7,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { formatHandle, formatPercent } from '../../utils/format';
 import Button from '../ui/Button';
 import ProgressBar from '../ui/ProgressBar';
+import Row from '../ui/Row';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -34,15 +35,15 @@ function PairRow({ row: { label, agreement, other } }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...(onPress && { onPress })}>
-      <Text numberOfLines={2} style={styles.label}>
-        {label}
-      </Text>
-      <View aria-hidden style={styles.bar}>
-        <ProgressBar label="Agreement" progress={(agreement ?? 0) / 100} />
+      <Row>
+        <View style={styles.label}>
+          <Text numberOfLines={2}>{label}</Text>
+        </View>
+        <Text variant="bodyStrong">{formatPercent(agreement)}</Text>
+      </Row>
+      <View aria-hidden>
+        <ProgressBar label="Agreement" progress={(agreement ?? 0) / 100} height={6} />
       </View>
-      <Text variant="bodyStrong" align="right" style={styles.percent}>
-        {formatPercent(agreement)}
-      </Text>
     </Container>
   );
 }
@@ -69,13 +70,6 @@ export default function PairAgreements({ session }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-  },
+  row: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   label: { flex: 1 },
-  bar: { width: '34%' },
-  percent: { minWidth: sizes.touchTarget },
 });

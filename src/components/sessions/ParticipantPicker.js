@@ -63,9 +63,9 @@ export default function ParticipantPicker({ selectedUsers, onChange, limit, excl
   async function addByHandle({ handle }) {
     const user = await lookUpHandle(handle);
     if (user.id === me.id || excludedIds.includes(user.id)) {
-      throw new AppError('conflict', `${formatHandle(user)} is already in this session.`);
+      throw new AppError('conflict', `${formatHandle(user)} is already in.`);
     }
-    if (isFull) throw new AppError('session_full');
+    if (isFull) throw new AppError('conflict', 'There is no room for anyone else.');
     setLeadingUsers([user, ...omitUser(leadingUsers, user)]);
     onChange([...omitUser(selectedUsers, user), user]);
     form.reset();
@@ -91,7 +91,7 @@ export default function ParticipantPicker({ selectedUsers, onChange, limit, excl
         form={form}
         name="handle"
         label="Handle"
-        placeholder="Search or add by handle"
+        placeholder="Find by handle"
         autoCapitalize="none"
         submitLabel="Add"
       />

@@ -20,6 +20,7 @@ export default function WaitingView({ session }) {
   const { user } = useAccount();
   const others = session.participants.filter(({ id }) => id !== user.id);
   const awaited = others.filter(({ status }) => status === 'here' || status === 'away');
+  const finished = others.filter((participant) => !awaited.includes(participant));
   return (
     <Panel style={styles.panel}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
@@ -33,7 +34,7 @@ export default function WaitingView({ session }) {
               : 'Working out the results.'}
           </Text>
         </View>
-        {others.map((participant) => (
+        {[...awaited, ...finished].map((participant) => (
           <PersonRow
             key={participant.id}
             user={participant}

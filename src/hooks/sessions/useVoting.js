@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useRealtime } from '../../context/RealtimeContext';
 import { reportFrameError } from './useRoomConnection';
 
-function findTopIndex({ filmIds, myVotes }, pendingFrames) {
+function findTopIndex({ filmIds, myVotes, version }, sentFrames) {
   const votedIds = new Set(Object.keys(myVotes));
-  for (const { type, filmId } of pendingFrames) {
+  for (const { type, filmId } of sentFrames.filter((frame) => frame.version > version)) {
     if (type === 'vote') votedIds.add(filmId);
     else votedIds.delete(filmId);
   }
@@ -13,19 +13,24 @@ function findTopIndex({ filmIds, myVotes }, pendingFrames) {
 }
 
 /**
- * The top card follows the server's votes plus the frames that it has not yet answered. A vote
- * that is lost with the connection therefore brings its card back.
+ * The top card follows the votes in `session`, plus the sent frames that its version does not yet
+ * include. A frame that fails is forgotten, so a vote lost with the connection brings its card back.
  */
 export function useVoting(session) {
   const realtime = useRealtime();
-  const [pendingFrames, setPendingFrames] = useState([]);
-  const topIndex = findTopIndex(session, pendingFrames);
+  const [sentFrames, setSentFrames] = useState([]);
+  const topIndex = findTopIndex(session, sentFrames);
 
   async function sendFrame(frame) {
-    setPendingFrames((frames) => [...frames, frame]);
-    // The server sends the tally before the reply, so the card does not flicker back in between.
-    await realtime.request({ ...frame, sessionId: session.id }).catch(reportFrameError);
-    setPendingFrames((frames) => frames.filter((other) => other !== frame));
+    const pending = { ...frame, version: Infinity };
+    setSentFrames((frames) => [...frames, pending]);
+    try {
+      const { version } = await realtime.request({ ...frame, sessionId: session.id });
+      setSentFrames((frames) => frames.map((it) => (it === pending ? { ...frame, version } : it)));
+    } catch (error) {
+      setSentFrames((frames) => frames.filter((it) => it !== pending));
+      reportFrameError(error);
+    }
   }
 
   return {

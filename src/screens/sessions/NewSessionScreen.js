@@ -52,7 +52,7 @@ function SessionSetup({ isCouple, inviteeQuery }) {
           />
           <InlineError message={inviteeQuery.error?.message} />
           <Text variant="small" color="muted">
-            Anyone else can join with the code that you get next.
+            Anyone else can join with a code or a link.
           </Text>
         </Section>
       )}

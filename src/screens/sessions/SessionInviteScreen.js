@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
 import Screen from '../../components/layout/Screen';
 import ParticipantPicker from '../../components/sessions/ParticipantPicker';
@@ -13,6 +13,12 @@ export default function SessionInviteScreen({ navigation, route }) {
   const query = useSession(sessionId);
   const invitation = useInviteToSession(() => navigation.popTo('Session', { sessionId }));
   const [invitees, setInvitees] = useState([]);
+  const hasStarted = query.data?.state === 'active';
+
+  // The host can start while this screen covers the room.
+  useEffect(() => {
+    if (hasStarted) navigation.popTo('Session', { sessionId });
+  }, [hasStarted, navigation, sessionId]);
 
   const footer = (
     <>

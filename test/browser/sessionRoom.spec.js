@@ -1,0 +1,116 @@
+import { signUpUsers, startSession } from '../support/sessions.js';
+import { expectTopCard, getCardStack, touchCard } from './support/cardStack.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  expectNoSeriousAxeFindings,
+  getButton,
+  getVisibleText,
+  SMALL_PHONE,
+} from './support/locators.js';
+import { expectCardNumber, openRoom, openRoomAsGuest } from './support/sessions.js';
+
+const getVotes = async (player) => (await player.getSession()).myVotes;
+
+test("a drag goes on when the partner's vote arrives in the middle of it", async ({
+  server,
+  openApp,
+}) => {
+  const { page, session, host, guest } = await openRoomAsGuest(server, openApp);
+  const [firstId, secondId] = session.filmIds;
+  await getButton(page, 'Love').click();
+  await expectCardNumber(page, 2);
+
+  const finger = await touchCard(page);
+  await finger.moveTo({ x: -70, durationMs: 600 });
+  await host.vote(firstId, 'love');
+  await expect(getVisibleText(page, 'You both love')).toBeVisible();
+  await finger.moveTo({ x: -160, durationMs: 600 });
+  await finger.release();
+
+  await expect.poll(() => getVotes(guest)).toEqual({ [firstId]: 'love', [secondId]: 'hate' });
+});
+
+test('rapid votes and undos each apply to the film on top', async ({ server, openApp }) => {
+  const { page, session, guest } = await openRoomAsGuest(server, openApp);
+  for (let round = 0; round < 5; round += 1) {
+    for (const key of ['ArrowRight', 'ArrowDown', 'Backspace', 'ArrowLeft'])
+      await page.keyboard.press(key);
+  }
+  const expectedVotes = session.filmIds
+    .slice(0, 10)
+    .map((id, index) => [id, index % 2 ? 'hate' : 'love']);
+  await expect.poll(() => getVotes(guest)).toEqual(Object.fromEntries(expectedVotes));
+  await expectTopCard(page, session.films[10].title);
+});
+
+test('reading Film detail for two minutes keeps the seat', async ({ server, openApp }) => {
+  const { page, session, host } = await openRoomAsGuest(server, openApp);
+  await getButton(page, `About ${session.films[0].title}`).click();
+  await expect(page).toHaveURL(/\/app\/film\//);
+  await server.advanceTime(120_000);
+  expect((await host.getSession()).participants[1].status).toBe('here');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Love').click();
+  await expectCardNumber(page, 2);
+});
+
+test('someone who leaves can go back from the Sessions tab', async ({ server, openApp }) => {
+  const { page, host } = await openRoomAsGuest(server, openApp);
+  const getStatus = async () => (await host.getSession()).participants[1].status;
+  await getButton(page, 'Love').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Leave').click();
+  await expect.poll(getStatus).toBe('dropped');
+
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await page.getByRole('button', { name: 'Film 2 of 20' }).click();
+  await expectCardNumber(page, 2);
+  await expect.poll(getStatus).toBe('here');
+});
+
+test('a long title with a broken poster fits a room of eight on a small phone', async ({
+  server,
+  openApp,
+}) => {
+  const title =
+    'The Extraordinarily Long and Winding Tale of the Lighthouse Keeper Who Never Once Saw Land';
+  const { session, players } = await startSession(await signUpUsers(server, 8));
+  const { id, year, genre, synopsis } = session.films[1];
+  await server.db.query(
+    `UPDATE films SET title = $2, poster_url = '/posters/missing.webp' WHERE id = $1`,
+    [id, title],
+  );
+  for (const player of players) await player.vote(session.filmIds[0], 'love');
+
+  const page = await openRoom(openApp, session, players[0], { viewport: SMALL_PHONE });
+  const cardTexts = getCardStack(page).getByText(title).locator('..');
+  for (const text of [title, String(year), genre, synopsis]) {
+    const element = cardTexts.getByText(text, { exact: true });
+    await expect(element).toBeInViewport({ ratio: 1 });
+    expect(await element.evaluate((node) => node.scrollHeight - node.clientHeight)).toBeLessThan(2);
+  }
+  for (const name of ['Back', 'End', 'End here', 'Undo', 'Hate', 'Not tonight', 'Love']) {
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+    await getButton(page, name).click({ trial: true });
+  }
+  await expect(page.getByRole('progressbar', { name: '1 of 20' })).toHaveCount(8);
+  await expectNoSeriousAxeFindings(page);
+});
+
+test('a genre with 12 fitting films is topped up within the limits', async ({
+  server,
+  openApp,
+}) => {
+  await server.db.query(`UPDATE films SET genres = array_remove(genres, 'Western')`);
+  await server.db.query(`UPDATE films SET genres = '{Western}' WHERE rating = 'R' OR id IN (
+    SELECT id FROM films WHERE runtime <= 120 AND rating = 'PG' LIMIT 12
+  )`);
+  const setup = { source: 'genre', genre: 'Western', maxRuntime: 120, maxRating: 'PG' };
+  const { session, players } = await startSession(await signUpUsers(server, 2), setup);
+
+  const page = await openRoom(openApp, session, players[0]);
+  await expect(getVisibleText(page, '8 films come from other genres.')).toBeVisible();
+  const isWithinLimits = ({ runtime, rating }) => runtime <= 120 && ['G', 'PG'].includes(rating);
+  expect(session.films.filter(isWithinLimits)).toHaveLength(20);
+});
