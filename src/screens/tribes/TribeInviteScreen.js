@@ -3,9 +3,9 @@ import { MAX_TRIBE_MEMBERS } from '../../../rules/tribes.js';
 import Screen from '../../components/layout/Screen';
 import ParticipantPicker from '../../components/sessions/ParticipantPicker';
 import QueryView from '../../components/states/QueryView';
-import Button from '../../components/ui/Button';
 import InlineError from '../../components/ui/InlineError';
 import Section from '../../components/ui/Section';
+import SendInvitationsButton from '../../components/ui/SendInvitationsButton';
 import { useInviteToTribe } from '../../hooks/tribes/useTribeMutations';
 import { useTribe } from '../../hooks/tribes/useTribes';
 import { showToast } from '../../services/toasts';
@@ -25,11 +25,10 @@ export default function TribeInviteScreen({ navigation, route }) {
   const footer = (
     <>
       <InlineError message={invitation.error?.message} />
-      <Button
-        label={invitees.length > 1 ? `Send ${invitees.length} invitations` : 'Send invitation'}
-        disabled={invitees.length === 0}
+      <SendInvitationsButton
+        invitees={invitees}
         isLoading={invitation.isPending}
-        onPress={() => invitation.mutate({ tribeId, inviteeIds: invitees.map(({ id }) => id) })}
+        onSend={(inviteeIds) => invitation.mutate({ tribeId, inviteeIds })}
       />
     </>
   );
