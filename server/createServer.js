@@ -64,5 +64,5 @@ export async function createServer({ webDirectory, extraFeatures = [], ...parts 
     await context.db.end();
   }
 
-  return { context, jobs, listen, close };
+  return { context, features, jobs, listen, close };
 }

@@ -1,10 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../rules/errors.js';
 import { dragCard, findTopCard, layOutCardStack } from './support/cardStack';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildFilms, buildList } from './support/samples';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function listSentSwipes(rest) {
   return rest.listBodies('POST /swipes').flatMap((body) => body.swipes);

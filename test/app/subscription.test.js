@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildUser } from './support/samples';
 
@@ -12,10 +13,6 @@ function renderSubscription(result) {
     restore: async () => result,
   };
   return renderApp({ path: '/app/subscription', services: { createBilling: () => billing } });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the Subscription screen', () => {

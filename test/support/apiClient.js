@@ -20,14 +20,16 @@ export function createApiClient(serverUrl, token) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(`${serverUrl}${path}`, {
       method,
+      redirect: 'manual',
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
       },
       body: isJson ? JSON.stringify(body) : body,
     });
-    const responseBody = response.status === 204 ? null : await response.json();
-    if (response.ok) return responseBody;
+    const hasJson = response.headers.get('Content-Type')?.includes('json');
+    const responseBody = hasJson ? await response.json() : (await response.text()) || null;
+    if (response.status < 400) return responseBody;
     throw Object.assign(AppError.fromJSON(responseBody.error), { status: response.status });
   }
 

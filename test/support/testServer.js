@@ -46,6 +46,7 @@ export async function startTestServer({ databaseUrl, environment = {}, ...parts 
     url,
     databaseUrl: DATABASE_URL,
     context,
+    features: server.features,
     db: context.db,
     clock,
     jobs,

@@ -1,12 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useFilmSearch } from '../../hooks/films/useFilm';
-import { spacing } from '../../theme/tokens';
 import QueryList from '../states/QueryList';
 import StatusMessage from '../states/StatusMessage';
-import TextField from '../ui/TextField';
+import SearchField from '../ui/SearchField';
 import FilmRow from './FilmRow';
 
 /** A search field above its results. It fills its parent. */
@@ -17,20 +15,7 @@ export default function FilmSearch({ onSelect }) {
 
   return (
     <>
-      <View style={styles.field}>
-        <TextField
-          label="Film title"
-          isLabelHidden
-          placeholder="Film title"
-          value={text}
-          onChangeText={setText}
-          maxLength={100}
-          autoCorrect={false}
-          autoFocus
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-        />
-      </View>
+      <SearchField label="Film title" value={text} onChangeText={setText} autoFocus />
       {title === '' ? (
         <StatusMessage icon={Search} title="Find a film" message="Type any part of its title." />
       ) : (
@@ -47,7 +32,3 @@ export default function FilmSearch({ onSelect }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});

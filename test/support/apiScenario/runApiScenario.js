@@ -1,0 +1,44 @@
+import { makeModerator } from '../../../server/moderation/queries.js';
+import { runAccountSteps, runProfileSteps } from './accountSteps.js';
+import { runCoupleSteps, runFeedSteps, runMatchSteps, runSessionSteps } from './coreSteps.js';
+import { runChatSteps, runTakeSteps, runTribeSteps } from './socialSteps.js';
+
+// The session comes early, because it makes the users contacts.
+const STEP_GROUPS = [
+  runAccountSteps,
+  runFeedSteps,
+  runSessionSteps,
+  runMatchSteps,
+  runCoupleSteps,
+  runProfileSteps,
+  runTakeSteps,
+  runChatSteps,
+  runTribeSteps,
+];
+
+/**
+ * Uses every route and frame with valid input, as three users. `send(request)` must send each
+ * ScenarioRequest. The server needs the local identity provider.
+ */
+export async function runApiScenario({ server, clients, send }) {
+  const [user, friend, stranger] = await Promise.all(
+    clients.map(async (client) => ({ ...client, socket: await client.openSocket() })),
+  );
+  const call = (caller, route, input) => send({ user: caller, route, ...input });
+
+  try {
+    await makeModerator(server.db, user.id);
+    for (const [buyer, productId] of [
+      [user, 'premium'],
+      [user, 'couple'],
+      [friend, 'premium'],
+    ]) {
+      await call(buyer, 'POST /billing/receipts', {
+        body: { receipt: `${productId}:${buyer.id}` },
+      });
+    }
+    for (const runSteps of STEP_GROUPS) await runSteps({ call, server, user, friend, stranger });
+  } finally {
+    await Promise.all([user, friend, stranger].map(({ socket }) => socket.close()));
+  }
+}
