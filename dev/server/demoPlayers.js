@@ -88,7 +88,10 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
     }
 
     function handleEvent(event) {
-      if (event.type === 'error') return socket.close();
+      if (event.type === 'error') {
+        console.warn(`Demo player @${player.handle} stops playing: ${event.message}`);
+        socket.close();
+      }
       if (!event.session) return;
       session = { ...session, ...event.session };
       const isSeated = Boolean(findParticipant(session, player.id));
@@ -103,9 +106,9 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
   }
 
   async function identifyPlayer(player) {
-    const { id } = await fetchJson(player, '/me');
+    const { id, handle } = await fetchJson(player, '/me');
     demoIds.add(id);
-    return { ...player, id };
+    return { ...player, id, handle };
   }
 
   async function startPlayer(player) {

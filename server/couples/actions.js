@@ -2,6 +2,7 @@ import { parseCode } from '../../rules/codes.js';
 import { AppError } from '../../rules/errors.js';
 import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { runTransaction } from '../database/pool.js';
+import { getProfile } from '../people/actions.js';
 import { getPlan } from '../people/plans.js';
 import { lockUser } from '../people/queries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
@@ -80,8 +81,9 @@ export function linkCouple({ db: pool, clock }, userId, codeText) {
     const ownerId = await requireCodeOwnerId(db, userId, code, now);
     const userIds = [userId, ownerId].sort();
     for (const id of userIds) await lockUser(db, id);
-    // Someone else may have used the code while this transaction waited for the locks.
+    // The code may have been used, or either account closed, during the wait for the locks.
     await requireCodeOwnerId(db, userId, code, now);
+    await getProfile(db, userId, userId, now);
 
     const ownPlan = await getPlan(db, userId, now);
     const ownerPlan = await getPlan(db, ownerId, now);

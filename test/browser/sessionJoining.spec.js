@@ -24,7 +24,6 @@ test('a link opened signed out survives a reload and ends in that lobby', async 
   await page.reload();
   await expect(getVisibleText(page, email)).toBeVisible();
   await page.getByLabel('Six-digit code').fill(server.mailbox.readCode(email));
-  await page.keyboard.press('Enter');
   await page.getByLabel('Handle').fill('newcomer');
   for (const name of ['Drama', 'Comedy', 'Action'])
     await page.getByRole('checkbox', { name }).click();

@@ -10,7 +10,13 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import AvatarRow from './AvatarRow';
 
-const LONG_TITLE_LENGTH = 22;
+const SHORT_TITLE_LENGTH = 20;
+const LONG_TITLE_LENGTH = 36;
+
+function getTitleVariant({ length }, isCompact) {
+  if (length > LONG_TITLE_LENGTH) return 'heading';
+  return isCompact || length > SHORT_TITLE_LENGTH ? 'title' : 'display';
+}
 
 export default function GroupPick({ session, film }) {
   const openFilm = useOpenFilm();
@@ -23,9 +29,7 @@ export default function GroupPick({ session, film }) {
         <Text variant="label" color="accent">
           Tonight’s film
         </Text>
-        <Text variant={isCompact || film.title.length > LONG_TITLE_LENGTH ? 'title' : 'display'}>
-          {film.title}
-        </Text>
+        <Text variant={getTitleVariant(film.title, isCompact)}>{film.title}</Text>
         <Text variant="small" color="muted" style={styles.facts}>
           {listFilmFacts(film).join(' · ')}
         </Text>

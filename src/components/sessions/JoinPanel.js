@@ -24,25 +24,33 @@ export default function JoinPanel({ session }) {
         {session.kind === 'couple' ? 'Your partner joins' : 'Friends join'} with this code
       </Text>
       <CodeTiles code={session.code} />
-      <View accessible role="img" aria-label={`QR code for ${link}`} style={styles.qrCode}>
-        <QRCode value={link} size={isCompact ? 88 : 116} {...QR_COLORS} />
+      <View style={[styles.links, isCompact && styles.compactLinks]}>
+        <View accessible role="img" aria-label={`QR code for ${link}`} style={styles.qrCode}>
+          <QRCode value={link} size={isCompact ? 88 : 116} {...QR_COLORS} />
+        </View>
+        <View style={[styles.links, isCompact && styles.compactShare]}>
+          <Text variant="small" color="muted" align="center" selectable>
+            {link}
+          </Text>
+          <Button
+            label="Share link"
+            icon={Share}
+            variant="secondary"
+            isSmall={isCompact}
+            onPress={() => shareText(`Help me pick a film on Thumbwar: ${link}`)}
+          />
+        </View>
       </View>
-      <Text variant="small" color="muted" align="center" selectable>
-        {link}
-      </Text>
-      <Button
-        label="Share link"
-        icon={Share}
-        variant="secondary"
-        isSmall={isCompact}
-        onPress={() => shareText(`Help me pick a film on Thumbwar: ${link}`)}
-      />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   compact: { gap: spacing.sm, padding: spacing.md },
+  links: { gap: spacing.md },
+  // Side by side, they leave a small phone room to show who is here.
+  compactLinks: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  compactShare: { flex: 1, gap: spacing.sm },
   qrCode: {
     alignSelf: 'center',
     padding: spacing.sm + spacing.xxs,
