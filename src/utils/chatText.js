@@ -1,14 +1,17 @@
 import { MAX_UNREAD_COUNT } from '../../rules/chat.js';
 import { formatHandle, formatTime } from './format';
 
-/** The time of day, preceded by the date unless it is today's. */
-export function formatSentAt(instant) {
+/** Returns the date of `instant`, or null if it is today's. */
+export function formatEarlierDay(instant) {
   const date = new Date(instant);
   const today = new Date();
-  if (date.toDateString() === today.toDateString()) return formatTime(date);
+  if (date.toDateString() === today.toDateString()) return null;
   const year = date.getFullYear() === today.getFullYear() ? undefined : 'numeric';
-  const day = date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
-  return `${day}, ${formatTime(date)}`;
+  return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
+}
+
+export function formatSentAt(instant) {
+  return [formatEarlierDay(instant), formatTime(instant)].filter(Boolean).join(', ');
 }
 
 export function formatSender(message, viewerId) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { spacing } from '../../theme/tokens';
-import { appendUnreadCount, formatSentAt, summarizeMessage } from '../../utils/chatText';
-import { formatHandle } from '../../utils/format';
+import { appendUnreadCount, formatEarlierDay, summarizeMessage } from '../../utils/chatText';
+import { formatHandle, formatTime } from '../../utils/format';
 import TribeEmblem from '../tribes/TribeEmblem';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
@@ -31,7 +31,7 @@ export default function ThreadRow({ thread: { user, tribe, lastMessage, unreadCo
         <View style={styles.status}>
           {lastMessage && (
             <Text variant="caption" color={unreadCount > 0 ? 'accent' : 'muted'} align="right">
-              {formatSentAt(lastMessage.sentAt)}
+              {formatEarlierDay(lastMessage.sentAt) ?? formatTime(lastMessage.sentAt)}
             </Text>
           )}
           <Badge count={unreadCount} />
