@@ -6,6 +6,7 @@ import { lockMatches, requestRescoring } from '../../server/matches/rescoringQue
 import { buildSwipe, buildUndo } from '../support/apiClient.js';
 import { deleteAllSwipes, swipeInCommon } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -31,6 +32,13 @@ async function createMatch(counts = { agreementCount: 10 }) {
 
 function setStatus(user, status) {
   return server.db.query('UPDATE users SET status = $2 WHERE id = $1', [user.id, status]);
+}
+
+async function isWaitingForLock() {
+  const { rowCount } = await server.db.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
+  );
+  return rowCount > 0;
 }
 
 describe('match scores', () => {
@@ -122,6 +130,19 @@ describe('rescoring', () => {
     t.after(() => laterServer.close());
     await laterServer.runJobs();
     assert.deepEqual(await listScores(ana), [[ben.id, 90]]);
+  });
+
+  it("corrects the older score that the other person's rescoring is about to commit", async () => {
+    await swipeInCommon(server, [ana, ben], { agreementCount: 10 });
+    let pendingScores;
+    await runTransaction(server.db, async (db) => {
+      await lockMatches(db);
+      await rescoreUser(db, server.context, ana.id);
+      await ben.swipeFilms(filmIds.slice(0, 4), 'hate');
+      pendingScores = listScores(ben);
+      await waitUntil(isWaitingForLock, 'the second rescoring to wait for the lock');
+    });
+    assert.deepEqual([await pendingScores, await listScores(ana)], [[], []]);
   });
 
   it('neither blocks nor loses a swipe that arrives before it commits', async () => {
