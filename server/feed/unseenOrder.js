@@ -1,7 +1,7 @@
+import { OPENING_FILM_COUNT } from '../../rules/feed.js';
 import { selectTop } from '../taste/selectTop.js';
 
 // People can match only on films that both have judged, so all feeds share these cards.
-export const OPENING_FILM_COUNT = 15;
 const WIDELY_JUDGED_INTERVAL = 3;
 
 /**
