@@ -144,12 +144,12 @@ export async function getFilmStandings(db, filmIds, userIds) {
   const { rows } = await db.query({
     name: 'get-film-standings',
     text: `
+      WITH counts AS MATERIALIZED (SELECT * FROM film_counts WHERE film_id = ANY($1))
       SELECT deck.id,
         (SELECT count(*)::integer FROM watchlist_items
          WHERE user_id = ANY($2) AND film_id = deck.id) AS "savedCount",
-        coalesce((SELECT loves::float / nullif(loves + hates, 0) FROM film_counts
-                  WHERE film_id = deck.id), 0) AS "loveShare"
-      FROM unnest($1::text[]) deck (id)`,
+        coalesce(loves::float / nullif(loves + hates, 0), 0) AS "loveShare"
+      FROM unnest($1::text[]) deck (id) LEFT JOIN counts ON counts.film_id = deck.id`,
     values: [filmIds, userIds],
   });
   return new Map(rows.map(({ id, ...standing }) => [id, standing]));

@@ -4,8 +4,8 @@ import Screen from '../../components/layout/Screen';
 import ParticipantPicker from '../../components/sessions/ParticipantPicker';
 import SessionError from '../../components/sessions/SessionError';
 import QueryView from '../../components/states/QueryView';
-import Button from '../../components/ui/Button';
 import Section from '../../components/ui/Section';
+import SendInvitationsButton from '../../components/ui/SendInvitationsButton';
 import { useInviteToSession, useSession } from '../../hooks/sessions/useSession';
 
 export default function SessionInviteScreen({ navigation, route }) {
@@ -23,11 +23,10 @@ export default function SessionInviteScreen({ navigation, route }) {
   const footer = (
     <>
       <SessionError error={invitation.error} />
-      <Button
-        label={invitees.length > 1 ? `Send ${invitees.length} invitations` : 'Send invitation'}
-        disabled={invitees.length === 0}
+      <SendInvitationsButton
+        invitees={invitees}
         isLoading={invitation.isPending}
-        onPress={() => invitation.mutate({ sessionId, inviteeIds: invitees.map(({ id }) => id) })}
+        onSend={(inviteeIds) => invitation.mutate({ sessionId, inviteeIds })}
       />
     </>
   );
