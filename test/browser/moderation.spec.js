@@ -1,3 +1,4 @@
+import { insertSharedSession } from '../support/sharedSession.js';
 import {
   DEFAULT_FILM_ID,
   postTake,
@@ -65,4 +66,17 @@ test("a suspension signs the person's open app out", async ({ server, openApp })
   await getButton(moderatorPage, 'Suspend').click();
   await getButton(moderatorPage, 'Suspend account').click();
   await expect(getButton(page, 'Email me a code')).toBeVisible();
+});
+
+test('a person is reported from their page', async ({ server, openApp }) => {
+  const [person, moderator] = [await server.signUp(), await signUpModerator(server)];
+  await insertSharedSession(server, [person, moderator]);
+  const page = await openApp({ user: moderator, path: `/app/matches/${person.id}` });
+  await getButton(page, `More about @${person.handle}`).click();
+  await getButton(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Offensive handle' }).check();
+  await getButton(page, 'Send report').click();
+  await expect
+    .poll(() => moderator.get('/moderation/queue'))
+    .toMatchObject({ items: [{ targetType: 'user', targetId: person.id }] });
 });

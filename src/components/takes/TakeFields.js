@@ -60,6 +60,6 @@ export default function TakeFields({ control }) {
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 150, textAlignVertical: 'top' },
+  text: { minHeight: 108, textAlignVertical: 'top' },
   spoilerHint: { flex: 1 },
 });
