@@ -8,8 +8,10 @@ import { ServicesProvider } from './src/context/ServicesContext';
 import { SwipeQueueProvider } from './src/context/SwipeQueueContext';
 import AppNavigator from './src/navigation/AppNavigator';
 import { usePendingLink } from './src/navigation/pendingLink';
-import ProfileSetupScreen from './src/screens/account/ProfileSetupScreen';
-import WelcomeScreen from './src/screens/account/WelcomeScreen';
+import { getScreen } from './src/navigation/screenLoader';
+
+const WelcomeScreen = getScreen('Welcome');
+const ProfileSetupScreen = getScreen('ProfileSetup');
 
 function AccountGate() {
   const { user } = useAccount();

@@ -1,4 +1,5 @@
 import express from 'express';
+import serveCompressed from 'express-static-gzip';
 import { AppError } from '../../rules/errors.js';
 
 // Every page of the app is under one of these paths, so none collides with an API route.
@@ -9,7 +10,12 @@ export function createWebAppRoutes(directory) {
   const router = express.Router();
 
   // Metro puts a content hash in the name of each file under these two paths.
-  const serveHashedFile = express.static(directory, { immutable: true, maxAge: '1y' });
+  const serveHashedFile = serveCompressed(directory, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    index: false,
+    serveStatic: { immutable: true, maxAge: '1y' },
+  });
   router.get(['/_expo/*file', '/assets/*file'], serveHashedFile, () => {
     throw new AppError('not_found');
   });

@@ -1,12 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import NewMatchNotice from '../components/matches/NewMatchNotice';
+import InvitationOverlay from '../components/sessions/InvitationOverlay';
+import TribeSync from '../components/tribes/TribeSync';
 import { useAppearance } from '../context/AppearanceContext';
 import { useServices } from '../context/ServicesContext';
 import { useAccountSync } from '../hooks/account/useAccountSync';
 import { palettes } from '../theme/tokens';
-import { OVERLAYS, SCREENS } from './areas';
 import { createLinking } from './linking';
+import { SCREENS } from './routes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -36,9 +39,9 @@ export default function AppNavigator() {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
-      {OVERLAYS.map((Overlay, index) => (
-        <Overlay key={index} />
-      ))}
+      <NewMatchNotice />
+      <TribeSync />
+      <InvitationOverlay />
     </NavigationContainer>
   );
 }

@@ -5,7 +5,7 @@ import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import { createStyleHook } from '../theme/createStyleHook';
 import { spacing } from '../theme/tokens';
-import { TABS } from './areas';
+import { TABS } from './routes';
 
 const useNoBadge = () => 0;
 

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { TABS } from './areas';
+import { TABS } from './routes';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();

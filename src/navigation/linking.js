@@ -1,5 +1,5 @@
 import { createURL } from 'expo-linking';
-import { SCREENS, TABS } from './areas';
+import { SCREENS, TABS } from './routes';
 import { takeInitialLink } from './pendingLink';
 
 function mapNamesToPaths(routes) {
