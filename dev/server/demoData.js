@@ -31,12 +31,14 @@ async function seedSwipes(client, person, films) {
   await client.post('/swipes', { swipes });
 }
 
+function grantProduct(context, user, productId) {
+  const expiresAt = addMilliseconds(context.clock.now(), ENTITLEMENT_DAYS * DAY_MS);
+  return grantEntitlement(context, user.id, { productId, expiresAt });
+}
+
 async function applyRole(context, { user, role, partner }) {
   if (role === 'moderator') await makeModerator(context.db, user.id);
-  if (role === 'premium' || role === 'couple') {
-    const expiresAt = addMilliseconds(context.clock.now(), ENTITLEMENT_DAYS * DAY_MS);
-    await grantEntitlement(context, user.id, { productId: role, expiresAt });
-  }
+  if (role === 'premium' || role === 'couple') await grantProduct(context, user, role);
   if (role === 'couple') await partner.post('/couple/link', await user.post('/couple/code'));
 }
 
@@ -49,6 +51,8 @@ export async function seedDemoData(context, serverUrl) {
   for (const person of DEMO_PEOPLE) {
     const client = await signUp(server, { handle: person.handle, genres: person.likes });
     await seedSwipes(client, person, films);
+    // The free limit would stop them accepting invitations.
+    await grantProduct(context, client, 'premium');
     people.push(client);
   }
 
