@@ -48,3 +48,8 @@ export class AppError extends Error {
     return { code: this.code, message: this.message, ...this.details };
   }
 }
+
+/** True when the resource is gone or forbidden, so neither a retry nor a cached copy is valid. */
+export function isAccessError(error) {
+  return error?.status === 403 || error?.status === 404;
+}

@@ -25,11 +25,14 @@ function hashToFraction(...parts) {
 }
 
 export function hasSeenFilm(person, film) {
-  return hashToFraction('seen', person.handle, film.id) < 0.75;
+  return hashToFraction('seen', person.handle, film.id) < 0.4;
 }
 
 export function decideVerdict(person, film) {
   const countShared = (genres) => film.genres.filter((genre) => genres.includes(genre)).length;
   const loveChance = 0.6 + 0.25 * countShared(person.likes) - 0.35 * countShared(person.dislikes);
-  return hashToFraction('verdict', person.handle, film.id) < loveChance ? 'love' : 'hate';
+  // People with the same favourite genres mostly judge a film alike.
+  const hasOwnOpinion = hashToFraction('opinion', person.handle, film.id) < 0.25;
+  const seed = hasOwnOpinion ? person.handle : person.likes;
+  return hashToFraction('verdict', seed, film.id) < loveChance ? 'love' : 'hate';
 }

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   hint: {
     position: 'absolute',
     top: spacing.sm,
-    bottom: '40%',
+    bottom: '47%',
     left: spacing.sm,
     right: spacing.sm,
     alignItems: 'center',
@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs + spacing.xxs,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: overlayColors.tag,
     backgroundColor: applyOpacity(overlayColors.shade, 0.88),
   },
   label: { color: overlayColors.text },

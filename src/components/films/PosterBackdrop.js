@@ -7,11 +7,15 @@ import ServerImage from '../ui/ServerImage';
 
 const BLUR_RADIUS = 48;
 const FADE_DURATION_MS = 450;
+// From top to bottom. The default keeps muted text at a contrast of 4.5 over any poster.
+const SCRIM_OPACITIES = [0.88, 0.92];
+const VIVID_SCRIM_OPACITIES = [0.66, 0.86];
 
 /** The film's poster, blurred and dimmed, as a Screen's `backdrop`. */
-export default function PosterBackdrop({ film }) {
+export default function PosterBackdrop({ film, isVivid }) {
   const { background } = useColors();
   const transition = useReducedMotion() ? 0 : FADE_DURATION_MS;
+  const opacities = isVivid ? VIVID_SCRIM_OPACITIES : SCRIM_OPACITIES;
   if (!film) return null;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -22,7 +26,7 @@ export default function PosterBackdrop({ film }) {
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient
-        colors={[applyOpacity(background, 0.72), applyOpacity(background, 0.9)]}
+        colors={opacities.map((opacity) => applyOpacity(background, opacity))}
         style={StyleSheet.absoluteFill}
       />
     </View>

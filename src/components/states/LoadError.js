@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { isAccessError } from '../../../rules/errors.js';
 import StatusMessage from './StatusMessage';
 
 /** `subject` completes "Couldn't load", as in "films". */
@@ -9,7 +10,7 @@ export default function LoadError({ subject, error, onRetry }) {
       icon={error.code === 'offline' ? WifiOff : CloudAlert}
       title={`Couldn't load ${subject}`}
       message={error.message}
-      action={{ label: 'Retry', onPress: () => onRetry() }}
+      action={!isAccessError(error) && { label: 'Retry', onPress: () => onRetry() }}
     />
   );
 }

@@ -42,7 +42,7 @@ export default function FeedScreen({ navigation }) {
           <VaultButton />
         </>
       }
-      backdrop={<PosterBackdrop film={topCard?.film} />}
+      backdrop={<PosterBackdrop film={topCard?.film} isVivid />}
       banner={<QueueBanner />}
     >
       <View style={styles.content}>
