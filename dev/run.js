@@ -42,7 +42,8 @@ const { result } = concurrently(
     {
       // --offline skips Expo's account and version checks, which need its hosted API.
       command: `expo start --offline --port ${DEV_PORTS.expo} dev`,
-      env: { EXPO_PUBLIC_DEV_SERVER_PORT: DEV_PORTS.server },
+      // Metro cannot serve a lazy chunk of src/, which is outside the dev/ project.
+      env: { EXPO_PUBLIC_DEV_SERVER_PORT: DEV_PORTS.server, EXPO_NO_METRO_LAZY: '1' },
     },
   ],
   { raw: true, killOthersOn: ['success', 'failure'] },

@@ -1,10 +1,9 @@
 /** A Mailer that keeps the latest mail to each address instead of sending it. */
-export function createMailbox({ onMail } = {}) {
+export function createMailbox() {
   const latestMails = new Map();
   return {
     async sendMail(mail) {
       latestMails.set(mail.to, mail);
-      onMail?.(mail);
     },
 
     /** Returns the sign-in code in the latest mail to `email`. */

@@ -32,7 +32,7 @@ const server = await createServer({
   },
   clock: systemClock,
   logger: createLogger('warn'),
-  mailer: createMailbox({ onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) }),
+  mailer: createMailbox(),
   receiptChecker: createInstantReceiptChecker(systemClock),
   extraFeatures: [createDevFeature, createExpoRedirectFeature],
 });

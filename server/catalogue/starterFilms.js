@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { runTransaction } from '../database/pool.js';
 import { ensureOrigin, insertFilms, listFilmIdentities, lockCatalogue } from './queries.js';
@@ -16,7 +17,8 @@ export async function loadStarterFilms() {
   const files = await Promise.all(
     fileNames.filter((name) => name.endsWith('.json')).map((name) => readCatalogueFile(`films/${name}`)),
   );
-  const films = files.flat();
+  // Films that rank equally keep this order, which a hash mixes across the decades.
+  const films = files.flat().sort((a, b) => hash('md5', a.id).localeCompare(hash('md5', b.id)));
   return [
     ...openingIds.flatMap((id) => films.filter((film) => film.id === id)),
     ...films.filter((film) => !openingIds.includes(film.id)),
