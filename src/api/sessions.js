@@ -15,8 +15,3 @@ export const inviteToSession = (api, { sessionId, inviteeIds }) =>
 export const fetchInvitations = (api) => api.get('/session-invitations');
 export const declineInvitation = (api, sessionId) =>
   api.delete(`/session-invitations/${sessionId}`);
-
-export const fetchContacts = (api) => api.get('/contacts');
-export const fetchPerson = (api, userId) => api.get(`/people/${encodeURIComponent(userId)}`);
-export const fetchPersonByHandle = (api, handle) =>
-  api.get(`/handles/${encodeURIComponent(handle)}`);

@@ -18,10 +18,20 @@ export function formatSender(message, viewerId) {
   return message.senderId === viewerId ? 'You' : formatHandle(message.sender);
 }
 
+function summarizeContent(message) {
+  return [message.photoUrl && 'Photo', message.text].filter(Boolean).join(' · ');
+}
+
 /** Who sent what, in one line. */
 export function summarizeMessage(message, viewerId) {
-  const content = [message.photoUrl && 'Photo', message.text].filter(Boolean).join(' · ');
-  return `${formatSender(message, viewerId)}: ${content}`;
+  return `${formatSender(message, viewerId)}: ${summarizeContent(message)}`;
+}
+
+/** Omits the other user's handle in a direct thread, whose title already shows it. */
+export function formatThreadPreview({ tribe, lastMessage }, viewerId) {
+  if (!lastMessage) return 'No messages';
+  const showsSender = Boolean(tribe) || lastMessage.senderId === viewerId;
+  return showsSender ? summarizeMessage(lastMessage, viewerId) : summarizeContent(lastMessage);
 }
 
 /** Adds an unread count to a screen reader's label. */

@@ -2,6 +2,10 @@ export function findFilm({ films }, filmId) {
   return films.find((film) => film.id === filmId);
 }
 
+export function findFilms(session, filmIds) {
+  return filmIds.map((filmId) => findFilm(session, filmId));
+}
+
 /** Returns the participants of a finished session who gave `filmId` the `verdict`. */
 export function listVoters({ participants, results }, filmId, verdict) {
   return participants.filter(({ id }) => results.votes[id][filmId] === verdict);

@@ -39,13 +39,13 @@ test("a message from a match's page is unread until it is opened", async ({ open
   await sendText(anaPage, 'Jaws tonight?');
 
   await getButton(benPage, 'Messages, 1 unread').click();
-  const unreadRow = getButton(benPage, '@ana, 1 unread. @ana: Jaws tonight?');
+  const unreadRow = getButton(benPage, '@ana, 1 unread. Jaws tonight?');
   await expect(unreadRow).toBeVisible();
   await expectNoSeriousAxeFindings(benPage);
   await unreadRow.click();
   await expect(getButton(benPage, '@ana: Jaws tonight?')).toBeVisible();
   await getButton(benPage, 'Back').click();
-  await expect(getButton(benPage, '@ana. @ana: Jaws tonight?')).toBeVisible();
+  await expect(getButton(benPage, '@ana. Jaws tonight?')).toBeVisible();
 });
 
 test('a photo reaches the open chat of the other user', async ({ openApp }) => {
@@ -67,6 +67,18 @@ test('a refused photo shows its error and keeps the draft', async ({ openApp }) 
   await choosePhoto(getButton(page, 'Add a photo'), Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toContainText("isn't a picture");
   await expect(getInput(page)).toHaveValue('My seat');
+});
+
+test('blocking the other user leaves a chat that has a draft', async ({ openApp }) => {
+  const page = await openApp({ user: ana, path: `/app/matches/${ben.id}` });
+  await getButton(page, 'Message').click();
+  await getInput(page).fill('Never mind');
+  await getButton(page, 'More about @ben').click();
+  await getButton(page, 'Block').click();
+  await getButton(page.getByRole('dialog', { name: 'Block @ben?' }), 'Block').click();
+
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a chat is disabled while offline, and catches up afterwards', async ({ openApp }) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { spacing } from '../../theme/tokens';
-import { appendUnreadCount, formatEarlierDay, summarizeMessage } from '../../utils/chatText';
+import { appendUnreadCount, formatEarlierDay, formatThreadPreview } from '../../utils/chatText';
 import { formatHandle, formatTime } from '../../utils/format';
 import TribeEmblem from '../tribes/TribeEmblem';
 import Avatar from '../ui/Avatar';
@@ -10,11 +10,12 @@ import Badge from '../ui/Badge';
 import ListRow from '../ui/ListRow';
 import Text from '../ui/Text';
 
-export default function ThreadRow({ thread: { user, tribe, lastMessage, unreadCount } }) {
+export default function ThreadRow({ thread }) {
+  const { user, tribe, lastMessage, unreadCount } = thread;
   const navigation = useNavigation();
   const viewerId = useAccount().user.id;
   const title = tribe ? tribe.name : formatHandle(user);
-  const preview = lastMessage ? summarizeMessage(lastMessage, viewerId) : 'No messages';
+  const preview = formatThreadPreview(thread, viewerId);
 
   function openChat() {
     if (tribe) navigation.navigate('TribeChat', { tribeId: tribe.id });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useUnlinkPartner } from '../../hooks/couples/useCouple';
 import { formatHandle } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
-import HeaderButton from '../sessions/HeaderButton';
+import HeaderButton from '../layout/HeaderButton';
 
 export default function UnlinkButton({ partner }) {
   const unlinking = useUnlinkPartner();

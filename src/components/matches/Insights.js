@@ -1,26 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import { formatCount, formatHandle } from '../../utils/format';
 import FilmRow from '../films/FilmRow';
-import FilmTile from '../films/FilmTile';
+import FilmShelf from '../films/FilmShelf';
 import Section from '../ui/Section';
 import GenreOverlapChart from './GenreOverlapChart';
 
 function SharedFilms({ verdict, count, films }) {
-  return (
-    <Section title={formatCount(count, `shared ${verdict}`)}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.shelf}
-        contentContainerStyle={styles.shelfContent}
-      >
-        {films.map((film) => (
-          <FilmTile key={film.id} film={film} style={styles.tile} />
-        ))}
-      </ScrollView>
-    </Section>
-  );
+  if (count === 0) return null;
+  return <FilmShelf title={formatCount(count, `shared ${verdict}`)} films={films} />;
 }
 
 function describeClash(myVerdict, user) {
@@ -50,9 +36,3 @@ export default function Insights({ insights, user }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  shelf: { marginHorizontal: -spacing.lg },
-  shelfContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { width: 92 },
-});

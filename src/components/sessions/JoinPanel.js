@@ -6,10 +6,10 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { palettes, radii, spacing } from '../../theme/tokens';
 import { resolveUrl } from '../../utils/resolveUrl';
 import { shareText } from '../../utils/shareText';
+import CodeTiles from '../codes/CodeTiles';
 import Button from '../ui/Button';
 import Panel from '../ui/Panel';
 import Text from '../ui/Text';
-import CodeTiles from './CodeTiles';
 
 // Scanners need dark modules on a light ground, whatever the theme.
 const QR_COLORS = { color: palettes.light.text, backgroundColor: palettes.light.surface };

@@ -13,12 +13,12 @@ import { spacing } from '../../theme/tokens';
 import { describeFilm, formatHandle } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import PosterBackdrop from '../films/PosterBackdrop';
+import HeaderButton from '../layout/HeaderButton';
 import Screen from '../layout/Screen';
 import CardStack from '../stack/CardStack';
 import DetailButton from '../stack/DetailButton';
 import FilmCard from '../stack/FilmCard';
 import SwipeControls from '../stack/SwipeControls';
-import HeaderButton from './HeaderButton';
 import LeaveGuard from './LeaveGuard';
 import ProgressStrip from './ProgressStrip';
 import RoomBanner from './RoomBanner';
@@ -42,6 +42,7 @@ export default function Room({ session, connection }) {
   const { films } = session;
   const cards = useMemo(() => films.map(buildCard), [films]);
   const topFilm = films[topIndex];
+  const hasVotesLeft = Boolean(topFilm);
   const isEnabled = connection.isReady;
   const endSession = (filmId) => ending.mutate({ sessionId: session.id, filmId });
 
@@ -86,18 +87,19 @@ export default function Room({ session, connection }) {
         </View>
         <RoomNotice
           session={session}
+          hasVotesLeft={hasVotesLeft}
           isEnabled={isEnabled}
           onEnd={isHost ? endSession : undefined}
         />
         <SwipeControls
           labels={VOTE_LABELS}
-          canSwipe={isEnabled && Boolean(topFilm)}
+          canSwipe={isEnabled && hasVotesLeft}
           canUndo={isEnabled && topIndex > 0}
           onSwipe={(verdict) => stackRef.current.swipe(verdict)}
           onUndo={undoVote}
         />
       </View>
-      <LeaveGuard hasVotesLeft={Boolean(topFilm)} onLeave={connection.leave} />
+      <LeaveGuard hasVotesLeft={hasVotesLeft} onLeave={connection.leave} />
       <ConfirmDialog
         isVisible={isConfirmingEnd}
         title="End for everyone?"

@@ -12,9 +12,10 @@ import Poster from '../films/Poster';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
-function getHint({ kind, participants, code }) {
+function getHint({ kind, participants, code }, hasVotesLeft) {
   const hasFreeSeat = kind === 'friends' && participants.length < MAX_PARTICIPANTS;
-  return hasFreeSeat ? `Late friends can join with ${code}` : 'Swipe down if it’s not for tonight';
+  if (hasFreeSeat) return `Late friends can join with ${code}`;
+  return hasVotesLeft ? 'Swipe down if it’s not for tonight' : 'You can still undo your last vote';
 }
 
 function SharedLoveNotice({ film, subject, onEnd, isEnabled }) {
@@ -45,7 +46,7 @@ function SharedLoveNotice({ film, subject, onEnd, isEnabled }) {
  * space is reserved, so a notice neither covers nor resizes a card that is being dragged.
  * Only the host has `onEnd(filmId)`.
  */
-export default function RoomNotice({ session, ...noticeProps }) {
+export default function RoomNotice({ session, hasVotesLeft, ...noticeProps }) {
   const styles = useStyles();
   const film = findFilm(session, session.everyoneLoves.at(-1));
   const subject = session.participants.length === 2 ? 'You both love' : 'Everyone loves';
@@ -55,7 +56,7 @@ export default function RoomNotice({ session, ...noticeProps }) {
         <SharedLoveNotice key={film.id} film={film} subject={subject} {...noticeProps} />
       ) : (
         <Text variant="small" color="muted" align="center">
-          {describeDeck(session) || getHint(session)}
+          {describeDeck(session) || getHint(session, hasVotesLeft)}
         </Text>
       )}
     </View>

@@ -1,10 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { radii, spacing } from '../../theme/tokens';
+import { findFilms } from '../../utils/sessionState';
 import { formatNames } from '../../utils/sessionText';
+import FilmShelf from '../films/FilmShelf';
 import Panel from '../ui/Panel';
 import Text from '../ui/Text';
-import FilmShelf from './FilmShelf';
 import ParticipantBar from './ParticipantBar';
 import PersonRow from './PersonRow';
 
@@ -48,8 +49,7 @@ export default function WaitingView({ session }) {
           <View style={styles.shortlist}>
             <FilmShelf
               title="Loved by all so far"
-              session={session}
-              filmIds={session.everyoneLoves}
+              films={findFilms(session, session.everyoneLoves)}
             />
           </View>
         )}

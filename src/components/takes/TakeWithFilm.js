@@ -1,5 +1,5 @@
+import Divider from '../ui/Divider';
 import Panel from '../ui/Panel';
-import Divider from './Divider';
 import FilmLink from './FilmLink';
 import Take from './Take';
 

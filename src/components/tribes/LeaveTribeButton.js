@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useLeaveTribe } from '../../hooks/tribes/useTribeMutations';
-import ConfirmButton from './ConfirmButton';
+import ConfirmButton from '../dialogs/ConfirmButton';
 
 function describeConsequence(tribe, isOwner) {
   if (tribe.memberCount === 1)

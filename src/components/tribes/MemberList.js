@@ -4,11 +4,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useAccount } from '../../context/AccountContext';
 import { useRemoveMember } from '../../hooks/tribes/useTribeMutations';
 import { formatHandle } from '../../utils/format';
+import ConfirmButton from '../dialogs/ConfirmButton';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
-import ConfirmButton from './ConfirmButton';
 
 function RemoveMemberButton({ tribe, member }) {
   const label = `Remove ${formatHandle(member)}`;

@@ -4,12 +4,12 @@ import { useOpenFilm } from '../../hooks/films/useFilm';
 import { useCancelParty } from '../../hooks/tribes/useTribeMutations';
 import { spacing } from '../../theme/tokens';
 import { formatPartyTime } from '../../utils/tribeText';
+import ConfirmButton from '../dialogs/ConfirmButton';
 import Poster from '../films/Poster';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import ConfirmButton from './ConfirmButton';
 import PartyRsvps from './PartyRsvps';
 
 export default function PartyCard({ party, members, canCancel }) {

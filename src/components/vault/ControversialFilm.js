@@ -1,7 +1,7 @@
 import VerdictSplit from '../films/VerdictSplit';
-import Divider from '../takes/Divider';
 import FilmLink from '../takes/FilmLink';
 import Take from '../takes/Take';
+import Divider from '../ui/Divider';
 import Panel from '../ui/Panel';
 import Text from '../ui/Text';
 

@@ -4,7 +4,7 @@ import FilmTile from '../../components/films/FilmTile';
 import Screen from '../../components/layout/Screen';
 import Insights from '../../components/matches/Insights';
 import PairSummary from '../../components/matches/PairSummary';
-import PersonMenu from '../../components/matches/PersonMenu';
+import PersonMenu from '../../components/people/PersonMenu';
 import ProfileHeader from '../../components/profile/ProfileHeader';
 import QueryView from '../../components/states/QueryView';
 import PinnedTake from '../../components/takes/PinnedTake';
@@ -55,7 +55,9 @@ export default function MatchScreen({ navigation, route }) {
   return (
     <Screen
       title={query.data?.isMatch === false ? 'You two' : 'Match'}
-      actions={query.data && <PersonMenu user={query.data.user} />}
+      actions={
+        query.data && <PersonMenu user={query.data.user} onBlocked={() => navigation.goBack()} />
+      }
       footer={query.isSuccess && footer}
       scrolls
     >

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
 import Screen from '../../components/layout/Screen';
+import PeoplePicker from '../../components/people/PeoplePicker';
 import DeckOptions from '../../components/sessions/DeckOptions';
-import ParticipantPicker from '../../components/sessions/ParticipantPicker';
 import SessionError from '../../components/sessions/SessionError';
 import Spinner from '../../components/states/Spinner';
 import Button from '../../components/ui/Button';
@@ -11,9 +11,9 @@ import InlineError from '../../components/ui/InlineError';
 import Section from '../../components/ui/Section';
 import Text from '../../components/ui/Text';
 import { useAccount } from '../../context/AccountContext';
-import { usePerson } from '../../hooks/sessions/usePeople';
 import { useCreateSession } from '../../hooks/sessions/useSession';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePerson } from '../../hooks/usePeople';
 
 function SessionSetup({ isCouple, inviteeQuery }) {
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ function SessionSetup({ isCouple, inviteeQuery }) {
     <Screen title={isCouple ? 'Couple session' : 'New session'} footer={footer} scrolls>
       {!isCouple && (
         <Section title="Who’s watching?">
-          <ParticipantPicker
+          <PeoplePicker
             selectedUsers={invitees}
             onChange={setInvitees}
             limit={MAX_PARTICIPANTS - 1}

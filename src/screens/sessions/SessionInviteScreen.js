@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
 import Screen from '../../components/layout/Screen';
-import ParticipantPicker from '../../components/sessions/ParticipantPicker';
+import PeoplePicker from '../../components/people/PeoplePicker';
+import SendInvitationsButton from '../../components/people/SendInvitationsButton';
 import SessionError from '../../components/sessions/SessionError';
 import QueryView from '../../components/states/QueryView';
 import Section from '../../components/ui/Section';
-import SendInvitationsButton from '../../components/ui/SendInvitationsButton';
 import { useInviteToSession, useSession } from '../../hooks/sessions/useSession';
 
 export default function SessionInviteScreen({ navigation, route }) {
@@ -36,7 +36,7 @@ export default function SessionInviteScreen({ navigation, route }) {
       <QueryView query={query} subject="the session">
         {({ participants }) => (
           <Section title="Who else is watching?">
-            <ParticipantPicker
+            <PeoplePicker
               selectedUsers={invitees}
               onChange={setInvitees}
               limit={MAX_PARTICIPANTS - participants.length}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import CodeEntryForm from '../../components/codes/CodeEntryForm';
 import CoupleRow from '../../components/couples/CoupleRow';
 import Screen from '../../components/layout/Screen';
-import CodeEntryForm from '../../components/sessions/CodeEntryForm';
 import InvitationCard from '../../components/sessions/InvitationCard';
 import SessionRow from '../../components/sessions/SessionRow';
 import SessionStarter from '../../components/sessions/SessionStarter';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { MAX_TRIBE_MEMBERS } from '../../../rules/tribes.js';
 import Screen from '../../components/layout/Screen';
-import ParticipantPicker from '../../components/sessions/ParticipantPicker';
+import PeoplePicker from '../../components/people/PeoplePicker';
+import SendInvitationsButton from '../../components/people/SendInvitationsButton';
 import QueryView from '../../components/states/QueryView';
 import InlineError from '../../components/ui/InlineError';
 import Section from '../../components/ui/Section';
-import SendInvitationsButton from '../../components/ui/SendInvitationsButton';
 import { useInviteToTribe } from '../../hooks/tribes/useTribeMutations';
 import { useTribe } from '../../hooks/tribes/useTribes';
 import { showToast } from '../../services/toasts';
@@ -38,7 +38,7 @@ export default function TribeInviteScreen({ navigation, route }) {
       <QueryView query={query} subject="this Tribe">
         {(tribe) => (
           <Section title={`Who should join ${tribe.name}?`}>
-            <ParticipantPicker
+            <PeoplePicker
               selectedUsers={invitees}
               onChange={setInvitees}
               limit={MAX_TRIBE_MEMBERS - tribe.memberCount}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
@@ -9,15 +8,14 @@ import ConfirmDialog from '../dialogs/ConfirmDialog';
 import MenuButton from '../dialogs/MenuButton';
 import ReportDialog from '../moderation/ReportDialog';
 
-/** The header menu of a screen about one person. Blocking them leaves that screen. */
-export default function PersonMenu({ user }) {
-  const navigation = useNavigation();
+/** The header menu of a screen about one person. `onBlocked` must leave that screen. */
+export default function PersonMenu({ user, onBlocked }) {
   const handle = formatHandle(user);
   const [openDialog, setOpenDialog] = useState(null);
   const block = useBlockUser({
     onBlocked() {
       showToast(`${handle} is blocked`);
-      navigation.goBack();
+      onBlocked();
     },
   });
 

@@ -1,4 +1,4 @@
-import Button from './Button';
+import Button from '../ui/Button';
 
 /** Calls `onSend` with the ids of the users in `invitees`. */
 export default function SendInvitationsButton({ invitees, isLoading, onSend }) {

@@ -1,6 +1,6 @@
 import { codeEntrySchema } from '../../../rules/schemas/codes.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import SingleFieldForm from './SingleFieldForm';
+import SingleFieldForm from '../ui/SingleFieldForm';
 
 /** Takes a session or couple code. A rejection of `onSubmit(code)` shows under the field. */
 export default function CodeEntryForm({ onSubmit, ...props }) {

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { AppError } from '../../../rules/errors.js';
 import { profileSchema } from '../../../rules/schemas/accounts.js';
 import { useAccount } from '../../context/AccountContext';
-import { useContacts, useHandleLookup } from '../../hooks/sessions/usePeople';
+import { useContacts, useHandleLookup } from '../../hooks/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
@@ -13,9 +13,9 @@ import { formatHandle } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import InlineError from '../ui/InlineError';
+import SingleFieldForm from '../ui/SingleFieldForm';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import SingleFieldForm from './SingleFieldForm';
 
 const RELATION_LABELS = { partner: 'Partner', session: 'Recent', tribe: 'Tribe', match: 'Match' };
 const handleFormSchema = profileSchema.pick({ handle: true });
@@ -49,7 +49,7 @@ function PersonToggle({ contact: { user, relation }, isSelected, ...props }) {
 }
 
 /** Chooses up to `limit` users among the contacts or by handle. `excludedIds` are in already. */
-export default function ParticipantPicker({ selectedUsers, onChange, limit, excludedIds = [] }) {
+export default function PeoplePicker({ selectedUsers, onChange, limit, excludedIds = [] }) {
   const styles = useStyles();
   const { user: me } = useAccount();
   const contactsQuery = useContacts();

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchContacts, fetchPerson, fetchPersonByHandle } from '../../api/sessions';
-import { useApi } from '../../context/AccountContext';
+import { fetchContacts, fetchPerson, fetchPersonByHandle } from '../api/people';
+import { useApi } from '../context/AccountContext';
 
 export function useContacts() {
   const api = useApi();

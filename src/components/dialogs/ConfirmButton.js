@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import ConfirmDialog from '../dialogs/ConfirmDialog';
 import IconButton from '../ui/IconButton';
+import ConfirmDialog from './ConfirmDialog';
 
 /** An icon button that asks before it runs `mutation` with `input`. Other props go to the dialog. */
 export default function ConfirmButton({ icon, label, mutation, input, ...dialogProps }) {

@@ -1,11 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { findFilm } from '../../utils/sessionState';
-import FilmTile from '../films/FilmTile';
 import Section from '../ui/Section';
+import FilmTile from './FilmTile';
 
-/** A titled row of a session's films, which scrolls past its parent's padding. */
-export default function FilmShelf({ title, session, filmIds, getCaption }) {
+/** A titled row of films, which scrolls past its parent's padding. */
+export default function FilmShelf({ title, films, getCaption }) {
   return (
     <Section title={title}>
       <ScrollView
@@ -14,13 +13,8 @@ export default function FilmShelf({ title, session, filmIds, getCaption }) {
         style={styles.list}
         contentContainerStyle={styles.listContent}
       >
-        {filmIds.map((filmId) => (
-          <FilmTile
-            key={filmId}
-            film={findFilm(session, filmId)}
-            caption={getCaption?.(filmId)}
-            style={styles.tile}
-          />
+        {films.map((film) => (
+          <FilmTile key={film.id} film={film} caption={getCaption?.(film)} style={styles.tile} />
         ))}
       </ScrollView>
     </Section>

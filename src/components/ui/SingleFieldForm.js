@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import Button from '../ui/Button';
-import FormField from '../ui/FormField';
-import InlineError from '../ui/InlineError';
-import Row from '../ui/Row';
+import Button from './Button';
+import FormField from './FormField';
+import InlineError from './InlineError';
+import Row from './Row';
 
 /** One field with its button beside it. `form` comes from useSchemaForm(). */
 export default function SingleFieldForm({ form, submitLabel, ...fieldProps }) {
