@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import ConfirmDialog from './ConfirmDialog';
 
 /** Asks before the user leaves a screen that `hasChanges`. */
@@ -7,6 +8,7 @@ export default function DiscardGuard({ hasChanges }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  useUnloadWarning(hasChanges);
 
   return (
     <ConfirmDialog

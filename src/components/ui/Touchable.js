@@ -1,12 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { getSpaceKeyProps } from '../../utils/spaceKey';
 
 /** The base of everything that can be tapped: a button role, and pressed and disabled looks. */
-export default function Touchable({ role = 'button', style, disabled, ...props }) {
+export default function Touchable({ role = 'button', style, disabled, onPress, ...props }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      onPress={onPress}
+      {...getSpaceKeyProps({ role, disabled, onPress })}
       {...props}
     />
   );

@@ -32,7 +32,7 @@ export default function SessionInviteScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Invite" footer={footer} scrolls>
+    <Screen title="Invite" footer={query.data && footer} scrolls>
       <QueryView query={query} subject="the session">
         {({ participants }) => (
           <Section title="Who else is watching?">

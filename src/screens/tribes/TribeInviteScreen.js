@@ -34,7 +34,7 @@ export default function TribeInviteScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Invite" footer={footer} scrolls>
+    <Screen title="Invite" footer={query.data && footer} scrolls>
       <QueryView query={query} subject="this Tribe">
         {(tribe) => (
           <Section title={`Who should join ${tribe.name}?`}>

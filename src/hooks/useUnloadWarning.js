@@ -1,0 +1,2 @@
+/** A phone has no page to reload; see useUnloadWarning.web.js. */
+export function useUnloadWarning() {}

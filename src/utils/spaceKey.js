@@ -1,0 +1,4 @@
+/** Phones have no key events; see spaceKey.web.js. */
+export function getSpaceKeyProps() {
+  return {};
+}
