@@ -1,18 +1,15 @@
 import { dealDeckToGroup, loadGroupTaste } from '../decks/dealDeck.js';
 import { listFilmsByIds } from '../films/queries.js';
+import { listActiveDeckFilmIds } from './queries.js';
 
 const SUGGESTION_COUNT = 3;
 const MIN_WELL_KNOWN_FAME = 4;
 
-/**
- * Names the other's verdict only on a film that the viewer has not judged, because shared loves and
- * clashes are premium insights. It never reads a save, because watchlists are private.
- */
+/** Reads only the viewer's own swipes, because the other's verdicts and watchlist are private. */
 function explainSuggestion(film, viewer, other) {
   const mySwipe = viewer.swipes.get(film.id);
   if (mySwipe === 'love') return 'A love of yours to share';
   if (mySwipe === 'hate') return 'Worth a second chance';
-  if (other.swipes.get(film.id) === 'love') return 'They love it, and you might too';
 
   const pair = [viewer, other];
   if (pair.every(({ prediction }) => prediction.isLovedByNeighbours(film))) {
@@ -30,7 +27,9 @@ export async function suggestFilms(db, tasteIndex, viewerId, otherId) {
   const group = await loadGroupTaste(db, tasteIndex, [viewerId, otherId]);
   const viewer = group.members.find((member) => member.id === viewerId);
   const other = group.members.find((member) => member.id === otherId);
-  const { filmIds } = await dealDeckToGroup(db, group, { source: 'feed' });
+  // A known love ranks first, which would reveal a vote in a session that is still running.
+  const excludedFilmIds = await listActiveDeckFilmIds(db, viewerId, otherId);
+  const { filmIds } = await dealDeckToGroup(db, group, { source: 'feed', excludedFilmIds });
   const films = await listFilmsByIds(db, filmIds.slice(0, SUGGESTION_COUNT));
   return films.map((film) => ({
     film,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { dealDeck } from '../../server/decks/dealDeck.js';
+import { startSession } from '../support/sessions.js';
 import { insertSharedSession } from '../support/sharedSession.js';
 import { buildFilms, getIds, replaceCatalogue, swipeInCommon } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
@@ -75,13 +76,23 @@ describe('Watch together', () => {
     }
   });
 
-  it('says whose love a film is', async () => {
+  it("names the viewer's own love", async () => {
     await ana.swipeFilms(['drama-7'], 'love');
     assert.deepEqual(await getFirstSuggestion(ana, ben), ['drama-7', 'A love of yours to share']);
-    assert.deepEqual(await getFirstSuggestion(ben, ana), [
-      'drama-7',
-      'They love it, and you might too',
-    ]);
+  });
+
+  it("does not name the other's love", async () => {
+    await ana.swipeFilms(['drama-7'], 'love');
+    assert.deepEqual(await getFirstSuggestion(ben, ana), ['drama-7', 'You both like Drama']);
+  });
+
+  it("does not reveal the other's vote in a running session", async () => {
+    const { players, filmIds } = await startSession([ana, ben]);
+    const votedFilmId = filmIds.at(-1);
+    await players[0].vote(votedFilmId, 'love');
+    const { watchTogether } = await getPair(ben, ana);
+    assert.equal(watchTogether.length, 3);
+    assert.ok(watchTogether.every(({ film }) => film.id !== votedFilmId));
   });
 
   it('names a shared favourite genre while there are no verdicts', async () => {
