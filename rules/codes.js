@@ -1,6 +1,6 @@
 /** Leaves out 0, O, 1, I and L, which are easy to misread. */
 export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const JOIN_LINK_PATTERN = /\/join\/([\w-]+)/i;

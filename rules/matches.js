@@ -1,6 +1,6 @@
 /** The fewest films that two people must both have loved or hated to have a score. */
 export const MIN_OVERLAP = 10;
-export const MIN_MATCH_SCORE = 70;
+const MIN_MATCH_SCORE = 70;
 /** A rescoring keeps this many of a user's best matches. */
 export const MAX_KEPT_MATCHES = 200;
 

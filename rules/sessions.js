@@ -40,7 +40,8 @@ export function hasVotesLeft(session, participant) {
 
 /** True when everyone still in has voted on the whole deck, or nobody is left. */
 export function isVotingComplete(session) {
-  return !listRemainingParticipants(session).some((it) => hasVotesLeft(session, it));
+  const participants = listRemainingParticipants(session);
+  return !participants.some((participant) => hasVotesLeft(session, participant));
 }
 
 /** Returns 'dropped', 'done', 'here' or 'away'. */

@@ -19,7 +19,7 @@ export function isClash({ loves, hates }) {
   return loves > 0 && hates > 0;
 }
 
-export function isAgreement(counts) {
+function isAgreement(counts) {
   return !isClash(counts) && counts.loves + counts.hates >= 2;
 }
 

@@ -7,13 +7,15 @@ const RECONNECT_DELAY_MS = 2000;
 
 /** Returns the frames that a demo player sends next in `session`, if any. */
 function planFrames(session, { id, decideVerdict }, demoIds) {
-  const people = listRemainingParticipants(session).filter((it) => !demoIds.has(it.id));
+  const people = listRemainingParticipants(session).filter(
+    (participant) => !demoIds.has(participant.id),
+  );
   if (session.state === 'lobby') {
     if (people.length === 0) return [{ type: 'leave' }];
-    // Taking a new seat at the back passes the host's role on, until a person has it.
+    // Leaving and rejoining passes the host's role on, until a real user has it.
     return session.hostId === id ? [{ type: 'leave' }, { type: 'join', code: session.code }] : [];
   }
-  const film = session.films.find((it) => !session.myVotes[it.id]);
+  const film = session.films.find((candidate) => !session.myVotes[candidate.id]);
   if (!film) return [];
   return [{ type: 'vote', sessionId: session.id, filmId: film.id, verdict: decideVerdict(film) }];
 }
@@ -50,7 +52,7 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
     let socket;
     let shouldReconnect = true;
 
-    function connect() {
+    function connectSocket() {
       socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`, ['bearer', token]);
       sockets.add(socket);
       socket.on('open', onOpen);
@@ -59,12 +61,12 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
       socket.on('close', (code) => {
         sockets.delete(socket);
         if (shouldReconnect && code !== UNAUTHORIZED_CLOSE_CODE) {
-          scheduleAction(connect, RECONNECT_DELAY_MS);
+          scheduleAction(connectSocket, RECONNECT_DELAY_MS);
         }
       });
     }
 
-    connect();
+    connectSocket();
     return {
       send: (frame) => socket.readyState === socket.OPEN && socket.send(JSON.stringify(frame)),
       close() {
@@ -94,9 +96,9 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
       }
       if (!event.session) return;
       session = { ...session, ...event.session };
-      const isSeated = Boolean(findParticipant(session, player.id));
-      if (!isSessionOpen(session) || !(isSeated || isRejoining)) socket.close();
-      else if (isSeated) timer ??= scheduleAction(sendNextFrames);
+      const isParticipant = Boolean(findParticipant(session, player.id));
+      if (!isSessionOpen(session) || !(isParticipant || isRejoining)) socket.close();
+      else if (isParticipant) timer ??= scheduleAction(sendNextFrames);
     }
 
     const socket = openSocket(player, {

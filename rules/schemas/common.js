@@ -6,7 +6,7 @@ const MAX_CODE_UNITS_PER_CHARACTER = 16;
 const MAX_FILM_ID_LENGTH = 100;
 
 /** PostgreSQL rejects NUL in text, and a lone surrogate in JSON. */
-export function isStorableText(text) {
+function isStorableText(text) {
   return !/[\0\p{Surrogate}]/u.test(text);
 }
 

@@ -8,7 +8,9 @@ function addMapping(text, mapping = {}) {
   const [, fieldName = '', columnName] = text.match(/^(.+?)=(.*\S.*)$/) ?? [];
   const field = findField(fieldName);
   if (field) return { ...mapping, [field]: columnName };
-  throw new InvalidArgumentError(`Expected FIELD=COLUMN, where FIELD is one of ${FIELDS.join(', ')}.`);
+  throw new InvalidArgumentError(
+    `Expected FIELD=COLUMN, where FIELD is one of ${FIELDS.join(', ')}.`,
+  );
 }
 
 function printProgress(writtenCount, totalCount) {

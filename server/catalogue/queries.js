@@ -7,7 +7,9 @@ const FILM_RECORDS_SQL = `
   )) WITH ORDINALITY record`;
 
 function serializeFilms(films) {
-  return JSON.stringify(films.map((film) => ({ ...film, searchTitle: normalizeTitle(film.title) })));
+  return JSON.stringify(
+    films.map((film) => ({ ...film, searchTitle: normalizeTitle(film.title) })),
+  );
 }
 
 /** Makes other imports and starting servers wait for this transaction. Readers of films do not. */

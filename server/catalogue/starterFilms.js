@@ -15,7 +15,9 @@ export async function loadStarterFilms() {
   const openingIds = await readCatalogueFile('opening.json');
   const fileNames = await readdir(new URL('films', CATALOGUE_URL));
   const files = await Promise.all(
-    fileNames.filter((name) => name.endsWith('.json')).map((name) => readCatalogueFile(`films/${name}`)),
+    fileNames
+      .filter((name) => name.endsWith('.json'))
+      .map((name) => readCatalogueFile(`films/${name}`)),
   );
   // Films that rank equally keep this order, which a hash mixes across the decades.
   const films = files.flat().sort((a, b) => hash('md5', a.id).localeCompare(hash('md5', b.id)));

@@ -2,7 +2,7 @@ import { MAX_UNREAD_COUNT } from '../../rules/chat.js';
 import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
 import { buildVisibleMessagesSql } from './messageQueries.js';
 
-// The threads that user $1 may read: a direct thread goes out of sight with its other user.
+// The threads that user $1 may read: a direct thread is hidden while its other user is.
 const READABLE_THREADS_SQL = `
   FROM thread_members members
   JOIN threads ON threads.id = members.thread_id

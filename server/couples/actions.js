@@ -5,8 +5,8 @@ import { runTransaction } from '../database/pool.js';
 import { getProfile } from '../people/actions.js';
 import { getPlan } from '../people/plans.js';
 import { lockUser } from '../people/queries.js';
+import { insertWithUniqueCode } from '../platform/codes.js';
 import { notifyUsers } from '../realtime/userEvents.js';
-import { insertWithUniqueCode } from './codes.js';
 import {
   deleteLink,
   deleteLinkCodes,

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { codeEntrySchema } from '../../rules/schemas/codes.js';
 import { runTransaction } from '../database/pool.js';
+import { createGuessLimit } from '../platform/codes.js';
 import { parseInput } from '../platform/parseInput.js';
 import {
   compareWatchlists,
@@ -9,7 +10,6 @@ import {
   linkCouple,
   unlinkCouple,
 } from './actions.js';
-import { createGuessLimit } from './codes.js';
 
 export function createCoupleRoutes(context) {
   const { db: pool, clock } = context;

@@ -14,7 +14,7 @@ export function createPool(connectionString, logger) {
     // JIT compilation takes longer than any of these queries runs.
     options: '-c jit=off',
   });
-  // The pool listens for errors only on idle clients, and an unheard 'error' ends the process.
+  // The pool listens for errors only on idle clients, and an unhandled 'error' ends the process.
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
   });

@@ -44,8 +44,9 @@ async function saveDifferences(db, userId, storedMatches, matches) {
   );
   if (lostIds.length > 0) await deleteMatches(db, userId, lostIds);
   if (changedMatches.length > 0) await upsertMatches(db, userId, changedMatches);
-  if (gainedIds.length > 0)
+  if (gainedIds.length > 0) {
     await notifyUsers(db, [userId, ...gainedIds], { type: 'matchesChanged' });
+  }
 }
 
 /** Updates every match of one user. The transaction of `db` must hold lockMatches(). */

@@ -2,7 +2,7 @@ import { runTransaction } from '../database/pool.js';
 import { rescoreUser } from './rescoreUser.js';
 import { findNextQueuedUserId, hasStaleMatches, lockMatches } from './rescoringQueries.js';
 
-// A backlog is worked off in batches with pauses, which leaves time for live votes.
+// A backlog is processed in batches with pauses, which leaves time for live votes.
 const MAX_USERS_PER_BATCH = 25;
 
 /** Decides when users are rescored, and runs one rescoring at a time. */
@@ -11,7 +11,7 @@ export function createRescorer(context) {
   let previousRun = Promise.resolve();
 
   // Callers queue here, so that at most one of this process's connections waits for the lock.
-  function rescoreInTurn(userId) {
+  function enqueueRescoring(userId) {
     const run = previousRun.then(() =>
       runTransaction(pool, async (db) => {
         await lockMatches(db);
@@ -24,14 +24,14 @@ export function createRescorer(context) {
 
   return {
     async rescoreIfStale(userId) {
-      if (await hasStaleMatches(pool, userId)) await rescoreInTurn(userId);
+      if (await hasStaleMatches(pool, userId)) await enqueueRescoring(userId);
     },
 
     async rescoreQueuedUsers() {
       for (let userCount = 0; userCount < MAX_USERS_PER_BATCH; userCount += 1) {
         const userId = await findNextQueuedUserId(pool);
         if (!userId) return;
-        await rescoreInTurn(userId);
+        await enqueueRescoring(userId);
       }
     },
   };

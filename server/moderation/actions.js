@@ -21,8 +21,9 @@ export function createReport(context, reporterId, { reason, ...target }) {
     await lockTarget(db, target);
     const reportedUserId = await TARGET_TYPES[targetType].findOwnerId(db, reporterId, targetId);
     if (!reportedUserId) throw new AppError('not_found', "That's no longer here to report.");
-    if (reportedUserId === reporterId)
+    if (reportedUserId === reporterId) {
       throw new AppError('forbidden', "You can't report yourself.");
+    }
     await insertReport(db, { ...target, reporterId, reportedUserId, reason, createdAt });
     if (targetType === 'take' && (await countOpenReports(db, target)) >= REPORTS_TO_HIDE_TAKE) {
       await setTakeStatus(db, targetId, 'hidden');

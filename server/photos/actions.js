@@ -16,8 +16,9 @@ export async function storePhoto({ db, clock }, userId, file) {
 
 /** Throws `forbidden` unless `url` is the user's upload. Call it in the transaction that uses it. */
 export async function requireOwnPhoto(db, userId, url) {
-  if (!(await lockOwnPhoto(db, userId, url)))
+  if (!(await lockOwnPhoto(db, userId, url))) {
     throw new AppError('forbidden', UNKNOWN_PHOTO_MESSAGE);
+  }
 }
 
 /** Makes the photos answer 404, and takes them off the profiles that show them. */

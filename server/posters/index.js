@@ -17,7 +17,7 @@ export function createPostersFeature({ db }) {
 
   return {
     publicRoutes: createPosterRoutes(store),
-    jobs: [{ name: 'render-opening-posters', intervalMs: HOUR_MS, run: renderOpeningPosters }],
+    jobs: [{ name: 'render opening posters', intervalMs: HOUR_MS, run: renderOpeningPosters }],
     stop: worker.close,
   };
 }

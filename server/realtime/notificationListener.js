@@ -34,7 +34,7 @@ export function createNotificationListener(connectionString, logger) {
     logger.warn({ err: error }, 'Notification connection lost; reconnecting');
     client = null;
     failedClient.end();
-    reconnectTimer = setTimeout(reconnect, RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(reconnectClient, RECONNECT_DELAY_MS);
   }
 
   function createClient() {
@@ -58,7 +58,7 @@ export function createNotificationListener(connectionString, logger) {
     }
   }
 
-  async function reconnect() {
+  async function reconnectClient() {
     const newClient = createClient();
     try {
       await listenToChannels(newClient);

@@ -62,7 +62,7 @@ function commitChange({ db: pool, clock, rooms }, sessionId, applyChange) {
 export async function broadcastAfterCommit(rooms, sessionId, commit) {
   try {
     const { session, events } = await commit;
-    if (events) await rooms.broadcast(sessionId, events, session);
+    if (events) await rooms.broadcastEvents(sessionId, events, session);
     return session;
   } catch (error) {
     // A connection that is lost during COMMIT leaves it unknown whether the change was stored.

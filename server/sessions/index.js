@@ -1,4 +1,4 @@
-import { createGuessLimit } from '../couples/codes.js';
+import { createGuessLimit } from '../platform/codes.js';
 import { createDeadlineJob } from './deadlines.js';
 import { createRooms } from './rooms.js';
 import { createSessionRoutes } from './routes.js';
@@ -17,6 +17,6 @@ export function createSessionsFeature(serverContext) {
     routes: createSessionRoutes(context),
     ...createSessionSocketHandlers(context),
     jobs: [createDeadlineJob(context)],
-    stop: context.voteNotifier.flush,
+    stop: context.voteNotifier.flushNotifications,
   };
 }

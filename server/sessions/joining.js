@@ -7,12 +7,7 @@ import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
 import { createNotFoundError, isExpired, requireOpenSession } from './guards.js';
 import { deleteInvitation } from './invitationQueries.js';
-import {
-  deleteParticipant,
-  insertParticipant,
-  isBlockedInSession,
-  updatePresence,
-} from './participantQueries.js';
+import { insertParticipant, isBlockedInSession, updatePresence } from './participantQueries.js';
 import { findSessionByCode, touchSession } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
@@ -27,7 +22,7 @@ async function isVisibleToNewcomer(db, session, userId) {
 async function addParticipant(db, session, userId, { isConnected, now }) {
   if (!(await isVisibleToNewcomer(db, session, userId))) throw createNotFoundError();
   requireOpenSession(session, now);
-  // Dropped participants keep their seats, because they can come back.
+  // Dropped participants count towards the limit, because they can come back.
   if (session.participants.length >= MAX_PARTICIPANTS) throw new AppError('session_full');
   await requireSessionAllowance(db, userId, now);
 
@@ -49,7 +44,7 @@ async function restoreParticipant(db, session, participant, { isConnected, now }
   return { events: [SESSION_CHANGED] };
 }
 
-/** Seats a newcomer or brings a participant back. `isConnected` is true for a join by socket. */
+/** Adds a new participant or restores an existing one. `isConnected` is true for a join by socket. */
 export function joinSession(context, sessionId, { userId, isConnected }) {
   return changeSession(context, sessionId, (db, session) => {
     const now = context.clock.now();
@@ -68,40 +63,5 @@ export async function joinSessionByCode(context, codeText, joiner) {
   return context.limitGuesses(joiner.userId, () => {
     if (!found) throw createNotFoundError();
     return joinSession(context, found.id, joiner);
-  });
-}
-
-/** Frees the seat in a locked lobby, or drops the participant from a locked, active session. */
-export async function removeParticipant(db, session, userId, now) {
-  if (session.state === 'lobby') await deleteParticipant(db, session.id, userId);
-  else
-    await updatePresence(db, session.id, userId, {
-      dropped: true,
-      isConnected: false,
-      seenAt: now,
-    });
-}
-
-export function leaveSession(context, sessionId, userId) {
-  return changeSession(context, sessionId, async (db, session) => {
-    const participant = findParticipant(session, userId);
-    if (!participant || participant.dropped || !isSessionOpen(session)) return null;
-    await removeParticipant(db, session, userId, context.clock.now());
-    await touchSession(db, sessionId, context.clock.now());
-    await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
-    return { events: [SESSION_CHANGED] };
-  });
-}
-
-/** Marks a participant as here or away. The drop timeout runs from `seenAt`. */
-export function setConnected(context, { sessionId, userId }, { isConnected, seenAt }) {
-  return changeSession(context, sessionId, async (db, session) => {
-    const participant = findParticipant(session, userId);
-    if (!participant || participant.dropped || !isSessionOpen(session)) return null;
-    if (participant.isConnected === isConnected) return null;
-    // A socket may have come or gone while this transaction waited for the lock.
-    if (context.rooms.hasUser(sessionId, userId) !== isConnected) return null;
-    await updatePresence(db, sessionId, userId, { dropped: false, isConnected, seenAt });
-    return { events: [SESSION_CHANGED] };
   });
 }

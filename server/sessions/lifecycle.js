@@ -1,9 +1,9 @@
 import { AppError } from '../../rules/errors.js';
 import { findParticipant, isSessionOpen, MIN_PARTICIPANTS } from '../../rules/sessions.js';
 import { requirePartnerId } from '../couples/actions.js';
-import { insertWithUniqueCode } from '../couples/codes.js';
 import { runTransaction } from '../database/pool.js';
 import { dealDeck } from '../decks/dealDeck.js';
+import { insertWithUniqueCode } from '../platform/codes.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, finishSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
@@ -98,7 +98,9 @@ export function startSession(context, sessionId, userId) {
     await markSessionActive(db, sessionId, await dealSessionDeck(db, context, session), now);
 
     // Someone who is elsewhere in the app has 60 seconds to come back to the room.
-    const awayIds = session.participants.filter((it) => !it.isConnected).map((it) => it.id);
+    const awayIds = session.participants
+      .filter(({ isConnected }) => !isConnected)
+      .map(({ id }) => id);
     await notifyUsers(db, awayIds, { type: 'sessionStarted', sessionId, code: session.code });
     return { events: [SESSION_CHANGED] };
   });

@@ -51,10 +51,10 @@ export async function listJoinTimes(db, userId, since) {
 }
 
 /**
- * Sets seen_at to `now` for those `{ sessionId, userId }` seats last seen before `seenBefore`.
- * Returns the renewed seats that are marked as disconnected.
+ * Sets seen_at to `now` for the participants in `keys` that were last seen before `seenBefore`.
+ * A key is `{ sessionId, userId }`. Returns the keys of those that are marked as disconnected.
  */
-export async function renewSeats(db, seats, { now, seenBefore }) {
+export async function renewParticipantLeases(db, keys, { now, seenBefore }) {
   const { rows } = await db.query(
     `WITH due AS (
        SELECT session_id, user_id FROM session_participants
@@ -67,26 +67,26 @@ export async function renewSeats(db, seats, { now, seenBefore }) {
        RETURNING session_id, user_id, is_connected
      )
      SELECT session_id AS "sessionId", user_id AS "userId" FROM renewed WHERE NOT is_connected`,
-    [seats.map((seat) => seat.sessionId), seats.map((seat) => seat.userId), now, seenBefore],
+    [keys.map((key) => key.sessionId), keys.map((key) => key.userId), now, seenBefore],
   );
   return rows;
 }
 
 /**
- * Returns `{ sessionId, userId, seenAt, mustRemove }` for the seats of open sessions (or of
+ * Returns `{ sessionId, userId, seenAt, mustRemove }` for the participants of open sessions (or of
  * `sessionId` alone) that are past a deadline. Without `mustRemove`, only the lease has run out.
  */
-export async function listOverdueSeats(db, { leaseCutoff, dropCutoff }, sessionId = null) {
+export async function listOverdueParticipants(db, { leaseCutoff, dropCutoff }, sessionId = null) {
   const { rows } = await db.query(
     `SELECT session_id AS "sessionId", user_id AS "userId", seen_at AS "seenAt", "mustRemove"
      FROM sessions
-     JOIN session_participants seat ON seat.session_id = sessions.id
-     JOIN users ON users.id = seat.user_id
+     JOIN session_participants participant ON participant.session_id = sessions.id
+     JOIN users ON users.id = participant.user_id
      CROSS JOIN LATERAL (
        SELECT users.status <> 'active' OR (
          state = 'active' AND greatest(seen_at, started_at) < $2 AND cardinality(film_ids) > (
            SELECT count(*) FROM session_votes vote
-           WHERE vote.session_id = seat.session_id AND vote.user_id = seat.user_id
+           WHERE vote.session_id = participant.session_id AND vote.user_id = participant.user_id
          )
        ) AS "mustRemove"
      ) removal

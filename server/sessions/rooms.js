@@ -19,7 +19,7 @@ export function createRooms({ db: pool, notifications, settings }) {
   const roomsBySessionId = new Map();
   const roomsByConnection = new Map();
 
-  function detach(connection) {
+  function detachConnection(connection) {
     const room = roomsByConnection.get(connection);
     if (!room) return;
     roomsByConnection.delete(connection);
@@ -59,11 +59,13 @@ export function createRooms({ db: pool, notifications, settings }) {
       connection.send({ ...event, session: view });
     }
     // Detaching here sends each socket sessionFinished once, and a former participant nothing more.
-    if (!isSessionOpen(session) || !findParticipant(session, connection.userId)) detach(connection);
+    if (!isSessionOpen(session) || !findParticipant(session, connection.userId)) {
+      detachConnection(connection);
+    }
   }
 
   /** Sends `events` to the room, with `session` or else with a fresh load of it. */
-  async function broadcast(sessionId, events, session) {
+  async function broadcastEvents(sessionId, events, session) {
     const room = roomsBySessionId.get(sessionId);
     if (!room) return;
     try {
@@ -80,13 +82,16 @@ export function createRooms({ db: pool, notifications, settings }) {
       if (!room.isStale) continue;
       room.isStale = false;
       const isActive = room.session?.state === 'active';
-      await broadcast(room.sessionId, isActive ? [SESSION_CHANGED, TALLY] : [SESSION_CHANGED]);
+      await broadcastEvents(
+        room.sessionId,
+        isActive ? [SESSION_CHANGED, TALLY] : [SESSION_CHANGED],
+      );
     }
   }
 
   // The process that makes a change broadcasts it directly, which saves it a reload.
   notifications.subscribe(CHANNEL, async ({ sessionId, events, senderId }) => {
-    if (senderId !== serverId) await broadcast(sessionId, events);
+    if (senderId !== serverId) await broadcastEvents(sessionId, events);
   });
   notifications.onReconnect(async () => {
     for (const room of roomsBySessionId.values()) room.isStale = true;
@@ -94,13 +99,13 @@ export function createRooms({ db: pool, notifications, settings }) {
   });
 
   return {
-    broadcast,
-    detach,
+    broadcastEvents,
+    detachConnection,
     refreshStaleRooms,
 
     /** Puts a participant's socket in the session's room, and sends it the current state. */
-    async attach(connection, session) {
-      if (roomsByConnection.get(connection)?.sessionId !== session.id) detach(connection);
+    async attachConnection(connection, session) {
+      if (roomsByConnection.get(connection)?.sessionId !== session.id) detachConnection(connection);
       const room = getOrCreateRoom(session.id);
       room.connections.add(connection);
       roomsByConnection.set(connection, room);
@@ -146,7 +151,7 @@ export function createRooms({ db: pool, notifications, settings }) {
     },
 
     /** Returns `{ sessionId, userId }` for each attached socket. */
-    listSeats() {
+    listParticipantKeys() {
       return [...roomsByConnection].map(([{ userId }, { sessionId }]) => ({ sessionId, userId }));
     },
   };

@@ -30,7 +30,7 @@ const listQuerySchema = createPageQuerySchema(idSchema).extend({
   state: z.enum(Object.keys(STATES_BY_FILTER)).default('open'),
 });
 
-const getSessionId = (request) => parsePathParameter(idSchema, request.params.sessionId);
+const parseSessionId = (request) => parsePathParameter(idSchema, request.params.sessionId);
 
 export function createSessionRoutes(context) {
   const { db, settings } = context;
@@ -74,19 +74,19 @@ export function createSessionRoutes(context) {
 
   router.get(
     '/sessions/:sessionId',
-    respondWithSession((request) => findSession(db, getSessionId(request))),
+    respondWithSession((request) => findSession(db, parseSessionId(request))),
   );
 
   router.post(
     '/sessions/:sessionId/start',
-    respondWithSession((request, userId) => startSession(context, getSessionId(request), userId)),
+    respondWithSession((request, userId) => startSession(context, parseSessionId(request), userId)),
   );
 
   router.post(
     '/sessions/:sessionId/end',
     respondWithSession((request, userId) => {
       const { filmId } = parseInput(sessionEndSchema, request.body);
-      return endSession(context, getSessionId(request), userId, filmId);
+      return endSession(context, parseSessionId(request), userId, filmId);
     }),
   );
 
@@ -94,7 +94,7 @@ export function createSessionRoutes(context) {
     '/sessions/:sessionId/next',
     respondWithSession(async (request, userId) => {
       await invitationLimit.consume(userId);
-      return continueSession(context, getSessionId(request), userId);
+      return continueSession(context, parseSessionId(request), userId);
     }),
   );
 
@@ -103,7 +103,7 @@ export function createSessionRoutes(context) {
     respondWithSession(async (request, userId) => {
       const { inviteeIds } = parseInput(invitationSchema, request.body);
       await invitationLimit.consume(userId);
-      return inviteToSession(context, getSessionId(request), userId, inviteeIds);
+      return inviteToSession(context, parseSessionId(request), userId, inviteeIds);
     }),
   );
 
@@ -113,7 +113,7 @@ export function createSessionRoutes(context) {
   });
 
   router.delete('/session-invitations/:sessionId', async (request, response) => {
-    await declineInvitation(context, getSessionId(request), request.user.id);
+    await declineInvitation(context, parseSessionId(request), request.user.id);
     response.status(204).end();
   });
 

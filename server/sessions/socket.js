@@ -4,7 +4,8 @@ import { addMilliseconds } from '../../rules/time.js';
 import { parseInput } from '../platform/parseInput.js';
 import { PING_INTERVAL_MS } from '../realtime/socketServer.js';
 import { requireParticipant } from './guards.js';
-import { joinSessionByCode, leaveSession, setConnected } from './joining.js';
+import { joinSessionByCode } from './joining.js';
+import { leaveSession, setConnected } from './presence.js';
 import { findSession } from './queries.js';
 import { castVote, withdrawVote } from './voting.js';
 
@@ -18,18 +19,18 @@ export function createSessionSocketHandlers(context) {
     return nextPingAt < clock.now() ? nextPingAt : clock.now();
   }
 
-  /** Takes the socket out of its room. The participant keeps the seat and shows as away. */
+  /** Takes the socket out of its room. Its user stays a participant and shows as away. */
   async function exitRoom(connection) {
     const sessionId = rooms.getSessionId(connection);
     if (!sessionId) return;
-    rooms.detach(connection);
+    rooms.detachConnection(connection);
     const presence = { isConnected: false, seenAt: getDisconnectTime(connection) };
     await setConnected(context, { sessionId, userId: connection.userId }, presence);
   }
 
   async function enterRoom(connection, session) {
     if (rooms.getSessionId(connection) !== session.id) await exitRoom(connection);
-    await rooms.attach(connection, session);
+    await rooms.attachConnection(connection, session);
   }
 
   /** A participant may vote on a socket that has not joined, and is still owed the tally. */
@@ -59,7 +60,7 @@ export function createSessionSocketHandlers(context) {
     const sessionId = rooms.getSessionId(connection);
     if (!sessionId) return;
     await leaveSession(context, sessionId, connection.userId);
-    rooms.detach(connection);
+    rooms.detachConnection(connection);
   }
 
   return {

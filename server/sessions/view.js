@@ -43,7 +43,9 @@ export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
     filmIds: session.filmIds,
     films,
     toppedUpCount: session.toppedUpCount,
-    participants: session.participants.map((it) => buildParticipantView(session, it)),
+    participants: session.participants.map((participant) =>
+      buildParticipantView(session, participant),
+    ),
     invitees: session.invitees,
     myVotes,
     tally: computeTally(filmCounts),

@@ -24,15 +24,15 @@ export function createVoteNotifier({ db, logger }, rooms) {
     }
   }
 
-  function flush() {
+  function flushNotifications() {
     latestFlush = latestFlush.then(sendPending);
     return latestFlush;
   }
 
   function announceVote(sessionId) {
     pendingSessionIds.add(sessionId);
-    flush();
+    flushNotifications();
   }
 
-  return { announceVote, flush };
+  return { announceVote, flushNotifications };
 }

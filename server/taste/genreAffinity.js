@@ -1,6 +1,6 @@
 import { getOrdinal, isLoveCode } from './verdictCodes.js';
 
-// Imagined loves, and as many hates, in every genre.
+// The pseudo-count of loves, and of hates, in every genre.
 const GENRE_PRIOR_COUNT = 3;
 const NEUTRAL_LOVE_SHARE = 0.5;
 // A film in a favourite genre starts with this bonus, which has halved after so many verdicts.

@@ -4,7 +4,7 @@ import { getOppositeCode, getOrdinal } from './verdictCodes.js';
 const NEIGHBOUR_COUNT = 200;
 // Bounds the cost of a prediction, whatever the number of users.
 const MAX_SAMPLE_SIZE = 2000;
-// Imagined agreements, and as many clashes, so that one shared film is not a perfect agreement.
+// The pseudo-count of agreements, and of clashes, so that one shared film is no perfect agreement.
 const AGREEMENT_PRIOR_COUNT = 2;
 
 function sampleEvenly(profiles) {

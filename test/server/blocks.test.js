@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { linkPartners } from '../support/sessions.js';
 import { deleteAllSwipes, getIds, swipeInCommon } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -18,11 +19,6 @@ beforeEach(async () => {
 
 async function listMatchIds(user) {
   return (await user.get('/matches')).items.map((match) => match.user.id);
-}
-
-async function linkPartners() {
-  await server.grantProduct(ana, 'couple');
-  await ben.post('/couple/link', await ana.post('/couple/code'));
 }
 
 describe('a block', () => {
@@ -45,13 +41,13 @@ describe('a block', () => {
   });
 
   it('unlinks a couple', async () => {
-    await linkPartners();
+    await linkPartners(server, ana, ben);
     await ben.put(`/blocks/${ana.id}`);
     assert.equal((await ana.get('/me')).partnerId, null);
   });
 
   it('of someone else leaves a couple linked', async () => {
-    await linkPartners();
+    await linkPartners(server, ana, ben);
     await ana.put(`/blocks/${(await server.signUp()).id}`);
     assert.equal((await ana.get('/me')).partnerId, ben.id);
   });

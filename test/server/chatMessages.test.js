@@ -9,6 +9,7 @@ import {
   sendMessage,
   sendNumberedMessages,
 } from '../support/chat.js';
+import { setUserStatus } from '../support/people.js';
 import { fetchPhotoStatus, uploadPhoto } from '../support/photos.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { openSocket } from '../support/socketClient.js';
@@ -136,7 +137,7 @@ describe("a Tribe's chat", () => {
 
   it('leaves out the messages of an account that is not active', async () => {
     await sendMessage(ben, tribe.threadId, 'From Ben');
-    await server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [ben.id]);
+    await setUserStatus(server.db, ben, 'suspended');
     assert.deepEqual(await listMessageTexts(ana, tribe.threadId), []);
   });
 

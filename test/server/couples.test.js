@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
+import { insertBlock } from '../../server/blocks/queries.js';
 import { unlinkCouple } from '../../server/couples/actions.js';
-import { linkPartners, openLobby, signUpUsers, startSession } from '../support/sessions.js';
+import { linkPartners, openLobby, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
 const COUPLE_SETUP = { kind: 'couple', source: 'watchlists' };
@@ -84,7 +86,7 @@ describe('a link code', () => {
   });
 
   it('is not found across a block', async () => {
-    await server.db.query('INSERT INTO blocks VALUES ($1, $2)', [buyer.id, partner.id]);
+    await insertBlock(server.db, buyer.id, partner.id);
     await assert.rejects(enterCode(partner, code), { status: 404 });
   });
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { startDemoPlayers } from '../../dev/server/demoPlayers.js';
-import { joinAsPlayer, openLobby, signUpUsers, startSession } from '../support/sessions.js';
+import { joinAsPlayer, openLobby, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 

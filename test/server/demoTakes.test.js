@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { seedDemoTakes } from '../../dev/server/demoTakes.js';
-import { signUpMany, signUpModerator } from '../support/takes.js';
+import { signUpUsers } from '../support/signUp.js';
+import { signUpModerator } from '../support/takes.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 after(() => server.close());
 
-await seedDemoTakes(await signUpMany(server, 4));
+await seedDemoTakes(await signUpUsers(server, 4));
 const moderator = await signUpModerator(server);
 
 describe('the demo takes', () => {

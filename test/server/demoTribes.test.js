@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { seedDemoTribes } from '../../dev/server/demoTribes.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 after(() => server.close());
 
-const signUpUsers = (count) => Promise.all(Array.from({ length: count }, () => server.signUp()));
-
-const testUsers = await signUpUsers(4);
-await seedDemoTribes({ testUsers, people: await signUpUsers(24) });
+const testUsers = await signUpUsers(server, 4);
+await seedDemoTribes({ testUsers, people: await signUpUsers(server, 24) });
 
 describe('the demo Tribes', () => {
   it('give each test login one Tribe with an upcoming watch party', async () => {

@@ -6,7 +6,7 @@ import { startLocalIdentityProvider } from '../../dev/server/localIdentityProvid
 import { encodeCursor } from '../../server/http/pagination.js';
 import { buildPath, sendScenarioRequest } from '../support/apiScenario/requests.js';
 import { runApiScenario } from '../support/apiScenario/runApiScenario.js';
-import { signUpUsers } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
 const AWKWARD_VALUES = [
@@ -50,11 +50,11 @@ after(() => Promise.all([server.close(), identityProvider.close()]));
 
 async function recordValidRequests() {
   const requests = [];
-  function send(request) {
+  function recordRequest(request) {
     requests.push(request);
     return sendScenarioRequest(request);
   }
-  await runApiScenario({ server, clients: await signUpUsers(server, 3), send });
+  await runApiScenario({ server, clients: await signUpUsers(server, 3), send: recordRequest });
   return requests;
 }
 
@@ -110,7 +110,10 @@ describe('every route and frame', () => {
 
   it('needs a token unless it is public', async () => {
     for (const route of listRoutes(['accountRoutes', 'routes'])) {
-      const request = { ...requests.find((it) => it.route === route), user: server.guest };
+      const request = {
+        ...requests.find((candidate) => candidate.route === route),
+        user: server.guest,
+      };
       await assert.rejects(sendScenarioRequest(request), { status: 401 }, route);
     }
   });
@@ -123,7 +126,7 @@ describe('every route and frame', () => {
     const failures = [];
 
     // The scenario goes on afterwards, which shows that the valid request's write is intact.
-    async function send(request) {
+    async function sendWithMutations(request) {
       const response = await sendScenarioRequest(request);
       for (const { user, ...mutation } of listMutations(request)) {
         await sendScenarioRequest({ user, ...mutation }).catch((error) => {
@@ -133,7 +136,11 @@ describe('every route and frame', () => {
       return response;
     }
 
-    await runApiScenario({ server, clients: await signUpUsers(server, 3), send });
+    await runApiScenario({
+      server,
+      clients: await signUpUsers(server, 3),
+      send: sendWithMutations,
+    });
     assert.deepEqual(failures, []);
   });
 

@@ -4,6 +4,7 @@ import { runTransaction } from '../../server/database/pool.js';
 import { rescoreUser } from '../../server/matches/rescoreUser.js';
 import { lockMatches, requestRescoring } from '../../server/matches/rescoringQueries.js';
 import { buildSwipe, buildUndo } from '../support/apiClient.js';
+import { setUserStatus } from '../support/people.js';
 import { deleteAllSwipes, swipeInCommon } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -28,10 +29,6 @@ async function listScores(user) {
 async function createMatch(counts = { agreementCount: 10 }) {
   await swipeInCommon(server, [ana, ben], counts);
   await server.runJobs();
-}
-
-function setStatus(user, status) {
-  return server.db.query('UPDATE users SET status = $2 WHERE id = $1', [user.id, status]);
 }
 
 async function isWaitingForLock() {
@@ -89,16 +86,16 @@ describe('match scores', () => {
 
   it('hides a suspended person', async () => {
     await createMatch();
-    await setStatus(ben, 'suspended');
+    await setUserStatus(server.db, ben, 'suspended');
     assert.deepEqual(await listScores(ana), []);
   });
 
   it('matches a reinstated person again', async () => {
     await createMatch();
-    await setStatus(ben, 'suspended');
+    await setUserStatus(server.db, ben, 'suspended');
     await requestRescoring(server.db, [ana.id]);
     await server.runJobs();
-    await setStatus(ben, 'active');
+    await setUserStatus(server.db, ben, 'active');
     await server.runJobs();
     assert.deepEqual(await listScores(ana), [[ben.id, 100]]);
   });

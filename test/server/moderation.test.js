@@ -4,14 +4,8 @@ import { UNAUTHORIZED_CLOSE_CODE } from '../../rules/errors.js';
 import { listMessageTexts, openDirectThread, sendMessage } from '../support/chat.js';
 import { fetchPhotoStatus, uploadPhoto } from '../support/photos.js';
 import { runAdminCommand } from '../support/serverProcess.js';
-import { signIn } from '../support/signUp.js';
-import {
-  postTake,
-  sendReport,
-  signUpMany,
-  signUpModerator,
-  signUpPremium,
-} from '../support/takes.js';
+import { signIn, signUpUsers } from '../support/signUp.js';
+import { postTake, sendReport, signUpModerator, signUpPremium } from '../support/takes.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTribe } from '../support/tribes.js';
 
@@ -37,7 +31,7 @@ function sendDecision(action, targetType, target, user = moderator) {
 }
 
 async function reportTakeTogether(reporterCount) {
-  const reporters = await signUpMany(server, reporterCount);
+  const reporters = await signUpUsers(server, reporterCount);
   await Promise.all(reporters.map((user) => sendReport(user, 'take', take)));
   return reporters;
 }

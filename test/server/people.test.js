@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { linkPartners, signUpUsers, startSession } from '../support/sessions.js';
+import { linkPartners, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

@@ -4,7 +4,8 @@ import { startLocalIdentityProvider } from '../../dev/server/localIdentityProvid
 import { DAY_MS } from '../../rules/time.js';
 import { listMessageTexts, openDirectThread, sendMessage } from '../support/chat.js';
 import { uploadPhoto } from '../support/photos.js';
-import { signUpUsers, startSession } from '../support/sessions.js';
+import { startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { buildSocialCredentials } from '../support/socialSignIn.js';
 import { postTake, sendReport, voteOnTake } from '../support/takes.js';
 import { startTestServer } from '../support/testServer.js';

@@ -3,7 +3,8 @@ import { after, describe, it } from 'node:test';
 import { runAdminQuery } from '../../dev/server/databases.js';
 import { createApiClient } from '../support/apiClient.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { joinAsPlayer, openLobby, signUpUsers, startSession } from '../support/sessions.js';
+import { joinAsPlayer, openLobby, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -92,7 +93,7 @@ describe('with the room spread over two server processes', () => {
     }
   });
 
-  it('one of two people who race for the last seat gets it', async () => {
+  it('one of two concurrent joins of a room of seven succeeds', async () => {
     const { session, players } = await openLobby(await signUpAcrossServers(7));
     const racers = await signUpAcrossServers(2);
     const outcomes = await Promise.allSettled(

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
-import { joinAsPlayer, openLobby, signUpUsers, startSession } from '../support/sessions.js';
+import { insertBlock } from '../../server/blocks/queries.js';
+import { joinAsPlayer, openLobby, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
+import { getIds } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const NOT_FOUND = { code: 'not_found', message: 'Session not found' };
@@ -20,18 +23,13 @@ beforeEach(async () => {
 const createLobby = (user, setup) =>
   user.post('/sessions', { kind: 'friends', source: 'feed', ...setup });
 const joinByCode = (user, code) => user.post('/sessions/join', { code });
-const listIds = (items) => items.map((item) => item.id);
 const listInvitations = async (user) => (await user.get('/session-invitations')).items;
 
-function insertBlock(blocker, blocked) {
-  return server.db.query('INSERT INTO blocks VALUES ($1, $2)', [blocker.id, blocked.id]);
-}
-
 describe('creating a session', () => {
-  it('seats the creator as host of a lobby without a deck', async () => {
+  it('makes the creator host of a lobby without a deck', async () => {
     const { state, hostId, participants, filmIds, results } = await createLobby(host);
     assert.deepEqual(
-      [state, hostId, listIds(participants), filmIds, results],
+      [state, hostId, getIds(participants), filmIds, results],
       ['lobby', host.id, [host.id], [], null],
     );
   });
@@ -55,7 +53,7 @@ describe('joining', () => {
     const { session, players } = await openLobby([host]);
     await joinAsPlayer(guest, `http://example.com/join/${session.code.toLowerCase()}`);
     const event = await players[0].socket.waitForEvent('sessionChanged');
-    assert.deepEqual(listIds(event.session.participants), [host.id, guest.id]);
+    assert.deepEqual(getIds(event.session.participants), [host.id, guest.id]);
     assert.ok(event.session.version > players[0].joinedSession.version);
   });
 
@@ -67,13 +65,13 @@ describe('joining', () => {
 
   it('does not find a room with someone whom the joiner has blocked', async () => {
     const { session } = await openLobby([host, guest]);
-    await insertBlock(outsider, guest);
+    await insertBlock(server.db, outsider.id, guest.id);
     await assert.rejects(joinByCode(outsider, session.code), NOT_FOUND);
   });
 
   it('does not find a room with someone who has blocked the joiner', async () => {
     const { session } = await openLobby([host, guest]);
-    await insertBlock(guest, outsider);
+    await insertBlock(server.db, guest.id, outsider.id);
     await assert.rejects(joinByCode(outsider, session.code), NOT_FOUND);
   });
 
@@ -91,15 +89,16 @@ describe('joining', () => {
   it('puts a late friend at the first card of the same deck', async () => {
     const { session } = await startSession([host, guest]);
     const { joinedSession } = await joinAsPlayer(outsider, session.code);
-    assert.deepEqual([listIds(joinedSession.films), joinedSession.myVotes], [session.filmIds, {}]);
+    assert.deepEqual([getIds(joinedSession.films), joinedSession.myVotes], [session.filmIds, {}]);
   });
 });
 
 describe('eight people behind one network address', () => {
   it('can each mistype the code twice, join and play', async () => {
     const users = await signUpUsers(server, 8);
-    for (const user of [...users, ...users])
+    for (const user of [...users, ...users]) {
       await assert.rejects(joinByCode(user, 'ZZZZZZ'), NOT_FOUND);
+    }
     const { players, filmIds } = await startSession(users);
     await Promise.all(players.map((player) => player.voteOnAll(filmIds, 'love')));
     assert.equal((await players[0].getSession()).state, 'finished');
@@ -129,7 +128,7 @@ describe('leaving a lobby', () => {
     const { players } = await openLobby([host, outsider, guest]);
     await players[0].socket.request({ type: 'leave' });
     const { hostId, participants } = await players[1].getSession();
-    assert.deepEqual([hostId, listIds(participants)], [outsider.id, [outsider.id, guest.id]]);
+    assert.deepEqual([hostId, getIds(participants)], [outsider.id, [outsider.id, guest.id]]);
   });
 
   it('closes it when nobody is left', async () => {
@@ -171,7 +170,7 @@ describe('starting', () => {
     const isActive = (event) => event.session.state === 'active';
     const event = await players[1].socket.waitForEvent('sessionChanged', isActive);
     assert.equal(new Set(filmIds).size, 20);
-    assert.deepEqual(listIds(event.session.films), filmIds);
+    assert.deepEqual(getIds(event.session.films), filmIds);
   });
 
   it('needs two people', async () => {
@@ -240,7 +239,7 @@ describe('an invitation', () => {
   });
 
   it('is not sent across a block', async () => {
-    await insertBlock(guest, host);
+    await insertBlock(server.db, guest.id, host.id);
     const { invitees } = await createLobby(host, { inviteeIds: [guest.id] });
     assert.deepEqual([invitees, await listInvitations(guest)], [[], []]);
   });

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '../../rules/time.js';
 import { createApiClient } from '../support/apiClient.js';
-import { joinAsPlayer, openLobby, signUpUsers, startSession } from '../support/sessions.js';
+import { setUserStatus } from '../support/people.js';
+import { joinAsPlayer, openLobby, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -30,10 +32,6 @@ async function getStatus(player) {
 async function disconnectPlayer(player) {
   await player.socket.close();
   await waitUntil(async () => (await getStatus(player)) !== 'here', 'the disconnect');
-}
-
-function suspendUser(user) {
-  return server.db.query(`UPDATE users SET status = 'suspended' WHERE id = $1`, [user.id]);
 }
 
 describe('in an active session', () => {
@@ -135,7 +133,7 @@ describe('in an active session', () => {
   });
 
   it('a suspended account is dropped without the 60 seconds', async () => {
-    await suspendUser(third);
+    await setUserStatus(server.db, third, 'suspended');
     await server.runJobs();
     assert.equal((await host.socket.waitForEvent('participantDropped')).userId, third.id);
   });
@@ -189,8 +187,8 @@ describe('in a lobby', () => {
     assert.equal(await getStatus(guest), 'away');
   });
 
-  it('a suspended host loses the seat', async () => {
-    await suspendUser(host);
+  it('a suspended host is removed', async () => {
+    await setUserStatus(server.db, host, 'suspended');
     await server.runJobs();
     const { hostId, participants } = await guest.getSession();
     assert.deepEqual([hostId, participants.length], [guest.id, 1]);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
-import { joinAsPlayer, openLobby, signUpUsers, startSession } from '../support/sessions.js';
+import { joinAsPlayer, openLobby, startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

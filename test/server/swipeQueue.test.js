@@ -103,11 +103,17 @@ async function runStep({ type, ...step }, { device, user, liveSwipes }) {
   } else if (type === 'undo' && liveSwipes.length > 0) {
     const { id, filmId } = liveSwipes.pop();
     device.queue.add({ id: randomUUID(), filmId, action: 'undo', undoes: id });
-  } else if (type === 'network') device.network = step.network;
-  else if (type === 'flush') await device.queue.flushInBackground();
-  else if (type === 'restart') device.restart();
-  else if (type === 'revokeToken') await revokeTokens(server.db, user.id);
-  else if (type === 'signIn') await device.signInAgain();
+  } else if (type === 'network') {
+    device.network = step.network;
+  } else if (type === 'flush') {
+    await device.queue.flushInBackground();
+  } else if (type === 'restart') {
+    device.restart();
+  } else if (type === 'revokeToken') {
+    await revokeTokens(server.db, user.id);
+  } else if (type === 'signIn') {
+    await device.signInAgain();
+  }
 }
 
 function fetchDetails(token) {

@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { setTakeStatus } from '../../server/takes/queries.js';
-import {
-  DEFAULT_FILM_ID,
-  postTake,
-  signUpMany,
-  signUpPremium,
-  voteOnTake,
-} from '../support/takes.js';
+import { setUserStatus } from '../support/people.js';
+import { signUpUsers } from '../support/signUp.js';
+import { DEFAULT_FILM_ID, postTake, signUpPremium, voteOnTake } from '../support/takes.js';
 import { getIds } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -22,7 +18,7 @@ let member;
 
 beforeEach(async () => {
   await server.db.query('DELETE FROM takes; DELETE FROM rate_limits');
-  [author, reader] = await signUpMany(server, 2);
+  [author, reader] = await signUpUsers(server, 2);
   member = await signUpPremium(server);
 });
 
@@ -114,8 +110,7 @@ describe("a film's takes", () => {
 });
 
 describe('a take is out of reach', () => {
-  const setAuthorStatus = (status) =>
-    server.db.query('UPDATE users SET status = $2 WHERE id = $1', [author.id, status]);
+  const setAuthorStatus = (status) => setUserStatus(server.db, author, status);
 
   for (const [description, removeAccess] of [
     ['it is hidden', (take) => setTakeStatus(server.db, take.id, 'hidden')],

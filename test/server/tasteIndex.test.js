@@ -117,11 +117,14 @@ describe('predictTaste', () => {
 
 describe('selectTop', () => {
   it('equals the start of a stable sort', () => {
-    const compare = (a, b) => a.key - b.key;
+    const compareByKey = (a, b) => a.key - b.key;
     const keysArbitrary = fc.array(fc.nat(5), { size: 'medium' });
     const property = fc.property(keysArbitrary, fc.integer({ min: 1, max: 8 }), (keys, count) => {
       const items = keys.map((key, index) => ({ key, index }));
-      assert.deepEqual(selectTop(items, count, compare), items.toSorted(compare).slice(0, count));
+      assert.deepEqual(
+        selectTop(items, count, compareByKey),
+        items.toSorted(compareByKey).slice(0, count),
+      );
     });
     fc.assert(property, { seed: 1 });
   });

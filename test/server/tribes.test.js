@@ -3,6 +3,7 @@ import { after, beforeEach, describe, it } from 'node:test';
 import { runTransaction } from '../../server/database/pool.js';
 import { leaveAllTribes } from '../../server/tribes/membership.js';
 import { sendMessage } from '../support/chat.js';
+import { setUserStatus } from '../support/people.js';
 import { getIds } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTribe, inviteToTribe, joinTribe } from '../support/tribes.js';
@@ -170,7 +171,7 @@ describe('leaving', () => {
 
   it('does not pass a Tribe to a suspended member', async () => {
     const tribe = await createTribe(ana, { members: [cat, ben] });
-    await server.db.query("UPDATE users SET status = 'suspended' WHERE id = $1", [cat.id]);
+    await setUserStatus(server.db, cat, 'suspended');
     await leaveTribe(ana, tribe);
     assert.equal((await ben.get(`/tribes/${tribe.id}`)).ownerId, ben.id);
   });
@@ -190,7 +191,7 @@ describe('leaveAllTribes', () => {
     await createTribe(ana);
     await inviteToTribe(cat, await createTribe(cat), [ana]);
     await runTransaction(server.db, async (db) => {
-      await db.query("UPDATE users SET status = 'deletionPending' WHERE id = $1", [ana.id]);
+      await setUserStatus(db, ana, 'deletionPending');
       await leaveAllTribes(db, ana.id);
     });
     const { rowCount } = await server.db.query(

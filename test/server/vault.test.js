@@ -3,11 +3,11 @@ import { after, beforeEach, describe, it } from 'node:test';
 import { DAY_MS } from '../../rules/time.js';
 import { encodeCursor } from '../../server/http/pagination.js';
 import { setTakeStatus } from '../../server/takes/queries.js';
+import { signUpUsers } from '../support/signUp.js';
 import {
   DEFAULT_FILM_ID,
   insertFilmTotals,
   postTake,
-  signUpMany,
   signUpPremium,
   voteOnTake,
 } from '../support/takes.js';
@@ -20,7 +20,7 @@ const server = await startTestServer();
 after(() => server.close());
 
 const filmIds = await server.listFilmIds(7);
-const voters = await signUpMany(server, 3);
+const voters = await signUpUsers(server, 3);
 const [freeUser] = voters;
 let author;
 let member;

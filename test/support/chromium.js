@@ -12,8 +12,9 @@ function findChromium() {
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

@@ -1,3 +1,5 @@
+export { signUpUsers } from './signUp.js';
+
 /** Opens a socket for `user`, joins by `code`, and returns the user as a player of that session. */
 export async function joinAsPlayer(user, code) {
   const socket = await user.openSocket();
@@ -16,10 +18,6 @@ export async function joinAsPlayer(user, code) {
     getSession: () => user.get(`/sessions/${sessionId}`),
     endSession: (body) => user.post(`/sessions/${sessionId}/end`, body),
   };
-}
-
-export function signUpUsers(server, userCount) {
-  return Promise.all(Array.from({ length: userCount }, () => server.signUp()));
 }
 
 /** The first of `users` opens a lobby, and all of them join it in order. */

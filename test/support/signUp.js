@@ -17,3 +17,7 @@ export async function signUp(server, profile = {}) {
   const { id } = await client.patch('/me', { handle, genres });
   return { ...client, id, handle, email };
 }
+
+export function signUpUsers(server, userCount) {
+  return Promise.all(Array.from({ length: userCount }, () => server.signUp()));
+}

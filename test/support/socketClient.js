@@ -20,7 +20,11 @@ export async function openSocket(serverUrl, token) {
   /** Resolves to the first matching event that no earlier call returned. */
   async function waitForEvent(type, isExpected = () => true) {
     const event = await waitUntil(
-      () => events.find((it) => it.type === type && !consumedEvents.has(it) && isExpected(it)),
+      () =>
+        events.find(
+          (candidate) =>
+            candidate.type === type && !consumedEvents.has(candidate) && isExpected(candidate),
+        ),
       `a "${type}" event`,
     );
     consumedEvents.add(event);

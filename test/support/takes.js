@@ -1,5 +1,7 @@
 import { makeModerator } from '../../server/moderation/queries.js';
 
+export { signUpUsers as signUpMany } from './signUp.js';
+
 export const DEFAULT_FILM_ID = 'titanic-1997';
 
 export function postTake(author, { filmId = DEFAULT_FILM_ID, ...fields } = {}) {
@@ -13,10 +15,6 @@ export function voteOnTake(voter, take, value) {
 
 export function sendReport(reporter, targetType, target, reason = 'Abuse') {
   return reporter.post('/reports', { targetType, targetId: target.id, reason });
-}
-
-export function signUpMany(server, count) {
-  return Promise.all(Array.from({ length: count }, () => server.signUp()));
 }
 
 export async function signUpPremium(server, profile) {

@@ -7,8 +7,9 @@ export async function createTribe(owner, { members = [], ...details } = {}) {
     visibility: 'public',
     ...details,
   });
-  if (tribe.visibility === 'private' && members.length > 0)
+  if (tribe.visibility === 'private' && members.length > 0) {
     await inviteToTribe(owner, tribe, members);
+  }
   for (const member of members) await joinTribe(member, tribe);
   return tribe;
 }

@@ -16,7 +16,10 @@ const COLUMN_NAMES_BY_FIELD = {
 export const FIELDS = Object.keys(COLUMN_NAMES_BY_FIELD);
 
 function normalizeColumnName(name) {
-  return name.normalize('NFC').toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+  return name
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
 /** Returns the field that the column `name` fills by default, or undefined. */

@@ -1,5 +1,11 @@
 import { runTransaction } from '../../database/pool.js';
-import { ensureOrigin, insertFilms, listCatalogueFilms, lockCatalogue, updateFilms } from '../queries.js';
+import {
+  ensureOrigin,
+  insertFilms,
+  listCatalogueFilms,
+  lockCatalogue,
+  updateFilms,
+} from '../queries.js';
 import { planImport } from './planImport.js';
 
 const BATCH_SIZE = 2000;

@@ -70,7 +70,10 @@ function parseRating(text) {
   if (/^[\d.,/% ]+$/.test(text) && !isMinimumAge) {
     throw new FieldError('looks like a review score, not an age certificate such as PG-13 or 6+');
   }
-  const certificate = text.normalize('NFKC').toUpperCase().replace(/^RATED |\.$/g, '');
+  const certificate = text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/^RATED |\.$/g, '');
   const compactName = certificate.replace(/[\s_\p{Pd}]/gu, '');
   if (UNRATED_MARKERS.includes(compactName)) return undefined;
   return US_CERTIFICATES.get(compactName) ?? certificate;
@@ -106,7 +109,11 @@ function convertToText(value) {
     throw new FieldError('is neither text nor a number');
   }
   // PostgreSQL refuses NUL characters and lone surrogates.
-  return String(value).toWellFormed().normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return String(value)
+    .toWellFormed()
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Returns the value to store in `field`, or undefined for a blank. Throws a FieldError. */

@@ -60,7 +60,9 @@ function planRow(row, index, rowNumbersByFilmId) {
   }
   const [id] = ids;
   if (rowNumbersByFilmId.has(id)) {
-    return planSkip(`same ${fields.id ? 'id' : 'title and year'} as row ${rowNumbersByFilmId.get(id)}`);
+    return planSkip(
+      `same ${fields.id ? 'id' : 'title and year'} as row ${rowNumbersByFilmId.get(id)}`,
+    );
   }
   return index.hasFilm(id) ? planUpdate(row, index.getFilm(id)) : planInsert(row, index);
 }

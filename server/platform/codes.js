@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { generateCode } from '../../rules/codes.js';
 import { MINUTE_MS } from '../../rules/time.js';
-import { createSharedRateLimit } from '../platform/rateLimits.js';
+import { createSharedRateLimit } from './rateLimits.js';
 
 const WRONG_CODE_LIMIT = { limit: 10, windowMs: 10 * MINUTE_MS };
 
