@@ -81,11 +81,15 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
     let session;
     let timer = null;
     let isRejoining = false;
+    let lastVotedFilmId;
 
     function sendNextFrames() {
       timer = null;
+      // Another participant's event can arrive first, and must not repeat an unconfirmed vote.
+      if (lastVotedFilmId && !session.myVotes[lastVotedFilmId]) return;
       const frames = isSessionOpen(session) ? planFrames(session, player, demoIds) : [];
       isRejoining = frames.some((frame) => frame.type === 'join');
+      lastVotedFilmId = frames.find((frame) => frame.type === 'vote')?.filmId;
       frames.forEach(socket.send);
     }
 
@@ -101,10 +105,13 @@ export function startDemoPlayers({ serverUrl, players, delayMs = DEFAULT_DELAY_M
       else if (isParticipant) timer ??= scheduleAction(sendNextFrames);
     }
 
-    const socket = openSocket(player, {
-      onOpen: () => socket.send({ type: 'join', code }),
-      onEvent: handleEvent,
-    });
+    function handleOpen() {
+      // The previous connection may have lost the last vote.
+      lastVotedFilmId = undefined;
+      socket.send({ type: 'join', code });
+    }
+
+    const socket = openSocket(player, { onOpen: handleOpen, onEvent: handleEvent });
   }
 
   async function identifyPlayer(player) {

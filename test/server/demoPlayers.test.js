@@ -34,6 +34,14 @@ describe('a demo player', () => {
     assert.equal(event.session.results.loved.length, 20);
   });
 
+  it('sends each vote once while the other participant votes', async (test) => {
+    const { session, host } = await openLobbyWithDemoPlayer(test);
+    const { filmIds, version } = await host.post(`/sessions/${session.id}/start`);
+    await host.voteOnAll(filmIds, 'love');
+    const event = await host.socket.waitForEvent('sessionFinished');
+    assert.equal(event.session.version, version + 2 * filmIds.length);
+  });
+
   it("passes the host's role to a person and stays in the lobby", async (test) => {
     const { session, host } = await openLobbyWithDemoPlayer(test);
     const friend = await joinAsPlayer(await server.signUp(), session.code);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { startLocalIdentityProvider } from '../../dev/server/localIdentityProvider.js';
 import { encodeCursor } from '../../server/http/pagination.js';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AppError } from '../../rules/errors.js';
 import { SWIPE_ACTIONS } from '../../rules/swipes.js';
 import { issueToken, revokeTokens } from '../../server/accounts/tokens.js';
