@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TABS } from './routes';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
+// A browser's back button retraces the tabs, while Android's returns to the first one.
+const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'firstRoute' });
 
 // A browser keeps covered tabs in the page, where the Tab key would reach their controls.
 function TabScene({ children }) {
@@ -18,6 +20,7 @@ function TabScene({ children }) {
 export default function TabNavigator() {
   return (
     <Tab.Navigator
+      backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}

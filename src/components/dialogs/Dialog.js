@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -19,14 +19,19 @@ export default function Dialog({ isVisible, title, message, onClose, onHidden, c
       animationOutTiming={FADE_DURATION_MS}
       backdropTransitionOutTiming={FADE_DURATION_MS}
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        // A Pressable would take the focus when the dialog opens in a browser.
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.scrim}
+        />
       }
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
       statusBarTranslucent
     >
       <KeyboardAvoider style={styles.container}>
-        <View style={styles.dialog} onAccessibilityEscape={onClose}>
+        <View tabIndex={-1} style={styles.dialog} onAccessibilityEscape={onClose}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <Text variant="title" role="heading" aria-level={2}>
               {title}

@@ -12,7 +12,7 @@ import KeyboardAvoider from './KeyboardAvoider';
 /**
  * The frame of every screen: safe areas, header, offline banner, keyboard avoidance and a fixed
  * `footer`. With `scrolls`, the children are padded, spaced and scrollable; without it they fill
- * the space, as a list does.
+ * the space, as a list does. `isTextOnly` lets a keyboard scroll children that have no control.
  */
 export default function Screen({
   title,
@@ -22,6 +22,7 @@ export default function Screen({
   banner = <OfflineBanner />,
   footer,
   scrolls,
+  isTextOnly,
   children,
 }) {
   const styles = useStyles();
@@ -44,7 +45,11 @@ export default function Screen({
         )}
         {banner}
         {scrolls ? (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={isTextOnly ? 0 : undefined}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         ) : (

@@ -40,6 +40,7 @@ export default function DeleteAccountScreen() {
         <Button label="Delete my data" variant="danger" onPress={() => setIsConfirming(true)} />
       }
       scrolls
+      isTextOnly
     >
       <Section title="What happens">
         {CONSEQUENCES.map(({ icon, title, text }) => (

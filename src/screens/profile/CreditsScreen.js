@@ -12,7 +12,7 @@ const CREDITS = {
 
 export default function CreditsScreen() {
   return (
-    <Screen title="Credits" scrolls>
+    <Screen title="Credits" scrolls isTextOnly>
       {Object.entries(CREDITS).map(([title, text]) => (
         <Section key={title} title={title}>
           <Text selectable>{text}</Text>

@@ -37,7 +37,12 @@ export default function SubscriptionScreen({ route }) {
     route.params?.productId === 'couple' ? [...PRODUCT_IDS].reverse() : PRODUCT_IDS;
 
   return (
-    <Screen title="Subscription" footer={query.data && <Footer products={query.data} />} scrolls>
+    <Screen
+      title="Subscription"
+      footer={query.data && <Footer products={query.data} />}
+      scrolls
+      isTextOnly
+    >
       <QueryView query={query} subject="the plans">
         {(products) =>
           productIds.map((productId, index) => (

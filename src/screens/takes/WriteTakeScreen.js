@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
+import { isAccessError } from '../../../rules/errors.js';
 import { takeSchema } from '../../../rules/schemas/takes.js';
 import DiscardGuard from '../../components/dialogs/DiscardGuard';
 import FilmRow from '../../components/films/FilmRow';
 import Screen from '../../components/layout/Screen';
+import LoadError from '../../components/states/LoadError';
 import TakeFields from '../../components/takes/TakeFields';
 import Button from '../../components/ui/Button';
 import InlineError from '../../components/ui/InlineError';
@@ -13,7 +15,7 @@ import { showToast } from '../../services/toasts';
 
 export default function WriteTakeScreen({ navigation, route }) {
   const { filmId } = route.params;
-  const { data: film } = useFilm(filmId);
+  const { data: film, error } = useFilm(filmId);
   const post = usePostTake(filmId);
   const form = useSchemaForm({
     schema: takeSchema,
@@ -27,6 +29,14 @@ export default function WriteTakeScreen({ navigation, route }) {
     showToast('Take posted');
     navigation.popTo('Film', { filmId });
   }, [post.isSuccess, navigation, filmId]);
+
+  if (isAccessError(error)) {
+    return (
+      <Screen title="Write take">
+        <LoadError subject="this film" error={error} />
+      </Screen>
+    );
+  }
 
   const footer = (
     <>
