@@ -36,6 +36,9 @@ async function addParticipant(db, session, userId, { isConnected, now }) {
 async function restoreParticipant(db, session, participant, { isConnected, now }) {
   const hasChanged = participant.dropped || (isConnected && !participant.isConnected);
   if (!isSessionOpen(session) || !hasChanged) return null;
+  if (participant.dropped && (await isBlockedInSession(db, session.id, participant.id))) {
+    throw createNotFoundError();
+  }
   await updatePresence(db, session.id, participant.id, {
     dropped: false,
     isConnected,

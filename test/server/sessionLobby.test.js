@@ -69,6 +69,13 @@ describe('joining', () => {
     await assert.rejects(joinByCode(outsider, session.code), NOT_FOUND);
   });
 
+  it('does not find a room again after leaving it and being blocked', async () => {
+    const { session, players } = await startSession([host, guest]);
+    await players[1].socket.request({ type: 'leave' });
+    await host.put(`/blocks/${guest.id}`);
+    await assert.rejects(joinByCode(guest, session.code), NOT_FOUND);
+  });
+
   it('does not find a room with someone who has blocked the joiner', async () => {
     const { session } = await openLobby([host, guest]);
     await insertBlock(server.db, guest.id, outsider.id);
