@@ -1,11 +1,6 @@
 import { insertSharedSession } from '../support/sharedSession.js';
-import {
-  DEFAULT_FILM_ID,
-  postTake,
-  sendReport,
-  signUpMany,
-  signUpModerator,
-} from '../support/takes.js';
+import { signUpUsers } from '../support/signUp.js';
+import { DEFAULT_FILM_ID, postTake, sendReport, signUpModerator } from '../support/takes.js';
 import { expect, test } from './support/fixtures.js';
 import {
   expectNoSeriousAxeFindings,
@@ -18,7 +13,7 @@ test('the third report hides a take until a moderator dismisses it', async ({
   server,
   openApp,
 }) => {
-  const [user, author, ...earlierReporters] = await signUpMany(server, 4);
+  const [user, author, ...earlierReporters] = await signUpUsers(server, 4);
   const take = await postTake(author);
   for (const reporter of earlierReporters) await sendReport(reporter, 'take', take);
 

@@ -1,5 +1,6 @@
 import { INSECURE_HOSTNAME } from '../support/chromium.js';
-import { joinAsPlayer, linkPartners, openLobby, signUpUsers } from '../support/sessions.js';
+import { joinAsPlayer, linkPartners, openLobby } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { getCardStack } from './support/cardStack.js';
 import { expect, test } from './support/fixtures.js';
 import {

@@ -1,5 +1,6 @@
 import { startServerProcess } from '../support/serverProcess.js';
-import { signUpUsers, startSession } from '../support/sessions.js';
+import { startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 import { expectTopCard } from './support/cardStack.js';
 import { expect, test } from './support/fixtures.js';

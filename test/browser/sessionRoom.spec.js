@@ -1,4 +1,5 @@
-import { signUpUsers, startSession } from '../support/sessions.js';
+import { startSession } from '../support/sessions.js';
+import { signUpUsers } from '../support/signUp.js';
 import { expectTopCard, getCardStack, touchCard } from './support/cardStack.js';
 import { expect, test } from './support/fixtures.js';
 import {

@@ -1,10 +1,5 @@
-import {
-  DEFAULT_FILM_ID,
-  insertFilmTotals,
-  postTake,
-  signUpMany,
-  signUpPremium,
-} from '../support/takes.js';
+import { signUpUsers } from '../support/signUp.js';
+import { DEFAULT_FILM_ID, insertFilmTotals, postTake, signUpPremium } from '../support/takes.js';
 import { swipeInCommon } from '../support/tasteFixtures.js';
 import { expect, test } from './support/fixtures.js';
 import {
@@ -42,7 +37,7 @@ test('a free user writes one take, and can write again after deleting it', async
 });
 
 test('a spoiler is not in the page until it is tapped', async ({ server, openApp }) => {
-  const [user, author] = await signUpMany(server, 2);
+  const [user, author] = await signUpUsers(server, 2);
   await postTake(author, { text: 'The ship goes down.', spoiler: true });
   const page = await openApp({ user, path: FILM_PATH });
   await expect(getButton(page, 'Show spoiler')).toBeVisible();
@@ -53,7 +48,7 @@ test('a spoiler is not in the page until it is tapped', async ({ server, openApp
 });
 
 test('the last of two quick votes counts, also after a reload', async ({ server, openApp }) => {
-  const [user, author] = await signUpMany(server, 2);
+  const [user, author] = await signUpUsers(server, 2);
   const take = await postTake(author);
   const page = await openApp({ user, path: FILM_PATH });
   await page.getByRole('checkbox', { name: 'Upvote' }).click();

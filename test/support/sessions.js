@@ -1,5 +1,3 @@
-export { signUpUsers } from './signUp.js';
-
 /** Opens a socket for `user`, joins by `code`, and returns the user as a player of that session. */
 export async function joinAsPlayer(user, code) {
   const socket = await user.openSocket();

@@ -1,7 +1,5 @@
 import { makeModerator } from '../../server/moderation/queries.js';
 
-export { signUpUsers as signUpMany } from './signUp.js';
-
 export const DEFAULT_FILM_ID = 'titanic-1997';
 
 export function postTake(author, { filmId = DEFAULT_FILM_ID, ...fields } = {}) {

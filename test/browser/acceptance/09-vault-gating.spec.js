@@ -1,4 +1,5 @@
-import { insertFilmTotals, postTake, signUpMany, voteOnTake } from '../../support/takes.js';
+import { signUpUsers } from '../../support/signUp.js';
+import { insertFilmTotals, postTake, voteOnTake } from '../../support/takes.js';
 import { expect, test } from '../support/fixtures.js';
 import { expectNoSeriousAxeFindings, getButton, getVisibleText } from '../support/locators.js';
 
@@ -11,7 +12,7 @@ test('acceptance check 9: a free user sees five Vault entries, and all after buy
   server,
   openApp,
 }) => {
-  const [user, author] = await signUpMany(server, 2);
+  const [user, author] = await signUpUsers(server, 2);
   for (const filmId of await server.listFilmIds(ENTRY_COUNT)) {
     await insertFilmTotals(server, { [filmId]: [12, 8] });
     await voteOnTake(user, await postTake(author, { filmId }), 1);

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { signUpUsers, startSession } from '../../support/sessions.js';
+import { startSession } from '../../support/sessions.js';
+import { signUpUsers } from '../../support/signUp.js';
 import { getButton, getHeading } from './locators.js';
 
 /** Opens the session's page as `player`, whose own socket it closes, and waits until input is on. */
