@@ -14,7 +14,8 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
       await onSubmit(values);
     } catch (error) {
       const field = error.details?.field;
-      form.setError(field in defaultValues ? field : 'root', { message: error.message });
+      const name = field in defaultValues ? field : 'root';
+      form.setError(name, { message: error.message }, { shouldFocus: true });
     }
   });
 

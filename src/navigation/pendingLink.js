@@ -1,4 +1,4 @@
-import { getInitialURL, useLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL, useLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { SIGN_IN_RETURN_URLS } from '../../rules/accounts.js';
 import { readStoredValue, writeStoredValue } from '../services/storage';
@@ -12,12 +12,16 @@ export function usePendingLink({ isBlocked }) {
     // Android also delivers the result of a social sign-in as a link.
     const isDestination = url && !url.startsWith(SIGN_IN_RETURN_URLS.native);
     if (isBlocked && isDestination) writeStoredValue(STORAGE_KEY, url);
+    // The navigator has handled the link, which must not open again for the next account.
+    if (!isBlocked) clearInitialURL();
   }, [isBlocked, url]);
 }
 
 /** Returns the link on which the navigator opens. In a browser it reads the address bar instead. */
 export async function takeInitialLink() {
+  // Read before the first await, after which usePendingLink has cleared it.
+  const launchUrl = getLinkingURL();
   const pendingLink = await readStoredValue(STORAGE_KEY);
   await writeStoredValue(STORAGE_KEY, null);
-  return pendingLink ?? getInitialURL();
+  return pendingLink ?? launchUrl;
 }

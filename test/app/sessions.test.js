@@ -98,6 +98,16 @@ describe('the room', () => {
     expect(await findTopCard('Film 3')).toBeOnTheScreen();
   });
 
+  it('drops the swipe hint after the last vote', async () => {
+    const myVotes = Object.fromEntries(FILMS.slice(0, -1).map((film) => [film.id, 'hate']));
+    const { realtime } = await renderRoom({ kind: 'couple', myVotes });
+    realtime.request.mockResolvedValueOnce({ version: 6 });
+    expect(screen.getByText(/^Swipe down/)).toBeOnTheScreen();
+    await pressButton('Hate');
+    await screen.findByText('Your votes are in');
+    expect(screen.queryByText(/^Swipe down/)).not.toBeOnTheScreen();
+  });
+
   it('ignores a tally that is older than the one shown', async () => {
     const { realtime } = await renderRoom();
     await emitTally(realtime, { version: 7, tally: { agreements: 2, clashes: 0 } });

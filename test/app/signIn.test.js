@@ -1,5 +1,4 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { useLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppError } from '../../rules/errors.js';
 import { formatDate } from '../../src/utils/format';
@@ -13,9 +12,10 @@ jest.mock('expo-web-browser', () => ({
 
 const AUTHORIZATION_ENDPOINT = 'https://provider.test/authorize';
 
-function renderWelcome(routes) {
+function renderWelcome(routes, options) {
   return renderApp({
     user: null,
+    ...options,
     routes: {
       'GET /config': { providers: [{ id: 'apple', name: 'Apple' }] },
       'POST /auth/code': {},
@@ -46,8 +46,6 @@ async function continueWithProvider(fields) {
   await fireEventAsync.press(await screen.findByLabelText('Continue with Apple'));
 }
 
-afterEach(() => useLinkingURL.mockReturnValue(null));
-
 describe('the Welcome screen', () => {
   it('submits a pasted code by itself', async () => {
     const { rest } = await renderWelcome();
@@ -75,9 +73,19 @@ describe('the Welcome screen', () => {
   });
 
   it('names the session whose link opened the app', async () => {
-    useLinkingURL.mockReturnValue('thumbwar://join/abc234');
-    await renderWelcome();
+    await renderWelcome({}, { path: '/join/abc234' });
     expect(await screen.findByText(/straight to session ABC234/)).toBeOnTheScreen();
+  });
+
+  it('does not open a used link again after the next sign-in', async () => {
+    await renderWelcome(
+      { 'POST /auth/login': { token: 'next-token', user: buildUser({ id: '2' }) } },
+      { user: buildUser(), path: '/app/settings' },
+    );
+    await fireEventAsync.press(await screen.findByRole('button', { name: 'Sign out' }));
+    await enterCode('123456');
+    expect(await screen.findByRole('tab', { name: 'Feed', selected: true })).toBeOnTheScreen();
+    expect(screen.queryByText('Sign out')).not.toBeOnTheScreen();
   });
 });
 

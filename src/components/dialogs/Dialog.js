@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -6,6 +6,8 @@ import KeyboardAvoider from '../layout/KeyboardAvoider';
 import Text from '../ui/Text';
 
 const FADE_DURATION_MS = 150;
+// On iOS onModalHide fires before the native modal has gone, when no other can be presented.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export default function Dialog({ isVisible, title, message, onClose, onHidden, children }) {
   const styles = useStyles();
@@ -27,7 +29,7 @@ export default function Dialog({ isVisible, title, message, onClose, onHidden, c
         />
       }
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
       statusBarTranslucent
     >
       <KeyboardAvoider style={styles.container}>

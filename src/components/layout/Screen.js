@@ -32,7 +32,8 @@ export default function Screen({
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
 
   return (
-    <KeyboardAvoider style={styles.screen}>
+    // The keyboard covers the bottom safe area, so its padding is not added twice.
+    <KeyboardAvoider keyboardVerticalOffset={-safeArea.paddingBottom} style={styles.screen}>
       {backdrop}
       <View style={[styles.fill, safeArea]}>
         {title !== undefined && (

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderAsync } from '@testing-library/react-native';
-import { getInitialURL } from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 import App from '../../../App';
 import { createApiClient } from '../../../src/api/client';
 import { createFakeRealtime } from './fakeRealtime';
@@ -29,7 +29,7 @@ export async function renderApp({
     ...routes,
   });
   if (user) await AsyncStorage.setItem('login', JSON.stringify({ token: 'token', user }));
-  getInitialURL.mockResolvedValue(path ? `${SERVER_URL}${path}` : null);
+  getLinkingURL.mockReturnValue(path ? `${SERVER_URL}${path}` : null);
 
   await renderAsync(
     <App

@@ -20,11 +20,17 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
-jest.mock('expo-linking', () => ({
-  createURL: (path) => `thumbwar:/${path}`,
-  getInitialURL: jest.fn(async () => null),
-  useLinkingURL: jest.fn(() => null),
-}));
+jest.mock('expo-linking', () => {
+  const { useState } = require('react');
+  const getLinkingURL = jest.fn(() => null);
+  return {
+    createURL: (path) => `thumbwar:/${path}`,
+    getLinkingURL,
+    clearInitialURL: () => getLinkingURL.mockReturnValue(null),
+    useLinkingURL: () => useState(getLinkingURL)[0],
+  };
+});
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mockModal'));
 
 configure({ asyncUtilTimeout: 20_000 });
 
