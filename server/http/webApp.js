@@ -1,3 +1,4 @@
+import path from 'node:path';
 import express from 'express';
 import serveCompressed from 'express-static-gzip';
 import { AppError } from '../../rules/errors.js';
@@ -20,6 +21,10 @@ export function createWebAppRoutes(directory) {
     throw new AppError('not_found');
   });
   router.get('/favicon.ico', express.static(directory, { maxAge: '1d' }));
+
+  // The files that let /join links open the phone app. Apple's has no extension.
+  const setHeaders = (response) => response.type('json');
+  router.use('/.well-known', express.static(path.join(directory, '.well-known'), { setHeaders }));
 
   router.get(PAGE_PATHS, (_request, response, next) => {
     response.sendFile('index.html', { root: directory }, (error) => {

@@ -42,7 +42,12 @@ export function createRealtimeClient({ serverUrl, token }) {
   function disconnect() {
     clearTimeout(timer);
     if (socket) {
-      Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
+      // Android ignores close() during the handshake, so that socket closes when it opens.
+      Object.assign(socket, {
+        onopen: ({ target }) => target.close(),
+        onmessage: null,
+        onclose: null,
+      });
       socket.close();
       socket = null;
     }

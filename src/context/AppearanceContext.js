@@ -1,5 +1,5 @@
-import { createContext, useContext, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { useStoredState } from '../hooks/useStoredState';
 import { palettes } from '../theme/tokens';
 
@@ -13,6 +13,12 @@ export function AppearanceProvider({ children }) {
     () => ({ scheme, preference, setPreference }),
     [scheme, preference, setPreference],
   );
+
+  // Has a phone's own bars and pickers follow the choice. Browsers have no such function.
+  useEffect(() => {
+    if (preference)
+      Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   if (preference === undefined) return null;
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;

@@ -3,6 +3,8 @@ import * as screens from '../screens';
 
 const SCREENS_BY_NAME = { ...screens };
 
+export function preloadScreens() {}
+
 export function getScreen(name) {
   return SCREENS_BY_NAME[name];
 }

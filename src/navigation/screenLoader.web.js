@@ -5,7 +5,8 @@ import { AppError } from '../../rules/errors.js';
 import LoadError from '../components/states/LoadError';
 import Spinner from '../components/states/Spinner';
 
-const PRELOAD_DELAY_MS = 1000;
+// Leaves the first card time to load its poster and paint.
+const PRELOAD_DELAY_MS = 600;
 
 const loaderStore = createStore(() => ({ screens: null, hasFailed: false }));
 
@@ -18,8 +19,11 @@ async function loadScreens() {
   }
 }
 
-setTimeout(loadScreens, PRELOAD_DELAY_MS);
 window.addEventListener('online', loadScreens);
+
+export function preloadScreens() {
+  setTimeout(loadScreens, PRELOAD_DELAY_MS);
+}
 
 export function getScreen(name) {
   return function LoadedScreen(props) {

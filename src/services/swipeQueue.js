@@ -7,6 +7,11 @@ import { getBackoffDelay } from '../utils/backoff.js';
 
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
+// The queue goes on from memory, and the server ignores an entry that it is sent again.
+function reportStorageFailure(error) {
+  console.warn('The swipe queue cannot use storage.', error);
+}
+
 /**
  * One account's stored queue of swipes. An entry leaves it only when the server has accepted or
  * refused it. Each entry has a storage key of its own, so browser tabs cannot overwrite each other.
@@ -39,11 +44,10 @@ export function createSwipeQueue({ api, storage, userId, onSent }) {
     const response = await sendSwipes(api, batch);
     // A captive portal answers 200 with a page of its own.
     if (!Array.isArray(response?.refused)) throw new AppError('offline');
-    await storage.multiRemove(batch.map(getKey));
+    await storage.multiRemove(batch.map(getKey)).catch(reportStorageFailure);
     const sentIds = new Set(batch.map((entry) => entry.id));
     store.setState(({ entries }) => ({
       entries: entries.filter((entry) => !sentIds.has(entry.id)),
-      error: null,
     }));
     failureCount = 0;
     onSent(batch);
@@ -60,8 +64,9 @@ export function createSwipeQueue({ api, storage, userId, onSent }) {
   async function sendAllEntries() {
     clearTimeout(retryTimer);
     try {
-      await loadStoredEntries();
+      await loadStoredEntries().catch(reportStorageFailure);
       while (store.getState().entries.length > 0 && !isStopped) await sendBatch();
+      store.setState({ error: null });
       return null;
     } catch (error) {
       store.setState({ error });
@@ -87,9 +92,9 @@ export function createSwipeQueue({ api, storage, userId, onSent }) {
       latestTime = Math.max(latestTime + 1, Date.now());
       const entry = { ...swipe, at: new Date(latestTime).toISOString() };
       store.setState(({ entries }) => ({ entries: [...entries, entry] }));
-      latestWrite = storage.setItem(getKey(entry), JSON.stringify(entry)).catch((error) => {
-        console.warn(`Cannot store swipe ${entry.id}; it is queued in memory only.`, error);
-      });
+      latestWrite = storage
+        .setItem(getKey(entry), JSON.stringify(entry))
+        .catch(reportStorageFailure);
       if (!store.getState().error) flushInBackground();
     },
 

@@ -53,5 +53,6 @@ export default function AnimatedCard({ index, motion, labels, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  // A layer of its own lets a browser move the card without repainting it.
+  card: { flex: 1, willChange: 'transform' },
 });

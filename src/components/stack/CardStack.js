@@ -143,7 +143,7 @@ export default function CardStack({
 
 function listAccessibilityActions(card) {
   const swipeActions = Object.entries(card.labels).map(([name, label]) => ({ name, label }));
-  return [{ name: 'activate' }, ...swipeActions];
+  return [{ name: 'activate', label: 'Open' }, ...swipeActions];
 }
 
 const styles = StyleSheet.create({

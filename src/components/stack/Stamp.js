@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { ACTION_STYLES } from '../../theme/swipeActions';
@@ -9,7 +10,7 @@ const FADE_IN_DISTANCE = 20;
 const ROTATIONS = { love: '-12deg', hate: '12deg', save: '-4deg', skip: '4deg' };
 
 /** The word that grows on a card while it is dragged by `x` and `y` towards `action`. */
-export default function Stamp({ action, label, x, y }) {
+function Stamp({ action, label, x, y }) {
   const animatedStyle = useAnimatedStyle(() => {
     const drag = readDrag(x.get(), y.get());
     const distance = drag.action === action ? drag.distance : 0;
@@ -32,6 +33,8 @@ export default function Stamp({ action, label, x, y }) {
     </Animated.View>
   );
 }
+
+export default memo(Stamp);
 
 // Each stamp is on the side that stays on screen longest.
 const styles = StyleSheet.create({

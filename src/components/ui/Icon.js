@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../context/AppearanceContext';
 import { sizes } from '../../theme/tokens';
 
 /** A decorative Lucide icon. `color` is a palette role or a colour value. */
-export default function Icon({ icon: LucideIcon, color = 'text', size = sizes.icon, isFilled }) {
+function Icon({ icon: LucideIcon, color = 'text', size = sizes.icon, isFilled }) {
   const value = useColors()[color] ?? color;
   return (
     <View aria-hidden>
@@ -11,3 +12,5 @@ export default function Icon({ icon: LucideIcon, color = 'text', size = sizes.ic
     </View>
   );
 }
+
+export default memo(Icon);
