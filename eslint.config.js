@@ -56,6 +56,7 @@ export default [
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...boundaryZones, ...featureZones] }],
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',

@@ -38,7 +38,8 @@ export default function AnimatedCard({ index, motion, labels, children }) {
   const y = useCardOffset({ ...card, axis: 'y', exitDistance: windowSize.height });
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: exitProgress.get() === 1 ? 0 : 1,
+    // A card that has left, or that two others cover, is not drawn.
+    opacity: exitProgress.get() === 1 || index > topIndex.get() + 1 ? 0 : 1,
     transform: getDragTransform(x.get(), y.get()),
   }));
 

@@ -10,7 +10,7 @@ import CardOverlay from './CardOverlay';
 import { useStackGesture } from './useStackGesture';
 import { useStackMotion } from './useStackMotion';
 
-const RENDER_WINDOW_SIZE = 4;
+const RENDER_WINDOW_SIZE = 3;
 const TOP_Z_INDEX = 1_000_000;
 const RISE_TIMING = { duration: 180 };
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,25 @@ function QueueBanner() {
   return <OfflineBanner isDisconnected={count > 0} detail={detail} />;
 }
 
-export default function FeedScreen({ navigation }) {
+function HeaderActions() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon={Search}
+        label="Search films"
+        onPress={() => navigation.navigate('Search')}
+      />
+      <VaultButton />
+    </>
+  );
+}
+
+// React skips constant elements, which shortens the render after each swipe.
+const HEADER_TITLE = <Logo />;
+const HEADER_ACTIONS = <HeaderActions />;
+
+export default function FeedScreen() {
   const feed = useFeed();
   const stackRef = useRef(null);
   const topCard = feed.cards[feed.topIndex];
@@ -37,17 +56,8 @@ export default function FeedScreen({ navigation }) {
 
   return (
     <Screen
-      title={<Logo />}
-      actions={
-        <>
-          <IconButton
-            icon={Search}
-            label="Search films"
-            onPress={() => navigation.navigate('Search')}
-          />
-          <VaultButton />
-        </>
-      }
+      title={HEADER_TITLE}
+      actions={HEADER_ACTIONS}
       backdrop={<PosterBackdrop film={topCard?.film} isVivid />}
       banner={<QueueBanner />}
     >
