@@ -27,7 +27,7 @@ export function subscribeToResume(onResume) {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-function shouldRetry(failureCount, error) {
+function isRetryDue(failureCount, error) {
   const isTransient = error.status === 0 || error.status >= 500;
   return failureCount === 0 && isTransient && onlineManager.isOnline();
 }
@@ -40,7 +40,7 @@ export function createQueryClient() {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
-        retry: shouldRetry,
+        retry: isRetryDue,
         staleTime: STALE_TIME_MS,
       },
       mutations: { networkMode: 'always' },

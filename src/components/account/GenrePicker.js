@@ -13,7 +13,7 @@ export default function GenrePicker({ control }) {
   const selected = field.value;
   const missingCount = MIN_GENRES - selected.length;
 
-  function toggleGenre(genre) {
+  function toggleSelection(genre) {
     const others = selected.filter((other) => other !== genre);
     field.onChange(selected.includes(genre) ? others : [...selected, genre]);
   }
@@ -35,7 +35,7 @@ export default function GenrePicker({ control }) {
             label={genre}
             isSelected={selected.includes(genre)}
             disabled={selected.length === MAX_GENRES && !selected.includes(genre)}
-            onPress={() => toggleGenre(genre)}
+            onPress={() => toggleSelection(genre)}
           />
         ))}
       </Row>

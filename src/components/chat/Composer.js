@@ -25,7 +25,7 @@ export default function Composer({ threadId }) {
   const { draft, hasContent, editDraft, sendDraft, isSending, error } = useMessageDraft(threadId);
   const upload = usePhotoUpload({ onUploaded: (photoUrl) => editDraft({ photoUrl }) });
 
-  function handleSend() {
+  function submitDraft() {
     upload.clearError();
     sendDraft();
   }
@@ -70,7 +70,7 @@ export default function Composer({ threadId }) {
           color="onPrimary"
           isPlain
           disabled={!isConnected || !hasContent || isSending || upload.isUploading}
-          onPress={handleSend}
+          onPress={submitDraft}
           style={styles.sendButton}
         />
       </Row>

@@ -9,7 +9,7 @@ export default function FilmShelf({ title, films, getCaption }) {
     <Section title={title}>
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+
         style={styles.list}
         contentContainerStyle={styles.listContent}
       >

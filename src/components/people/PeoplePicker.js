@@ -102,7 +102,7 @@ export default function PeoplePicker({ selectedUsers, onChange, limit, excludedI
           data={choices}
           keyExtractor={({ user }) => user.id}
           keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
+
           style={styles.list}
           contentContainerStyle={styles.listContent}
           renderItem={({ item }) => (

@@ -22,7 +22,7 @@ export default function InvitationOverlay() {
   const navigation = useNavigation();
   const openSession = useOpenSession();
   const [sessionId, setSessionId] = useState(null);
-  const invitation = useInvitations().find((it) => it.sessionId === sessionId);
+  const invitation = useInvitations().find((candidate) => candidate.sessionId === sessionId);
 
   useSessionListSync();
   useAnnouncement(invitation && `${formatHandle(invitation.inviter)} invites you to a session`);

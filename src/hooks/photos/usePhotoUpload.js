@@ -3,7 +3,7 @@ import { uploadPhoto } from '../../api/photos';
 import { useApi } from '../../context/AccountContext';
 import { compressPhoto } from '../../services/photos/compressPhoto';
 import { createFormFile } from '../../services/photos/formFile';
-import { pickImage } from '../../services/photos/pickImage';
+import { chooseLibraryImage } from '../../services/photos/chooseLibraryImage';
 import { usePhotoAccess } from './usePhotoAccess';
 
 const UPLOAD_KEY = ['photoUpload'];
@@ -28,7 +28,7 @@ export function usePhotoUpload({ onUploaded }) {
   });
 
   const selection = useMutation({
-    mutationFn: async () => ((await requestAccess()) ? pickImage() : null),
+    mutationFn: async () => ((await requestAccess()) ? chooseLibraryImage() : null),
     onSuccess: (image) => image && upload.mutate(image),
     meta: { showsErrorInline: true },
   });

@@ -26,9 +26,11 @@ export function useVoting(session) {
     setSentFrames((frames) => [...frames, pending]);
     try {
       const { version } = await realtime.request({ ...frame, sessionId: session.id });
-      setSentFrames((frames) => frames.map((it) => (it === pending ? { ...frame, version } : it)));
+      setSentFrames((frames) =>
+        frames.map((sent) => (sent === pending ? { ...frame, version } : sent)),
+      );
     } catch (error) {
-      setSentFrames((frames) => frames.filter((it) => it !== pending));
+      setSentFrames((frames) => frames.filter((sent) => sent !== pending));
       reportFrameError(error);
     }
   }

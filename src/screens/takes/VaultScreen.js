@@ -69,7 +69,7 @@ export default function VaultScreen() {
       <View>
         <ScrollView
           horizontal
-          showsHorizontalScrollIndicator={false}
+
           contentContainerStyle={styles.lists}
         >
           <RadioChips label="List" options={LISTS} value={list} onChange={setList} wrap={false} />

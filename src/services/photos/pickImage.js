@@ -2,7 +2,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppError } from '../../../rules/errors.js';
 
 /** Opens the system's picker. Resolves to `{ uri, width, height }`, or to null on cancel. */
-export async function pickImage() {
+export async function chooseLibraryImage() {
   try {
     const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
     return canceled ? null : assets[0];
