@@ -16,8 +16,9 @@ export function AppearanceProvider({ children }) {
 
   // Has a phone's own bars and pickers follow the choice. Browsers have no such function.
   useEffect(() => {
-    if (preference)
+    if (preference) {
       Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+    }
   }, [preference]);
 
   if (preference === undefined) return null;

@@ -26,8 +26,9 @@ test('a link opened signed out survives a reload and ends in that lobby', async 
   await expect(getVisibleText(page, email)).toBeVisible();
   await page.getByLabel('Six-digit code').fill(server.mailbox.readCode(email));
   await page.getByLabel('Handle').fill('newcomer');
-  for (const name of ['Drama', 'Comedy', 'Action'])
+  for (const name of ['Drama', 'Comedy', 'Action']) {
     await page.getByRole('checkbox', { name }).click();
+  }
   await getButton(page, 'Start swiping').click();
 
   await expect(getVisibleText(page, 'Waiting for @sam to start')).toBeVisible();

@@ -34,8 +34,9 @@ test("a drag goes on when the partner's vote arrives in the middle of it", async
 test('rapid votes and undos each apply to the film on top', async ({ server, openApp }) => {
   const { page, session, guest } = await openRoomAsGuest(server, openApp);
   for (let round = 0; round < 5; round += 1) {
-    for (const key of ['ArrowRight', 'ArrowDown', 'Backspace', 'ArrowLeft'])
+    for (const key of ['ArrowRight', 'ArrowDown', 'Backspace', 'ArrowLeft']) {
       await page.keyboard.press(key);
+    }
   }
   const expectedVotes = session.filmIds
     .slice(0, 10)

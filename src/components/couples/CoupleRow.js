@@ -10,10 +10,12 @@ import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 
 function getTexts({ partner, couplePass } = {}) {
-  if (partner)
+  if (partner) {
     return { title: `You & ${formatHandle(partner)}`, subtitle: 'Watchlists and tonight’s pick' };
-  if (couplePass)
+  }
+  if (couplePass) {
     return { title: 'Link your partner', subtitle: 'Share a code, or enter partner code' };
+  }
   return { title: 'Enter partner code', subtitle: 'One Couple Pass covers you both' };
 }
 

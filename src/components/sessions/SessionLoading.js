@@ -20,8 +20,9 @@ function renderStatus(error, onRetry) {
       />
     );
   }
-  if (!(error.code in REFUSAL_TITLES))
+  if (!(error.code in REFUSAL_TITLES)) {
     return <LoadError subject="the session" error={error} onRetry={onRetry} />;
+  }
   return (
     <SessionUnavailable title={REFUSAL_TITLES[error.code]} message={error.message}>
       {error.code === 'limit_reached' && <UnlimitedSessionsButton />}

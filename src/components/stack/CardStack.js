@@ -76,8 +76,9 @@ export default function CardStack({
   // A browser reports a hidden screen as having no size.
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
-    if (width > 0)
+    if (width > 0) {
       setLayout({ size: { width, height }, firstIndex: layout?.firstIndex ?? visibleIndex });
+    }
   }
 
   const gesture = useStackGesture({

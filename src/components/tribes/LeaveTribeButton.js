@@ -4,8 +4,9 @@ import { useLeaveTribe } from '../../hooks/tribes/useTribeMutations';
 import ConfirmButton from '../dialogs/ConfirmButton';
 
 function describeConsequence(tribe, isOwner) {
-  if (tribe.memberCount === 1)
+  if (tribe.memberCount === 1) {
     return 'You’re its last member, so it will be deleted with its chat.';
+  }
   if (isOwner) return 'It will pass to its longest-standing member.';
   if (tribe.visibility === 'private') return 'You’ll need a new invitation to come back.';
   return 'You can join again later.';

@@ -28,7 +28,8 @@ function SessionStage({ session }) {
 
 export default function SessionScreen({ route }) {
   const { data: session, error, refetch } = useSession(route.params.sessionId);
-  if (!session || error?.code === 'not_found')
+  if (!session || error?.code === 'not_found') {
     return <SessionLoading error={error} onRetry={refetch} />;
+  }
   return <SessionStage key={session.id} session={session} />;
 }
