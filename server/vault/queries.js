@@ -10,7 +10,7 @@ const TAKE_FILTER_SQL = `($3::timestamptz IS NULL OR takes.created_at >= $3)
   AND ${buildListedTakeSql('$1')}`;
 // EXISTS would be planned as a join that reads every take of the period.
 const HAS_TAKE_SQL = `(
-  SELECT true FROM takes WHERE takes.film_id = films.id AND ${TAKE_FILTER_SQL}
+  SELECT true FROM takes WHERE takes.film_id = ranked.film_id AND ${TAKE_FILTER_SQL}
   ORDER BY created_at DESC LIMIT 1
 )`;
 
