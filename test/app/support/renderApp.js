@@ -24,6 +24,7 @@ export async function renderApp({
       items: params.cursor ? [] : buildFilms(20),
       nextCursor: 'next',
     }),
+    'POST /auth/logout': null,
     'POST /swipes': { refused: [] },
     'POST /swipes/lookup': buildList([]),
     ...routes,
