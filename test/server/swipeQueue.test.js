@@ -173,6 +173,19 @@ describe('the swipe queue', () => {
     assert.equal(device.storage.values.size, 0);
   });
 
+  it('sends from memory when storage fails', async (t) => {
+    const user = await server.signUp();
+    const device = createDevice(user);
+    await device.queue.flush();
+    t.mock.method(console, 'warn', () => {});
+    for (const method of ['getAllKeys', 'setItem', 'multiRemove']) {
+      t.mock.method(device.storage, method, () => Promise.reject(new Error('The disk is full.')));
+    }
+    device.queue.add({ id: randomUUID(), filmId: filmIds[0], action: 'love' });
+    await device.queue.flush();
+    assert.equal((await user.get(`/films/${filmIds[0]}`)).myVerdict, 'love');
+  });
+
   it('retries by itself after a failure', async () => {
     const user = await server.signUp();
     const device = createDevice(user);

@@ -18,10 +18,14 @@ function describeOutcome(action, { loves, hates } = {}) {
   return `${formatPercent((100 * (action === 'love' ? loves : hates)) / (loves + hates))} agree`;
 }
 
-export default function LastSwipeChip({ film, action }) {
+export default function LastSwipeChip({ film, action: swipedAction }) {
   const styles = useStyles();
   const openFilm = useOpenFilm();
-  const outcome = describeOutcome(action, useFilm(film.id).data);
+  const { data: detail } = useFilm(film.id);
+  // Film detail may have changed the verdict since the swipe.
+  const hasVerdict = isLoveOrHate(swipedAction) && isLoveOrHate(detail?.myVerdict);
+  const action = hasVerdict ? detail.myVerdict : swipedAction;
+  const outcome = describeOutcome(action, detail);
   const { icon, color } = ACTION_STYLES[action];
 
   return (
