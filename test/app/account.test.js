@@ -3,6 +3,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library/legacy';
 import { AppError } from '../../rules/errors.js';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildUser } from './support/samples';
 
@@ -32,10 +33,6 @@ function renderEditProfile(routes) {
       ...routes,
     },
   });
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 beforeEach(() => {
