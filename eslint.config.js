@@ -1,37 +1,15 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier';
 import globals from 'globals';
+import { FEATURE_FACTORIES } from './server/features.js';
 
-// A server feature imports only the features listed before it, so features cannot form a cycle.
-const SERVER_FEATURES = [
-  'people',
-  'billing',
-  'photos',
-  'posters',
-  'films',
-  'catalogue',
-  'swipes',
-  'accounts',
-  'taste',
-  'feed',
-  'decks',
-  'matches',
-  'couples',
-  'sessions',
-  'blocks',
-  'takes',
-  'vault',
-  'chat',
-  'tribes',
-  'moderation',
-  'deletion',
-];
+const SERVER_FEATURES = Object.keys(FEATURE_FACTORIES);
 
 const featureZones = SERVER_FEATURES.flatMap((feature, index) =>
   SERVER_FEATURES.slice(index + 1).map((laterFeature) => ({
     target: `./server/${feature}`,
     from: `./server/${laterFeature}`,
-    message: `server/${feature} must not import server/${laterFeature}; see SERVER_FEATURES.`,
+    message: `server/${feature} must not import server/${laterFeature}; see server/features.js.`,
   })),
 );
 

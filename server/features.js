@@ -1,23 +1,23 @@
 import { createAccountsFeature } from './accounts/index.js';
-import { createBillingFeature } from './billing/index.js';
-import { createBlocksFeature } from './blocks/index.js';
-import { createCatalogueFeature } from './catalogue/index.js';
+import { createBillingRoutes } from './billing/routes.js';
+import { createBlockRoutes } from './blocks/routes.js';
+import { seedStarterFilms } from './catalogue/starterFilms.js';
 import { createChatFeature } from './chat/index.js';
-import { createCouplesFeature } from './couples/index.js';
+import { createCoupleRoutes } from './couples/routes.js';
 import { createDeletionFeature } from './deletion/index.js';
-import { createFeedFeature } from './feed/index.js';
-import { createFilmsFeature } from './films/index.js';
+import { createFeedRoutes } from './feed/routes.js';
+import { createFilmRoutes } from './films/routes.js';
 import { createMatchesFeature } from './matches/index.js';
-import { createModerationFeature } from './moderation/index.js';
-import { createPeopleFeature } from './people/index.js';
+import { createModerationRoutes } from './moderation/routes.js';
+import { createPeopleRoutes } from './people/routes.js';
 import { createPhotosFeature } from './photos/index.js';
 import { createPostersFeature } from './posters/index.js';
 import { createSessionsFeature } from './sessions/index.js';
 import { createSwipesFeature } from './swipes/index.js';
 import { createTakesFeature } from './takes/index.js';
 import { createTasteFeature } from './taste/index.js';
-import { createTribesFeature } from './tribes/index.js';
-import { createVaultFeature } from './vault/index.js';
+import { createTribeRoutes } from './tribes/routes.js';
+import { createVaultRoutes } from './vault/routes.js';
 
 /**
  * What a feature's factory returns. Every field is optional.
@@ -35,32 +35,38 @@ import { createVaultFeature } from './vault/index.js';
  * @property {() => Promise<void>} [stop]
  */
 
-const FEATURE_FACTORIES = [
-  createPeopleFeature,
-  createBillingFeature,
-  createPhotosFeature,
-  createCatalogueFeature,
-  createPostersFeature,
-  createFilmsFeature,
-  createSwipesFeature,
-  createAccountsFeature,
-  createTasteFeature,
-  createFeedFeature,
-  createMatchesFeature,
-  createCouplesFeature,
-  createSessionsFeature,
-  createBlocksFeature,
-  createTakesFeature,
-  createVaultFeature,
-  createChatFeature,
-  createTribesFeature,
-  createModerationFeature,
-  createDeletionFeature,
-];
+/**
+ * The features' factories, by directory name. ESLint lets a feature import only those listed before
+ * it, so features cannot form a cycle.
+ */
+export const FEATURE_FACTORIES = {
+  people: (context) => ({ routes: createPeopleRoutes(context) }),
+  billing: (context) => ({ routes: createBillingRoutes(context) }),
+  photos: createPhotosFeature,
+  posters: createPostersFeature,
+  catalogue: ({ db }) => ({ start: () => seedStarterFilms(db) }),
+  taste: createTasteFeature,
+  films: (context) => ({ accountRoutes: createFilmRoutes(context) }),
+  swipes: createSwipesFeature,
+  accounts: createAccountsFeature,
+  feed: (context) => ({ accountRoutes: createFeedRoutes(context) }),
+  // Only exports functions, for matches and sessions.
+  decks: () => ({}),
+  matches: createMatchesFeature,
+  couples: (context) => ({ routes: createCoupleRoutes(context) }),
+  sessions: createSessionsFeature,
+  blocks: (context) => ({ routes: createBlockRoutes(context) }),
+  takes: createTakesFeature,
+  vault: (context) => ({ routes: createVaultRoutes(context) }),
+  chat: createChatFeature,
+  tribes: (context) => ({ routes: createTribeRoutes(context) }),
+  moderation: (context) => ({ routes: createModerationRoutes(context) }),
+  deletion: createDeletionFeature,
+};
 
 /** @returns {Feature[]} */
 export function createFeatures(context, extraFactories) {
-  return [...FEATURE_FACTORIES, ...extraFactories].map((createFeature) => {
+  return [...Object.values(FEATURE_FACTORIES), ...extraFactories].map((createFeature) => {
     const feature = createFeature(context);
     Object.assign(context, feature.services);
     return feature;

@@ -1,5 +1,0 @@
-import { createBillingRoutes } from './routes.js';
-
-export function createBillingFeature(context) {
-  return { routes: createBillingRoutes(context) };
-}

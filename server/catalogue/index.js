@@ -1,5 +1,0 @@
-import { seedStarterFilms } from './starterFilms.js';
-
-export function createCatalogueFeature({ db }) {
-  return { start: () => seedStarterFilms(db) };
-}
