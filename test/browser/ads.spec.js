@@ -22,7 +22,7 @@ test('the count towards an ad survives a restart', async ({ server, openApp }) =
 test('an ad records nothing, and undo passes over it', async ({ server, openApp }) => {
   const { page, user, films } = await swipeToFirstAd({ server, openApp });
   await dragCard(page, { y: -180 });
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo').tap();
   await expectTopCard(page, films[14].title);
   await expect.poll(() => listStoredSwipes(server, user)).toHaveLength(14);
 });
@@ -33,7 +33,7 @@ test('an ad opens its plan, which the production build cannot sell', async ({
 }) => {
   const { page } = await swipeToFirstAd({ server, openApp });
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'See Couple Pass').click();
+  await getButton(page, 'See Couple Pass').tap();
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Couple Pass');
   await expect(getVisibleText(page, 'Plans can’t be bought in this build.')).toBeVisible();
   await expect(getButton(page, /^Get /)).toHaveCount(0);
@@ -44,10 +44,10 @@ test.describe('with a billing service', () => {
 
   test('a purchase removes the ad that is on top', async ({ server, openApp }) => {
     const { page, user } = await swipeToFirstAd({ server, openApp });
-    await getButton(page, 'See Couple Pass').click();
-    await getButton(page, 'Get Couple Pass').click();
+    await getButton(page, 'See Couple Pass').tap();
+    await getButton(page, 'Get Couple Pass').tap();
     await expect(getVisibleText(page, 'Couple Pass is active')).toBeVisible();
-    await getButton(page, 'Back').click();
+    await getButton(page, 'Back').tap();
 
     await expect(getCardStack(page)).not.toHaveAccessibleName(/^Ad\. /);
     await dragCard(page, { x: 180 });

@@ -29,8 +29,7 @@ async function delayNextPage(page) {
 }
 
 const RAPID_INPUTS = {
-  'button presses': (page, verdict) =>
-    getButton(page, verdict === 'love' ? 'Love' : 'Hate').click(),
+  'button presses': (page, verdict) => getButton(page, verdict === 'love' ? 'Love' : 'Hate').tap(),
   flicks: (page, verdict) =>
     dragCard(page, { x: verdict === 'love' ? 100 : -100, durationMs: FLICK_DURATION_MS }),
 };
@@ -110,7 +109,7 @@ test('a page that arrives just after an undo skips and repeats no film', async (
   const { page, films } = await openFeed({ server, openApp });
   const deliverPage = await delayNextPage(page);
   await page.keyboard.press('ArrowRight');
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo').tap();
   await deliverPage();
 
   const titles = [];
@@ -124,8 +123,8 @@ test('a page that arrives just after an undo skips and repeats no film', async (
 
 test('love, undo and a tap open the detail and store no verdict', async ({ server, openApp }) => {
   const { page, user, films } = await openFeed({ server, openApp });
-  await getButton(page, 'Love').click();
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Love').tap();
+  await getButton(page, 'Undo').tap();
   await getCardStack(page).tap();
   await expect(getHeading(page, films[0].title)).toBeVisible();
   await expect(getVisibleText(page, '0 loves')).toBeVisible();
@@ -141,7 +140,7 @@ test('a tap with 3 px of drift opens the detail', async ({ server, openApp }) =>
 test('a slow 60 px drag springs back and opens nothing', async ({ server, openApp }) => {
   const { page, user, films } = await openFeed({ server, openApp });
   await dragCard(page, { x: 60, durationMs: 800 });
-  await getButton(page, 'Hate').click();
+  await getButton(page, 'Hate').tap();
   await expect
     .poll(() => listStoredSwipes(server, user))
     .toEqual([{ title: films[0].title, verdict: 'hate' }]);
@@ -165,7 +164,7 @@ test('the first-run hint leaves with the first swipe', async ({ server, openApp 
 
 test('arrow keys do nothing while another screen covers the feed', async ({ server, openApp }) => {
   const { page, films } = await openFeed({ server, openApp });
-  await getButton(page, `About ${films[0].title}`).click();
+  await getButton(page, `About ${films[0].title}`).tap();
   await expect(getHeading(page, films[0].title)).toBeVisible();
   await page.keyboard.press('ArrowRight');
   await page.goBack();

@@ -29,22 +29,22 @@ async function openChat(openApp, user, otherUser) {
 
 async function sendText(page, text) {
   await getInput(page).fill(text);
-  await getButton(page, 'Send').click();
+  await getButton(page, 'Send').tap();
 }
 
 test("a message from a match's page is unread until it is opened", async ({ openApp }) => {
   const benPage = await openApp({ user: ben, path: '/app/matches' });
   const anaPage = await openApp({ user: ana, path: `/app/matches/${ben.id}` });
-  await getButton(anaPage, 'Message').click();
+  await getButton(anaPage, 'Message').tap();
   await sendText(anaPage, 'Jaws tonight?');
 
-  await getButton(benPage, 'Messages, 1 unread').click();
+  await getButton(benPage, 'Messages, 1 unread').tap();
   const unreadRow = getButton(benPage, '@ana, 1 unread. Jaws tonight?');
   await expect(unreadRow).toBeVisible();
   await expectNoSeriousAxeFindings(benPage);
-  await unreadRow.click();
+  await unreadRow.tap();
   await expect(getButton(benPage, '@ana: Jaws tonight?')).toBeVisible();
-  await getButton(benPage, 'Back').click();
+  await getButton(benPage, 'Back').tap();
   await expect(getButton(benPage, '@ana. Jaws tonight?')).toBeVisible();
 });
 
@@ -71,11 +71,11 @@ test('a refused photo shows its error and keeps the draft', async ({ openApp }) 
 
 test('blocking the other user leaves a chat that has a draft', async ({ openApp }) => {
   const page = await openApp({ user: ana, path: `/app/matches/${ben.id}` });
-  await getButton(page, 'Message').click();
+  await getButton(page, 'Message').tap();
   await getInput(page).fill('Never mind');
-  await getButton(page, 'More about @ben').click();
-  await getButton(page, 'Block').click();
-  await getButton(page.getByRole('dialog', { name: 'Block @ben?' }), 'Block').click();
+  await getButton(page, 'More about @ben').tap();
+  await getButton(page, 'Block').tap();
+  await getButton(page.getByRole('dialog', { name: 'Block @ben?' }), 'Block').tap();
 
   await expect(page.getByRole('tablist')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -107,7 +107,7 @@ test('a message that is sent again after a lost reply is stored once', async ({ 
   await sendText(page, 'Only once');
   await expect(getVisibleText(page, "Can't reach Thumbwar")).toBeVisible();
 
-  await getButton(page, 'Send').click();
+  await getButton(page, 'Send').tap();
   await expect(getInput(page)).toHaveValue('');
   expect(await listMessageTexts(ben, threadId)).toEqual(['Only once']);
 });
@@ -125,10 +125,10 @@ test('scrolling up loads older messages', async ({ openApp }) => {
 test('a reported message leaves the open chat when it is hidden', async ({ server, openApp }) => {
   const message = await sendMessage(ben, threadId, 'Buy cheap popcorn');
   const page = await openChat(openApp, ana, ben);
-  await getButton(page, '@ben: Buy cheap popcorn').click();
-  await getButton(page, 'Report').click();
-  await page.getByRole('radio', { name: 'Spam' }).click();
-  await getButton(page, 'Send report').click();
+  await getButton(page, '@ben: Buy cheap popcorn').tap();
+  await getButton(page, 'Report').tap();
+  await page.getByRole('radio', { name: 'Spam' }).tap();
+  await getButton(page, 'Send report').tap();
   await expect(getVisibleText(page, 'A moderator will take a look')).toBeVisible();
 
   await hideMessage(server.db, message.id);

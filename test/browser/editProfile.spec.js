@@ -15,11 +15,11 @@ test('profile setup shows a taken handle inline, and keeps the photo and genres'
   await choosePhoto(getButton(page, 'Add photo'));
   await getButton(page, 'Change photo').waitFor();
   await fillProfile(page, 'rIPLEY');
-  await getButton(page, 'Start swiping').click();
+  await getButton(page, 'Start swiping').tap();
   await expect(page.getByRole('alert')).toHaveText('That handle is taken. Try another.');
 
   await fillProfile(page, 'newt', []);
-  await getButton(page, 'Start swiping').click();
+  await getButton(page, 'Start swiping').tap();
   await openTab(page, 'Profile');
   const { photoUrl } = await viewer.get('/handles/newt');
   await expect(page.locator(`img[src$="${photoUrl}"]`)).toBeVisible();
@@ -29,12 +29,12 @@ test('a premium member changes handle, genres and banner', async ({ server, open
   const user = await server.signUp();
   await server.grantProduct(user, 'premium');
   const page = await openApp({ user, path: '/app/profile' });
-  await getButton(page, 'Edit profile').click();
+  await getButton(page, 'Edit profile').tap();
   await fillProfile(page, 'renamed', ['Action', 'Western']);
   await choosePhoto(getButton(page, 'Add banner'));
   await getButton(page, 'Change banner').waitFor();
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').tap();
 
   await expect(getHeading(page, '@renamed')).toBeVisible();
   await expect(page.getByText('Drama · Comedy · Western')).toBeVisible();

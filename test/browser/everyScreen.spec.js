@@ -94,7 +94,7 @@ for (const { viewport, appearance } of DISPLAYS) {
     test.slow();
     const user = await seedDemoUser(server);
     const page = await openApp({ user, path: '/app/settings', viewport, reducedMotion: 'reduce' });
-    await page.getByRole('radio', { name: appearance }).click();
+    await page.getByRole('radio', { name: appearance }).tap();
 
     for (const [path, expectedText] of await listScreens(server, user)) {
       await test.step(path, async () => {

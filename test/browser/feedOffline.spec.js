@@ -24,7 +24,7 @@ test('a failing feed with nothing cached offers a retry', async ({ server, openA
   await expect(getHeading(page, "Couldn't load films")).toBeVisible();
 
   await page.unrouteAll();
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Retry').tap();
   await expect(getCardStack(page)).toBeVisible();
 });
 

@@ -10,9 +10,9 @@ import {
 
 test('search forgives letter case and accents', async ({ server, openApp }) => {
   const { page } = await openFeed({ server, openApp });
-  await getButton(page, 'Search films').click();
+  await getButton(page, 'Search films').tap();
   await page.getByLabel('Film title').fill('AMELIE');
-  await getButton(page, /^Amélie/).click();
+  await getButton(page, /^Amélie/).tap();
   await expect(getHeading(page, 'Amélie')).toBeVisible();
 });
 
@@ -23,16 +23,16 @@ test('Film detail changes a verdict', async ({ server, openApp }) => {
   await expect(page.getByRole('checkbox', { name: 'Love' })).toBeChecked();
   await expectNoSeriousAxeFindings(page);
 
-  await page.getByRole('checkbox', { name: 'Hate' }).click();
+  await page.getByRole('checkbox', { name: 'Hate' }).tap();
   await expect(getVisibleText(page, /^1 hate$/)).toBeVisible();
   await expect.poll(() => user.get('/films/jaws-1975')).toMatchObject({ loves: 0, hates: 1 });
 });
 
 test('a saved film is on the watchlist until it is removed', async ({ server, openApp }) => {
   const { page, user, films } = await openFeed({ server, openApp });
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').tap();
   await openTab(page, 'Profile');
-  await getButton(page, `Remove ${films[0].title}`).click();
+  await getButton(page, `Remove ${films[0].title}`).tap();
   await expect(getHeading(page, 'Swipe up to save films')).toBeVisible();
   expect((await user.get('/watchlist')).items).toEqual([]);
 });

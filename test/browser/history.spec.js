@@ -8,7 +8,7 @@ const DRAFT_TEXT = 'Half a thought';
 async function openTakeWithDraft({ server, openApp }) {
   const [film] = await server.listFilms(1);
   const page = await openApp({ user: await server.signUp(), path: `/app/film/${film.id}` });
-  await getButton(page, 'Write take').click();
+  await getButton(page, 'Write take').tap();
   await page.getByRole('textbox').fill(DRAFT_TEXT);
   return page;
 }
@@ -26,7 +26,7 @@ test('the back button returns to the previous tab', async ({ server, openApp }) 
 test('the back button asks before it drops a draft', async ({ server, openApp }) => {
   const page = await openTakeWithDraft({ server, openApp });
   await page.goBack();
-  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Keep editing').tap();
   await expect(page.getByRole('textbox')).toHaveValue(DRAFT_TEXT);
 });
 

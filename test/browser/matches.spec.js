@@ -47,7 +47,7 @@ test('a new match shows a notice and a badge until it is seen', async ({ server,
   await pressKeyRepeatedly(page, 'ArrowRight', 10);
 
   await expect(page.getByRole('tab', { name: 'Matches, 1 new' })).toBeVisible();
-  await getButton(page, 'See who').click();
+  await getButton(page, 'See who').tap();
   await expect(getButton(page, /^@noor, score 100/)).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Matches', exact: true })).toBeVisible();
 });
@@ -77,11 +77,11 @@ test('a premium member sees the insights', async ({ server, openApp }) => {
 test('blocking someone removes the match', async ({ server, openApp }) => {
   const { sam } = await createMatchedPair(server);
   const page = await openApp({ user: sam, path: '/app/matches' });
-  await getButton(page, /^@noor/).click();
-  await getButton(page, 'More about @noor').click();
-  await getButton(page, 'Block').click();
+  await getButton(page, /^@noor/).tap();
+  await getButton(page, 'More about @noor').tap();
+  await getButton(page, 'Block').tap();
   await expect(getHeading(page, 'Block @noor?')).toBeVisible();
-  await getButton(page, 'Block').click();
+  await getButton(page, 'Block').tap();
   await expect(getHeading(page, 'No matches yet')).toBeVisible();
 });
 
@@ -89,9 +89,9 @@ test('unblocking someone restores the match', async ({ server, openApp }) => {
   const { sam, noor } = await createMatchedPair(server);
   await sam.put(`/blocks/${noor.id}`);
   const page = await openApp({ user: sam, path: '/app/blocked' });
-  await getButton(page, 'Unblock @noor').click();
+  await getButton(page, 'Unblock @noor').tap();
   await expect(getHeading(page, 'You haven’t blocked anyone')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').tap();
   await openTab(page, 'Matches');
   await expect(getButton(page, /^@noor, score 90/)).toBeVisible();
 });

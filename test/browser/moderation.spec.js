@@ -18,10 +18,10 @@ test('the third report hides a take until a moderator dismisses it', async ({
   for (const reporter of earlierReporters) await sendReport(reporter, 'take', take);
 
   const page = await openApp({ user, path: `/app/film/${DEFAULT_FILM_ID}` });
-  await getButton(page, `More about @${author.handle}’s take`).click();
-  await getButton(page, 'Report take').click();
-  await page.getByRole('radio', { name: 'Spam' }).check();
-  await getButton(page, 'Send report').click();
+  await getButton(page, `More about @${author.handle}’s take`).tap();
+  await getButton(page, 'Report take').tap();
+  await page.getByRole('radio', { name: 'Spam' }).tap();
+  await getButton(page, 'Send report').tap();
   await expect(getVisibleText(page, 'A moderator will take a look')).toBeVisible();
   await page.reload();
   await expect(getVisibleText(page, 'No takes yet')).toBeVisible();
@@ -30,10 +30,10 @@ test('the third report hides a take until a moderator dismisses it', async ({
     user: await signUpModerator(server),
     path: '/app/settings',
   });
-  await getButton(moderatorPage, 'Moderation').click();
+  await getButton(moderatorPage, 'Moderation').tap();
   await expect(moderatorPage.getByRole('article')).toContainText(/3 reports.*Abuse · Spam/);
   await expectNoSeriousAxeFindings(moderatorPage);
-  await getButton(moderatorPage, 'Dismiss').click();
+  await getButton(moderatorPage, 'Dismiss').tap();
   await expect(getHeading(moderatorPage, 'No open reports')).toBeVisible();
 
   await page.reload();
@@ -44,7 +44,7 @@ test('a moderator hides a take, and its author is told', async ({ server, openAp
   const [author, moderator] = [await server.signUp(), await signUpModerator(server)];
   await sendReport(moderator, 'take', await postTake(author));
   const moderatorPage = await openApp({ user: moderator, path: '/app/moderation' });
-  await getButton(moderatorPage, 'Hide').click();
+  await getButton(moderatorPage, 'Hide').tap();
   await expect(getHeading(moderatorPage, 'No open reports')).toBeVisible();
 
   const authorPage = await openApp({ user: author, path: `/app/film/${DEFAULT_FILM_ID}` });
@@ -58,8 +58,8 @@ test("a suspension signs the person's open app out", async ({ server, openApp })
   await expect(getHeading(page, 'Nothing in here yet')).toBeVisible();
 
   const moderatorPage = await openApp({ user: moderator, path: '/app/moderation' });
-  await getButton(moderatorPage, 'Suspend').click();
-  await getButton(moderatorPage, 'Suspend account').click();
+  await getButton(moderatorPage, 'Suspend').tap();
+  await getButton(moderatorPage, 'Suspend account').tap();
   await expect(getButton(page, 'Email me a code')).toBeVisible();
 });
 
@@ -67,10 +67,10 @@ test('a person is reported from their page', async ({ server, openApp }) => {
   const [person, moderator] = [await server.signUp(), await signUpModerator(server)];
   await insertSharedSession(server, [person, moderator]);
   const page = await openApp({ user: moderator, path: `/app/matches/${person.id}` });
-  await getButton(page, `More about @${person.handle}`).click();
-  await getButton(page, 'Report').click();
-  await page.getByRole('radio', { name: 'Offensive handle' }).check();
-  await getButton(page, 'Send report').click();
+  await getButton(page, `More about @${person.handle}`).tap();
+  await getButton(page, 'Report').tap();
+  await page.getByRole('radio', { name: 'Offensive handle' }).tap();
+  await getButton(page, 'Send report').tap();
   await expect
     .poll(() => moderator.get('/moderation/queue'))
     .toMatchObject({ items: [{ targetType: 'user', targetId: person.id }] });

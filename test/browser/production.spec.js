@@ -32,7 +32,7 @@ async function signUpAndSwipe({ server, openApp }, handle) {
   await page.goto('/');
   await signInByEmail(page, server, `${handle}@example.com`);
   await fillProfile(page, handle);
-  await getButton(page, 'Start swiping').click();
+  await getButton(page, 'Start swiping').tap();
   const poster = getCardStack(page).locator('img').first();
   await expect.poll(() => poster.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
   await pressKeyRepeatedly(page, 'ArrowRight', 6);
@@ -57,11 +57,11 @@ test('two people sign up, match and pick a film', async ({ server, openApp }) =>
   await expect(getButton(noorPage, /^@sam, score 100/)).toBeVisible();
 
   await openTab(samPage, 'Sessions');
-  await getButton(samPage, 'New session').click();
-  await getButton(samPage, 'Create session').click();
+  await getButton(samPage, 'New session').tap();
+  await getButton(samPage, 'Create session').tap();
   await openTab(noorPage, 'Sessions');
   await enterSessionCode(noorPage, await readShownCode(samPage));
-  await getButton(samPage, 'Start swiping').click();
+  await getButton(samPage, 'Start swiping').tap();
   await voteOnDeck(samPage, { loveCount: 6, hateCount: 14 });
   await voteOnDeck(noorPage, { loveCount: 2, hateCount: 18 });
 

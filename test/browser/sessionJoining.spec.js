@@ -19,7 +19,7 @@ test('a link opened signed out survives a reload and ends in that lobby', async 
   const { session } = await openLobby([await server.signUp({ handle: 'sam' })]);
   const page = await openApp({ path: `/join/${session.code}` });
   await page.getByLabel('Email', { exact: true }).fill(email);
-  await getButton(page, 'Email me a code').click();
+  await getButton(page, 'Email me a code').tap();
   await expect(page.getByLabel('Six-digit code')).toBeVisible();
 
   await page.reload();
@@ -27,9 +27,9 @@ test('a link opened signed out survives a reload and ends in that lobby', async 
   await page.getByLabel('Six-digit code').fill(server.mailbox.readCode(email));
   await page.getByLabel('Handle').fill('newcomer');
   for (const name of ['Drama', 'Comedy', 'Action']) {
-    await page.getByRole('checkbox', { name }).click();
+    await page.getByRole('checkbox', { name }).tap();
   }
-  await getButton(page, 'Start swiping').click();
+  await getButton(page, 'Start swiping').tap();
 
   await expect(getVisibleText(page, 'Waiting for @sam to start')).toBeVisible();
   expect(await readShownCode(page)).toBe(session.code);
@@ -41,7 +41,7 @@ test('a link with an unknown code says so and leads to the Sessions tab', async 
 }) => {
   const page = await openApp({ user: await server.signUp(), path: '/join/ZZZZZZ' });
   await expect(getHeading(page, 'Session not found')).toBeVisible();
-  await getButton(page, 'Go to Sessions').click();
+  await getButton(page, 'Go to Sessions').tap();
   await expect(getButton(page, 'New session')).toBeVisible();
 });
 
@@ -53,24 +53,24 @@ test("a session runs from a link to tonight's film over plain http", async ({
   const [host, guest] = await signUpUsers(server, 2);
   const hostPage = await openApp({ user: host, origin, path: '/app/new-session' });
   expect(await hostPage.evaluate(() => globalThis.isSecureContext)).toBe(false);
-  await getButton(hostPage, 'Create session').click();
+  await getButton(hostPage, 'Create session').tap();
 
   const link = `${origin}/join/${await readShownCode(hostPage)}`;
   await expect(hostPage.getByRole('img', { name: `QR code for ${link}` })).toBeVisible();
-  await getButton(hostPage, 'Share link').click();
+  await getButton(hostPage, 'Share link').tap();
   await expect(getVisibleText(hostPage, 'Copied.')).toBeVisible();
 
   const guestPage = await openApp({ user: guest, origin, path: link });
-  await getButton(hostPage, 'Start swiping').click();
+  await getButton(hostPage, 'Start swiping').tap();
   const poster = getCardStack(guestPage).locator(`img[src^="${origin}/posters/"]`).first();
   await expect(poster).toHaveJSProperty('naturalWidth', 600);
-  for (const page of [hostPage, guestPage]) await getButton(page, 'Love').click();
-  await getButton(hostPage, 'End here').click();
+  for (const page of [hostPage, guestPage]) await getButton(page, 'Love').tap();
+  await getButton(hostPage, 'End here').tap();
 
   const countSavedFilms = async () => (await guest.get('/watchlist')).items.length;
-  await getButton(guestPage, 'Save for later').click();
+  await getButton(guestPage, 'Save for later').tap();
   await expect.poll(countSavedFilms).toBe(1);
-  await getButton(guestPage, 'Let’s watch').click();
+  await getButton(guestPage, 'Let’s watch').tap();
   await expect.poll(countSavedFilms).toBe(0);
 });
 
@@ -82,12 +82,12 @@ test('an invitation by handle drops in over the Feed', async ({ server, openApp 
   await expect.poll(() => server.context.connections.listForUser(noor.id)).toHaveLength(1);
 
   await hostPage.getByLabel('Handle').fill('@Noor');
-  await getButton(hostPage, 'Add').click();
+  await getButton(hostPage, 'Add').tap();
   await expect(hostPage.getByRole('checkbox', { name: '@noor' })).toBeChecked();
   await expectNoSeriousAxeFindings(hostPage);
-  await getButton(hostPage, 'Create and invite 1').click();
+  await getButton(hostPage, 'Create and invite 1').tap();
 
-  await getButton(guestPage, 'Accept').click();
+  await getButton(guestPage, 'Accept').tap();
   await expect(getVisibleText(guestPage, 'Waiting for @sam to start')).toBeVisible();
   await expect(getButton(guestPage, 'Accept')).toBeHidden();
   await expect(getButton(hostPage, 'Start swiping')).toBeEnabled();
@@ -100,10 +100,10 @@ test('"20 more" leads from the results into a new round', async ({ server, openA
   for (const action of ['start', 'end']) await host.post(`/sessions/${session.id}/${action}`);
 
   const page = await openApp({ user: host, path: `/app/session/${session.id}` });
-  await getButton(page, '20 more').click();
+  await getButton(page, '20 more').tap();
   await expect(getVisibleText(page, 'Invited')).toBeVisible();
   await joinAsPlayer(guest, await readShownCode(page));
-  await getButton(page, 'Start swiping').click();
+  await getButton(page, 'Start swiping').tap();
   await expect(getButton(page, 'Love')).toBeEnabled();
 });
 
@@ -113,8 +113,8 @@ test("an unlink changes both partners' screens without a reload", async ({ serve
   const pages = await Promise.all(partners.map((user) => openApp({ user, path: '/app/couple' })));
   await expect(getButton(pages[1], 'Unlink')).toBeVisible();
 
-  await getButton(pages[0], 'Unlink').click();
-  await getButton(pages[0], 'Unlink us').click();
+  await getButton(pages[0], 'Unlink').tap();
+  await getButton(pages[0], 'Unlink us').tap();
   await expect(getButton(pages[0], 'Get a link code')).toBeVisible();
   await expect(getButton(pages[1], 'See Couple Pass')).toBeVisible();
 });

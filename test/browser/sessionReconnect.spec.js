@@ -60,7 +60,7 @@ for (const { outcome, isDelivered, voteCount } of [
   test(`a vote sent as the connection dies ${outcome}`, async ({ server, openApp }) => {
     const { prepare, waitForReconnect } = createSocketCut({ isDelivered });
     const { page, session, guest } = await openRoomAsGuest(server, openApp, { prepare });
-    await getButton(page, 'Love').click();
+    await getButton(page, 'Love').tap();
     await waitForReconnect();
 
     await expect(getButton(page, 'Love')).toBeEnabled();
@@ -88,7 +88,7 @@ test('after kill -9 and a restart, both go on at card 11', async ({ openApp }) =
       await expect(getButton(page, 'Hate')).toBeEnabled();
       await expectCardNumber(page, 11);
       await expectTopCard(page, session.films[10].title);
-      await getButton(page, 'Hate').click();
+      await getButton(page, 'Hate').tap();
     }
     await expect(getVisibleText(pages[0], '11 agreed')).toBeVisible();
   } finally {

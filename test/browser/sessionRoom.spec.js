@@ -18,7 +18,7 @@ test("a drag goes on when the partner's vote arrives in the middle of it", async
 }) => {
   const { page, session, host, guest } = await openRoomAsGuest(server, openApp);
   const [firstId, secondId] = session.filmIds;
-  await getButton(page, 'Love').click();
+  await getButton(page, 'Love').tap();
   await expectCardNumber(page, 2);
 
   const finger = await touchCard(page);
@@ -47,26 +47,26 @@ test('rapid votes and undos each apply to the film on top', async ({ server, ope
 
 test('reading Film detail for two minutes keeps the seat', async ({ server, openApp }) => {
   const { page, session, host } = await openRoomAsGuest(server, openApp);
-  await getButton(page, `About ${session.films[0].title}`).click();
+  await getButton(page, `About ${session.films[0].title}`).tap();
   await expect(page).toHaveURL(/\/app\/film\//);
   await server.advanceTime(120_000);
   expect((await host.getSession()).participants[1].status).toBe('here');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Love').click();
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Love').tap();
   await expectCardNumber(page, 2);
 });
 
 test('someone who leaves can go back from the Sessions tab', async ({ server, openApp }) => {
   const { page, host } = await openRoomAsGuest(server, openApp);
   const getStatus = async () => (await host.getSession()).participants[1].status;
-  await getButton(page, 'Love').click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Leave').click();
+  await getButton(page, 'Love').tap();
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Leave').tap();
   await expect.poll(getStatus).toBe('dropped');
 
-  await page.getByRole('tab', { name: 'Sessions' }).click();
-  await page.getByRole('button', { name: 'Film 2 of 20' }).click();
+  await page.getByRole('tab', { name: 'Sessions' }).tap();
+  await page.getByRole('button', { name: 'Film 2 of 20' }).tap();
   await expectCardNumber(page, 2);
   await expect.poll(getStatus).toBe('here');
 });
@@ -94,7 +94,7 @@ test('a long title with a broken poster fits a room of eight on a small phone', 
   }
   for (const name of ['Back', 'End', 'End here', 'Undo', 'Hate', 'Not tonight', 'Love']) {
     await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
-    await getButton(page, name).click({ trial: true });
+    await getButton(page, name).tap({ trial: true });
   }
   await expect(page.getByRole('progressbar', { name: '1 of 20' })).toHaveCount(8);
   await expectNoSeriousAxeFindings(page);

@@ -18,7 +18,7 @@ const test = base.extend({
 async function openProviderPopup(page) {
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
-    getButton(page, 'Continue with Local ID').click(),
+    getButton(page, 'Continue with Local ID').tap(),
   ]);
   return popup;
 }
@@ -31,7 +31,7 @@ test('a provider signs someone in to the account of their address', async ({ ser
 
   const popup = await openProviderPopup(page);
   await popup.getByLabel('Email').fill(user.email);
-  await getButton(popup, 'Continue').click();
+  await getButton(popup, 'Continue').tap();
 
   await openTab(page, 'Profile');
   await expect(getHeading(page, '@sam')).toBeVisible();
@@ -42,7 +42,7 @@ test('cancelling at the provider returns to the Welcome screen without an error'
 }) => {
   const page = await openApp();
   const popup = await openProviderPopup(page);
-  await Promise.all([popup.waitForEvent('close'), getButton(popup, 'Cancel').click()]);
+  await Promise.all([popup.waitForEvent('close'), getButton(popup, 'Cancel').tap()]);
 
   await expect(getButton(page, 'Continue with Local ID')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);

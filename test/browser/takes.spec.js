@@ -21,17 +21,17 @@ test('a free user writes one take, and can write again after deleting it', async
     path: FILM_PATH,
     viewport: SMALL_PHONE,
   });
-  await getButton(page, 'Write take').click();
-  await page.getByRole('radio', { name: 'Hate it' }).check();
+  await getButton(page, 'Write take').tap();
+  await page.getByRole('radio', { name: 'Hate it' }).tap();
   await page.getByRole('textbox', { name: 'Your take' }).fill('Three hours, one iceberg.');
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Post take').click();
+  await getButton(page, 'Post take').tap();
   await expect(page.getByRole('article')).toContainText(/Hates it.*Three hours, one iceberg/);
   await expect(getButton(page, 'Write take')).toBeDisabled();
 
-  await getButton(page, 'More about your take').click();
-  await getButton(page, 'Delete').click();
-  await getButton(page, 'Delete take').click();
+  await getButton(page, 'More about your take').tap();
+  await getButton(page, 'Delete').tap();
+  await getButton(page, 'Delete take').tap();
   await expect(getVisibleText(page, 'No takes yet')).toBeVisible();
   await expect(getButton(page, 'Write take')).toBeEnabled();
 });
@@ -43,7 +43,7 @@ test('a spoiler is not in the page until it is tapped', async ({ server, openApp
   await expect(getButton(page, 'Show spoiler')).toBeVisible();
   expect(await page.content()).not.toContain('The ship goes down.');
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Show spoiler').click();
+  await getButton(page, 'Show spoiler').tap();
   await expect(getVisibleText(page, 'The ship goes down.')).toBeVisible();
 });
 
@@ -51,8 +51,8 @@ test('the last of two quick votes counts, also after a reload', async ({ server,
   const [user, author] = await signUpUsers(server, 2);
   const take = await postTake(author);
   const page = await openApp({ user, path: FILM_PATH });
-  await page.getByRole('checkbox', { name: 'Upvote' }).click();
-  await page.getByRole('checkbox', { name: 'Downvote' }).click();
+  await page.getByRole('checkbox', { name: 'Upvote' }).tap();
+  await page.getByRole('checkbox', { name: 'Downvote' }).tap();
   await expect
     .poll(() => user.get(`/takes/${take.id}`))
     .toMatchObject({ upvotes: 0, downvotes: 1 });
@@ -66,8 +66,8 @@ test("a pinned take shows on the member's page for a match", async ({ server, op
   await match.get('/matches');
   const take = await postTake(member);
   const memberPage = await openApp({ user: member, path: FILM_PATH });
-  await getButton(memberPage, 'More about your take').click();
-  await getButton(memberPage, 'Pin to profile').click();
+  await getButton(memberPage, 'More about your take').tap();
+  await getButton(memberPage, 'Pin to profile').tap();
   await expect(getVisibleText(memberPage, 'Pinned to your profile')).toBeVisible();
 
   const matchPage = await openApp({ user: match, path: `/app/matches/${member.id}` });
@@ -83,10 +83,10 @@ test('a premium member narrows the Vault by genre and period', async ({ server, 
   await expect(getButton(page, /^Number 2, Alien/)).toBeVisible();
   await expectNoSeriousAxeFindings(page);
 
-  await getButton(page, 'Genre: All genres').click();
-  await page.getByRole('radio', { name: 'Horror' }).click();
+  await getButton(page, 'Genre: All genres').tap();
+  await page.getByRole('radio', { name: 'Horror' }).tap();
   await expect(getButton(page, /^Number 1, Alien/)).toBeVisible();
-  await getButton(page, 'Takes from: All time').click();
-  await page.getByRole('radio', { name: 'Past week' }).click();
+  await getButton(page, 'Takes from: All time').tap();
+  await page.getByRole('radio', { name: 'Past week' }).tap();
   await expect(getHeading(page, 'Nothing fits those filters')).toBeVisible();
 });

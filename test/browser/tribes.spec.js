@@ -20,29 +20,29 @@ test.beforeEach(async ({ server }) => {
 test('a new private Tribe is joined by invitation', async ({ openApp }) => {
   const benPage = await openApp({ user: ben });
   const page = await openApp({ user: ana, path: '/app/tribes' });
-  await getButton(page, 'Create a Tribe').click();
+  await getButton(page, 'Create a Tribe').tap();
   await page.getByRole('textbox', { name: 'Name' }).fill('Secret Cinema');
-  await page.getByRole('radio', { name: 'Private' }).click();
+  await page.getByRole('radio', { name: 'Private' }).tap();
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Create Tribe').click();
+  await getButton(page, 'Create Tribe').tap();
 
-  await getButton(page, 'Invite').click();
+  await getButton(page, 'Invite').tap();
   await page.getByRole('textbox', { name: 'Handle' }).fill('ben');
-  await getButton(page, 'Add').click();
+  await getButton(page, 'Add').tap();
   await expect(getButton(page, 'Send invitation')).toBeEnabled();
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Send invitation').click();
+  await getButton(page, 'Send invitation').tap();
 
   await openTab(benPage, 'Tribes, 1 new');
   await expectNoSeriousAxeFindings(benPage);
-  await getButton(benPage, 'Join Tribe').click();
+  await getButton(benPage, 'Join Tribe').tap();
   await expect(getVisibleText(page, 'Private · 2 members')).toBeVisible();
 });
 
 test('a declined invitation disappears', async ({ openApp }) => {
   await inviteToTribe(ana, await createTribe(ana, { visibility: 'private' }), [ben]);
   const page = await openApp({ user: ben, path: '/app/tribes' });
-  await getButton(page, 'Decline').click();
+  await getButton(page, 'Decline').tap();
   await expect(getHeading(page, 'Night Owls')).toBeHidden();
 });
 
@@ -50,16 +50,16 @@ test('a public Tribe is found, joined and left', async ({ openApp }) => {
   await createTribe(ana, { name: 'Night Owls', description: 'Horror after dark' });
   await createTribe(ana, { name: 'Early Birds' });
   const page = await openApp({ user: ben, path: '/app/tribes' });
-  await getButton(page, 'Join a Tribe').click();
+  await getButton(page, 'Join a Tribe').tap();
   await expect(page.getByRole('button', { name: 'Early Birds' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Name or topic' }).fill('horror');
   await expect(page.getByRole('button', { name: 'Early Birds' })).toBeHidden();
   await expectNoSeriousAxeFindings(page);
-  await page.getByRole('button', { name: 'Night Owls' }).click();
-  await getButton(page, 'Join Tribe').click();
+  await page.getByRole('button', { name: 'Night Owls' }).tap();
+  await getButton(page, 'Join Tribe').tap();
 
-  await getButton(page, 'Leave Tribe').click();
-  await getButton(page, 'Leave').click();
+  await getButton(page, 'Leave Tribe').tap();
+  await getButton(page, 'Leave').tap();
   await expect(getHeading(page, 'Find your people')).toBeVisible();
 });
 
@@ -68,13 +68,13 @@ test("a watch party shows in each member's time zone", async ({ openApp }) => {
   const path = `/app/tribes/${tribe.id}`;
   const date = new Date(Date.now() + 5 * DAY_MS).toISOString().slice(0, 10);
   const page = await openApp({ user: ana, path, timezoneId: 'Asia/Tokyo' });
-  await getButton(page, 'Plan one').click();
+  await getButton(page, 'Plan one').tap();
   await page.getByRole('textbox', { name: 'Film title' }).fill('Jaws');
-  await page.getByRole('button', { name: 'Jaws 1975' }).click();
+  await page.getByRole('button', { name: 'Jaws 1975' }).tap();
   await page.getByLabel('Date').fill(date);
   await page.getByLabel('Time').fill('21:30');
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Plan watch party').click();
+  await getButton(page, 'Plan watch party').tap();
   await expect(getVisibleText(page, '21:30')).toBeVisible();
 
   const benPage = await openApp({ user: ben, path, timezoneId: 'UTC' });
@@ -89,12 +89,12 @@ test('RSVPs and a cancellation reach the open pages', async ({ server, openApp }
   const anaPage = await openApp({ user: ana, path: `/app/tribes/${tribe.id}` });
   const benPage = await openApp({ user: ben, path: `/app/tribes/${tribe.id}` });
 
-  await benPage.getByRole('radio', { name: 'Maybe' }).click();
+  await benPage.getByRole('radio', { name: 'Maybe' }).tap();
   await expect(getVisibleText(anaPage, 'Maybe (1) @ben')).toBeVisible();
   await expectNoSeriousAxeFindings(anaPage);
 
-  await anaPage.getByRole('button', { name: 'Cancel the party for' }).click();
-  await getButton(anaPage, 'Cancel party').click();
+  await anaPage.getByRole('button', { name: 'Cancel the party for' }).tap();
+  await getButton(anaPage, 'Cancel party').tap();
   await expect(getVisibleText(benPage, 'Nothing planned yet')).toBeVisible();
 });
 
@@ -102,13 +102,13 @@ test("removing a member closes the Tribe's chat on their screen", async ({ openA
   const tribe = await createTribe(ana, { members: [ben] });
   const anaPage = await openApp({ user: ana, path: `/app/tribes/${tribe.id}` });
   const benPage = await openApp({ user: ben, path: `/app/tribes/${tribe.id}` });
-  await getButton(benPage, 'Chat').click();
+  await getButton(benPage, 'Chat').tap();
   await benPage.getByRole('textbox', { name: 'Message' }).fill('Jaws is overrated');
-  await getButton(benPage, 'Send').click();
+  await getButton(benPage, 'Send').tap();
   await expect(getButton(anaPage, 'Chat · new messages')).toBeVisible();
 
-  await getButton(anaPage, 'Remove @ben').click();
-  await getButton(anaPage, 'Remove').click();
+  await getButton(anaPage, 'Remove @ben').tap();
+  await getButton(anaPage, 'Remove').tap();
   await expect(getHeading(benPage, "Couldn't load this chat")).toBeVisible();
 });
 

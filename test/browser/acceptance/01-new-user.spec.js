@@ -11,7 +11,7 @@ test('acceptance check 1: a new user saves a profile with 3 genres and sees film
   await signInByEmail(page, server, 'newcomer@example.com');
   await fillProfile(page, 'newcomer', ['Drama', 'Comedy', 'Horror']);
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Start swiping').click();
+  await getButton(page, 'Start swiping').tap();
 
   const [firstFilm] = await server.listFilms(1);
   await expectTopCard(page, firstFilm.title);

@@ -12,13 +12,13 @@ test('acceptance check 2: a love raises the count, and undo restores it', async 
   const { page, films } = await openFeed({ server, openApp });
 
   await dragCard(page, { x: 180 });
-  await getButton(page, /^Last swiped/).click();
+  await getButton(page, /^Last swiped/).tap();
   await expect(getVisibleText(page, '2 loves')).toBeVisible();
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Undo').tap();
   await expectTopCard(page, films[0].title);
-  await getCardStack(page).click();
+  await getCardStack(page).tap();
   await expect(getVisibleText(page, /^1 love$/)).toBeVisible();
   await expect.poll(async () => (await earlierUser.get(`/films/${films[0].id}`)).loves).toBe(1);
 });

@@ -17,11 +17,11 @@ test('acceptance check 5: two friends vote on 20 films and get their results', a
   const hostPage = await openApp({ user: sam, path: '/app/sessions' });
   const guestPage = await openApp({ user: noor, path: '/app/sessions' });
 
-  await getButton(hostPage, 'New session').click();
-  await getButton(hostPage, 'Create session').click();
+  await getButton(hostPage, 'New session').tap();
+  await getButton(hostPage, 'Create session').tap();
   await enterSessionCode(guestPage, (await readShownCode(hostPage)).toLowerCase());
   await expect(getVisibleText(guestPage, 'Waiting for @sam to start')).toBeVisible();
-  await getButton(hostPage, 'Start swiping').click();
+  await getButton(hostPage, 'Start swiping').tap();
 
   await pressButtonRepeatedly(hostPage, 'Love', 7);
   await pressButtonRepeatedly(hostPage, 'Hate', 13);

@@ -22,16 +22,16 @@ test('acceptance check 7: a link code gives both partners the two watchlists', a
   await noor.swipeFilms([commonFilm.id, noorFilm.id], 'save');
 
   const samPage = await openApp({ user: sam, path: '/app/couple' });
-  await getButton(samPage, 'Get a link code').click();
+  await getButton(samPage, 'Get a link code').tap();
   const code = await readShownCode(samPage);
   await expect(getButton(samPage, 'Get a new code')).toBeEnabled();
   await expectNoSeriousAxeFindings(samPage);
   server.clock.advance(23 * HOUR_MS);
 
   const noorPage = await openApp({ user: noor, path: '/app/sessions' });
-  await noorPage.getByRole('button', { name: 'Enter partner code' }).click();
+  await noorPage.getByRole('button', { name: 'Enter partner code' }).tap();
   await noorPage.getByLabel('Partner code').fill(code);
-  await getButton(noorPage, 'Link').click();
+  await getButton(noorPage, 'Link').tap();
 
   await expectSideBySide(
     samPage,

@@ -20,7 +20,7 @@ test('acceptance check 8: without a shared love, the pick is the smallest clash'
 
   const page = await openRoom(openApp, session, players[0]);
   await pressButtonRepeatedly(page, 'Hate', 19);
-  await getButton(page, 'Not tonight').click();
+  await getButton(page, 'Not tonight').tap();
 
   await expect(getHeading(page, session.films[19].title)).toBeVisible();
   await expect(

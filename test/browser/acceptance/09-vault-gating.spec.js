@@ -20,21 +20,21 @@ test('acceptance check 9: a free user sees five Vault entries, and all after buy
   const page = await openApp({ user });
   const entries = getButton(page, /^Number \d/);
 
-  await getButton(page, 'Vault').click();
+  await getButton(page, 'Vault').tap();
   for (const name of LIST_NAMES) {
-    await page.getByRole('radio', { name }).check();
+    await page.getByRole('radio', { name }).tap();
     await expect(entries).toHaveCount(5);
     await expect(getButton(page, 'See Premium')).toBeVisible();
   }
   await expectNoSeriousAxeFindings(page);
 
-  await getButton(page, 'See Premium').click();
-  await getButton(page, 'Get Premium').click();
+  await getButton(page, 'See Premium').tap();
+  await getButton(page, 'Get Premium').tap();
   await expect(getVisibleText(page, 'Premium is active')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').tap();
 
   for (const name of LIST_NAMES.toReversed()) {
-    await page.getByRole('radio', { name }).check();
+    await page.getByRole('radio', { name }).tap();
     await expect(entries).toHaveCount(ENTRY_COUNT);
     await expect(getButton(page, 'See Premium')).toHaveCount(0);
   }

@@ -15,9 +15,9 @@ test('acceptance check 11: a free user in 3 Tribes cannot join a 4th', async ({
 
   const page = await openApp({ user });
   await openTab(page, 'Tribes');
-  await getButton(page, 'Search Tribes').click();
-  await page.getByRole('button', { name: 'Fourth Wall' }).click();
-  await getButton(page, 'Join Tribe').click();
+  await getButton(page, 'Search Tribes').tap();
+  await page.getByRole('button', { name: 'Fourth Wall' }).tap();
+  await getButton(page, 'Join Tribe').tap();
 
   await expect(page.getByRole('alert')).toContainText('limit of 3 Tribes');
   expect((await user.get('/tribes')).items).toHaveLength(3);

@@ -8,16 +8,16 @@ test('acceptance check 12: deleting with the typed handle leads to a notice at s
 }) => {
   const user = await server.signUp({ handle: 'leaver' });
   const page = await openApp({ user, path: '/app/settings', locale: 'en-US' });
-  await getButton(page, 'Delete my data').click();
+  await getButton(page, 'Delete my data').tap();
   await getHeading(page, 'What happens').waitFor();
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'Delete my data').click();
+  await getButton(page, 'Delete my data').tap();
 
   await page.getByLabel('Your handle').fill('someone');
-  await getButton(page, 'Delete for good').click();
+  await getButton(page, 'Delete for good').tap();
   await expect(page.getByRole('alert')).toHaveText("That isn't your handle.");
   await page.getByLabel('Your handle').fill('leaver');
-  await getButton(page, 'Delete for good').click();
+  await getButton(page, 'Delete for good').tap();
 
   await signInByEmail(page, server, user.email);
   await expect(getHeading(page, 'This account is being deleted')).toBeVisible();

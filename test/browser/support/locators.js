@@ -17,7 +17,7 @@ export function getVisibleText(page, text) {
 }
 
 export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
+  return page.getByRole('tab', { name }).tap();
 }
 
 export async function expectNoSeriousAxeFindings(page) {

@@ -5,7 +5,7 @@ export async function choosePhoto(button, file) {
   const buffer = file ?? (await createPicture().jpeg().toBuffer());
   const [fileChooser] = await Promise.all([
     button.page().waitForEvent('filechooser'),
-    button.click(),
+    button.tap(),
   ]);
   await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }

@@ -21,7 +21,7 @@ export async function openRoomAsGuest(server, openApp, options) {
 }
 
 export async function pressButtonRepeatedly(page, name, count) {
-  for (let index = 0; index < count; index += 1) await getButton(page, name).click();
+  for (let index = 0; index < count; index += 1) await getButton(page, name).tap();
 }
 
 export function expectCardNumber(page, number) {
@@ -34,5 +34,5 @@ export function readShownCode(page) {
 
 export async function enterSessionCode(page, code) {
   await page.getByLabel('Session code').fill(code);
-  await getButton(page, 'Join').click();
+  await getButton(page, 'Join').tap();
 }
