@@ -1,0 +1,51 @@
+const LETTERS_WITHOUT_DECOMPOSITION = { æ: 'ae', œ: 'oe', ø: 'o', ß: 'ss', ł: 'l', đ: 'd', ı: 'i' };
+
+// Each counts from 1 to 20.
+const NUMERAL_SEQUENCES = [
+  `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
+   seventeen eighteen nineteen twenty`,
+  'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx',
+];
+const DIGITS_BY_NUMERAL = new Map(
+  NUMERAL_SEQUENCES.flatMap((sequence) =>
+    sequence.split(/\s+/).map((numeral, index) => [numeral, String(index + 1)]),
+  ),
+);
+
+const ARTICLES = ['the', 'a', 'an'];
+const PART_WORDS = ['part', 'pt', 'chapter', 'episode', 'volume', 'vol'];
+
+/**
+ * Splits `text` into lower-case words without punctuation. Only Latin letters lose their marks,
+ * because in other scripts a mark can distinguish two words.
+ */
+export function splitWords(text) {
+  const foldedText = text
+    .replace(/['‘’`´]|(?<=\p{L})\.(?=\p{L})/gu, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[æœøßłđı]/g, (letter) => LETTERS_WITHOUT_DECOMPOSITION[letter])
+    .replace(/(?<=[a-z])\p{M}+/gu, '')
+    .replace(/&| \+ /g, ' and ');
+  return foldedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Returns `word` in digits if it is an English or Roman numeral up to 20, or else unchanged. */
+export function convertNumeral(word) {
+  return DIGITS_BY_NUMERAL.get(word) ?? word;
+}
+
+export function removeArticle(words) {
+  return words.length > 1 && ARTICLES.includes(words[0]) ? words.slice(1) : words;
+}
+
+/** Joins `words` into a key that "Dune: Part Two", "Dune II" and "dune 2" share. */
+export function buildTitleKey(words) {
+  return (
+    words
+      // A single letter that starts a title is no numeral: "X", "V/H/S".
+      .map((word, index) => (index === 0 && word.length === 1 ? word : convertNumeral(word)))
+      .filter((word, index, all) => !(PART_WORDS.includes(word) && /^\d/.test(all[index + 1])))
+      .join('')
+  );
+}
