@@ -1,7 +1,7 @@
 import { createAccountsFeature } from './accounts/index.js';
 import { createBillingRoutes } from './billing/routes.js';
 import { createBlockRoutes } from './blocks/routes.js';
-import { seedStarterFilms } from './catalogue/starterFilms.js';
+import { seedStarterFilms } from './catalogue/seeding.js';
 import { createChatFeature } from './chat/index.js';
 import { createCoupleRoutes } from './couples/routes.js';
 import { createDeletionFeature } from './deletion/index.js';

@@ -1,10 +1,20 @@
 import { normalizeTitle } from '../../rules/titles.js';
 
+const FILM_COLUMNS_SQL = `
+  title, search_title, year, other_titles, genres, synopsis, director, cast_names, language,
+  runtime, rating, follows_id, fame, acclaim, tones, poster_url, poster_design`;
+
+const FILM_VALUES_SQL = `
+  film.title, film."searchTitle", film.year, coalesce(film."otherTitles", '{}'), film.genres,
+  film.synopsis, film.director, coalesce(film.cast, '{}'), film.language, film.runtime, film.rating,
+  film.follows, film.fame, film.acclaim, film.tones, film."posterUrl", film.poster`;
+
 const FILM_RECORDS_SQL = `
   ROWS FROM (json_to_recordset($1) AS (
-    id text, title text, "searchTitle" text, year integer, genres text[], synopsis text,
-    director text, runtime integer, rating text, fame integer, "posterUrl" text, poster jsonb
-  )) WITH ORDINALITY record`;
+    id text, title text, "searchTitle" text, year integer, "otherTitles" text[], genres text[],
+    synopsis text, director text, "cast" text[], language text, runtime integer, rating text,
+    follows text, fame integer, acclaim integer, tones jsonb, "posterUrl" text, poster jsonb
+  )) WITH ORDINALITY film`;
 
 function serializeFilms(films) {
   return JSON.stringify(
@@ -24,43 +34,41 @@ export async function ensureOrigin(db, origin) {
   return rows[0].origin;
 }
 
-export async function listFilmIdentities(db) {
-  const { rows } = await db.query('SELECT id, title, year FROM films');
-  return rows;
+/** Returns a number that rises with every statement that writes to `films`. */
+export async function getCatalogueVersion(db) {
+  const { rows } = await db.query('SELECT version FROM catalogue_version');
+  return rows[0].version;
 }
 
-/** Returns every film with the fields that an import can change, in insertion order. */
+/** Returns every film in the shape of catalogue/films, in insertion order. */
 export async function listCatalogueFilms(db) {
   const { rows } = await db.query(
-    `SELECT id, title, year, genres, synopsis, director, runtime, rating,
-       poster_url AS "posterUrl", poster_design AS poster
-     FROM films ORDER BY ordinal`,
+    `SELECT row_to_json(film) AS film FROM (
+       SELECT id, title, year, other_titles AS "otherTitles", genres, synopsis, director,
+         cast_names AS "cast", language, runtime, rating, follows_id AS follows, fame, acclaim,
+         tones, poster_url AS "posterUrl", poster_design AS poster
+       FROM films ORDER BY ordinal
+     ) film`,
   );
-  return rows;
+  return rows.map((row) => row.film);
 }
 
 /** The order of `films` becomes the order of their ordinals. */
 export async function insertFilms(db, films) {
+  // Even a statement that writes no row raises the catalogue version.
+  if (films.length === 0) return;
   await db.query(
-    `INSERT INTO films (id, title, search_title, year, genres, synopsis, director, runtime, rating,
-       fame, poster_url, poster_design)
-     SELECT id, title, "searchTitle", year, genres, synopsis, director, runtime, rating,
-       fame, "posterUrl", poster
-     FROM ${FILM_RECORDS_SQL}
-     ORDER BY ordinality`,
+    `INSERT INTO films (id, ${FILM_COLUMNS_SQL})
+     SELECT film.id, ${FILM_VALUES_SQL} FROM ${FILM_RECORDS_SQL} ORDER BY ordinality`,
     [serializeFilms(films)],
   );
 }
 
 export async function updateFilms(db, films) {
+  if (films.length === 0) return;
   await db.query(
-    `UPDATE films
-     SET title = record.title, search_title = record."searchTitle", year = record.year,
-       genres = record.genres, synopsis = record.synopsis, director = record.director,
-       runtime = record.runtime, rating = record.rating, poster_url = record."posterUrl",
-       poster_design = record.poster
-     FROM ${FILM_RECORDS_SQL}
-     WHERE films.id = record.id`,
+    `UPDATE films SET (${FILM_COLUMNS_SQL}) = (${FILM_VALUES_SQL})
+     FROM ${FILM_RECORDS_SQL} WHERE films.id = film.id`,
     [serializeFilms(films)],
   );
 }

@@ -10,9 +10,12 @@ export function buildFilmSql(film) {
     'genres', ${film}.genres,
     'synopsis', ${film}.synopsis,
     'director', ${film}.director,
+    'cast', ${film}.cast_names,
+    'language', ${film}.language,
     'runtime', ${film}.runtime,
     'rating', ${film}.rating,
-    'posterUrl', coalesce(${film}.poster_url, '/posters/' || ${film}.poster_key || '.webp')
+    'posterUrl', coalesce(${film}.poster_url, '/posters/' || ${film}.poster_key || '.webp'),
+    'posterColors', ${film}.poster_design - '{motif,layout,font}'::text[]
   )`;
 }
 
@@ -35,6 +38,8 @@ export async function findFilmDetail(db, userId, filmId) {
     name: 'find-film-detail',
     text: `
       SELECT ${buildFilmSql('films')} AS film,
+        films.other_titles AS "otherTitles",
+        (SELECT ${buildFilmSql('previous')} FROM films previous WHERE id = films.follows_id) AS follows,
         coalesce(counts.loves, 0) AS loves,
         coalesce(counts.hates, 0) AS hates,
         (SELECT verdict FROM swipes WHERE user_id = $1 AND film_id = $2) AS "myVerdict",

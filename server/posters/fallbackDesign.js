@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 // `tone` is close to `background`; `highlight` and `foreground` contrast with it.
 const PALETTES = {
@@ -89,4 +90,9 @@ export function createFallbackDesign({ title, year, genres }) {
     accent: palette[ACCENT_BY_LAYOUT[layout]],
     foreground: palette.foreground,
   };
+}
+
+/** Returns whether `film.poster` is derived from its genre, and not chosen for the film. */
+export function hasFallbackDesign(film) {
+  return isDeepStrictEqual(film.poster, createFallbackDesign(film));
 }

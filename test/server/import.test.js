@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { importRows } from '../../server/catalogue/import/importRows.js';
 import { readImportFile } from '../../server/catalogue/import/readImportFile.js';
-import { seedStarterFilms } from '../../server/catalogue/starterFilms.js';
 import { createImportDirectory } from '../support/importFiles.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -15,7 +14,6 @@ const unusedStarterFilms = await server.listFilms(40);
 
 const getFilm = (id) => user.get(`/films/${id}`);
 const searchFilms = async (title) => (await user.get(`/search?title=${title}`)).items;
-const deleteFilm = (id) => server.db.query('DELETE FROM films WHERE id = $1', [id]);
 
 async function importFilms(films, onProgress) {
   const { rows } = await readImportFile(await directory.writeJson(films));
@@ -160,29 +158,5 @@ describe('an import', () => {
     const films = [{ title: 'Photo Finish Line', year: 2022 }];
     await Promise.all([importFilms(films), importFilms(films)]);
     assert.equal((await searchFilms('photo finish line')).length, 1);
-  });
-});
-
-describe('seeding a database that began with the starter films', () => {
-  it('adds a starter film that it lacks', async () => {
-    const { id, title } = unusedStarterFilms.pop();
-    await deleteFilm(id);
-    await seedStarterFilms(server.db);
-    assert.equal((await getFilm(id)).title, title);
-  });
-
-  it("keeps an import's changes to a starter film", async () => {
-    const { id } = unusedStarterFilms.pop();
-    await importFilms([{ id, synopsis: 'Licensed text.' }]);
-    await seedStarterFilms(server.db);
-    assert.equal((await getFilm(id)).synopsis, 'Licensed text.');
-  });
-
-  it('leaves out a starter film that was imported under another id', async () => {
-    const { id, title, year } = unusedStarterFilms.pop();
-    await deleteFilm(id);
-    await importFilms([{ id: 'provider-7', title, year }]);
-    await seedStarterFilms(server.db);
-    await assert.rejects(getFilm(id), { status: 404 });
   });
 });

@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe, it } from 'node:test';
 import { z } from 'zod';
+import { MAX_CAST_SIZE, MAX_TONE, TONES } from '../../rules/films.js';
 import { GENRES } from '../../rules/genres.js';
+import { createFilmMatcher } from '../../server/catalogue/filmMatcher.js';
 import { loadStarterFilms } from '../../server/catalogue/starterFilms.js';
-import { getTitleYearKey } from '../../server/catalogue/titleYearKey.js';
 import { drawTitle } from '../../server/posters/lettering.js';
 import { posterDesignSchema } from '../support/posterDesigns.js';
+import { getIds } from '../support/tasteFixtures.js';
 
 const OPENING_URL = new URL('../../catalogue/opening.json', import.meta.url);
 
@@ -14,11 +16,20 @@ const starterFilmSchema = z.strictObject({
   id: z.string().regex(/^[a-z0-9-]{1,95}-\d{4}$/),
   title: z.string().min(1).max(200),
   year: z.int().min(1890).max(2100),
+  otherTitles: z.array(z.string().min(1).max(200)).min(1).optional(),
   genres: z.array(z.enum(GENRES)).min(1).max(3),
   director: z.string().min(1).optional(),
+  cast: z.array(z.string().min(1)).min(1).max(MAX_CAST_SIZE).optional(),
+  language: z
+    .string()
+    .regex(/^(?!English$)\p{Lu}/u)
+    .optional(),
   runtime: z.int().positive().optional(),
   rating: z.enum(['G', 'PG', 'PG-13', 'R', 'NC-17']).optional(),
+  follows: z.string().optional(),
   fame: z.int().min(1).max(5),
+  acclaim: z.int().min(1).max(99),
+  tones: z.record(z.enum(TONES), z.int().min(0).max(MAX_TONE)),
   synopsis: z.string().min(40).max(200),
   poster: posterDesignSchema,
 });
@@ -26,7 +37,7 @@ const starterFilmSchema = z.strictObject({
 const films = await loadStarterFilms();
 
 function listDuplicates(values) {
-  return values.filter((value, index) => values.indexOf(value) !== index);
+  return values.toSorted().filter((value, index, sorted) => value === sorted[index - 1]);
 }
 
 describe('the starter catalogue', () => {
@@ -47,7 +58,15 @@ describe('the starter catalogue', () => {
   });
 
   it('repeats no title within a year', () => {
-    assert.deepEqual(listDuplicates(films.map(getTitleYearKey)), []);
+    const { matchFilm } = createFilmMatcher(films);
+    assert.deepEqual(getIds(films.filter((film) => matchFilm(film).film !== film)), []);
+  });
+
+  it('has the film that each sequel follows, from the same year or earlier', () => {
+    const yearsById = new Map(films.map((film) => [film.id, film.year]));
+    const isValidSequel = (film) =>
+      film.follows !== film.id && yearsById.get(film.follows) <= film.year;
+    assert.deepEqual(getIds(films.filter((film) => film.follows && !isValidSequel(film))), []);
   });
 
   it('repeats no synopsis', () => {

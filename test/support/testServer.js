@@ -9,7 +9,7 @@ import { optionalSettingsSchema } from '../../server/settings.js';
 import { createApiClient } from './apiClient.js';
 import { signUp } from './signUp.js';
 import { createTestClock } from './testClock.js';
-import { createTestDatabase } from './testDatabase.js';
+import { createSeededDatabase } from './testDatabase.js';
 
 /**
  * Starts the real server in this process, on a new database with the starter films. Its jobs run
@@ -20,7 +20,7 @@ import { createTestDatabase } from './testDatabase.js';
  * @param {object} [options.environment] Settings, as environment variables would give them.
  */
 export async function startTestServer({ databaseUrl, environment = {}, ...parts } = {}) {
-  const ownDatabase = databaseUrl ? null : await createTestDatabase();
+  const ownDatabase = databaseUrl ? null : await createSeededDatabase();
   const DATABASE_URL = databaseUrl ?? ownDatabase.url;
   const { clock = createTestClock(), mailer = createMailbox() } = parts;
   const server = await createServer({

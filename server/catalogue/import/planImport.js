@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createFallbackDesign } from '../../posters/fallbackDesign.js';
+import { createFallbackDesign, hasFallbackDesign } from '../../posters/fallbackDesign.js';
 import { createFilmIndex } from './filmIndex.js';
 import { generateFilmId } from './generateFilmId.js';
 
@@ -33,10 +33,7 @@ function planInsert({ fields, warnings }, index) {
 
 function planUpdate({ fields, warnings }, storedFilm) {
   const film = { ...storedFilm, ...fields };
-  // A design derived from the genre follows the film's changes. One chosen for the film stays.
-  if (isDeepStrictEqual(storedFilm.poster, createFallbackDesign(storedFilm))) {
-    film.poster = createFallbackDesign(film);
-  }
+  if (hasFallbackDesign(storedFilm)) film.poster = createFallbackDesign(film);
   const changedFields = Object.keys(fields).filter(
     (field) => !isDeepStrictEqual(fields[field], storedFilm[field]),
   );
