@@ -3,6 +3,7 @@ export const MIN_OVERLAP = 10;
 const MIN_MATCH_SCORE = 70;
 /** A rescoring keeps this many of a user's best matches. */
 export const MAX_KEPT_MATCHES = 200;
+export const SWIPES_PER_RESCORING = 10;
 
 /** Returns the unrounded score from 0 to 100, or null if `overlap` is too small. */
 export function calculateScore(agreementCount, overlap) {

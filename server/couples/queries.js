@@ -82,11 +82,13 @@ export async function getComparedWatchlist(db, ownerId, otherId) {
     `SELECT ${buildFilmSql('films')} AS film, other.user_id IS NOT NULL AS "isCommon",
        count(*) OVER ()::integer AS "filmCount",
        count(other.user_id) OVER ()::integer AS "commonCount"
-     FROM watchlist_items item
+     FROM user_films item
      JOIN films ON films.id = item.film_id
-     LEFT JOIN watchlist_items other ON other.user_id = $2 AND other.film_id = item.film_id
-     WHERE item.user_id = $1
-     ORDER BY "isCommon" DESC, greatest(item.sequence, other.sequence) DESC
+     LEFT JOIN user_films other
+       ON other.user_id = $2 AND other.film_id = item.film_id AND other.saved_at IS NOT NULL
+     WHERE item.user_id = $1 AND item.saved_at IS NOT NULL
+     ORDER BY "isCommon" DESC, greatest(item.saved_at, other.saved_at) DESC,
+       greatest(item.save_sequence, other.save_sequence) DESC
      LIMIT $3`,
     [ownerId, otherId, MAX_COMPARED_FILMS],
   );

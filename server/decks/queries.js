@@ -14,7 +14,7 @@ export async function listSavedFilms(db, userIds) {
      )
      SELECT film_id AS "filmId", array_agg(user_id) AS "saverIds",
        film_id IN (TABLE voted_together) AS "isVotedOnTogether"
-     FROM watchlist_items WHERE user_id = ANY($1)
+     FROM user_films WHERE user_id = ANY($1) AND saved_at IS NOT NULL
      GROUP BY film_id`,
     [userIds],
   );
@@ -22,8 +22,9 @@ export async function listSavedFilms(db, userIds) {
 }
 
 export async function listWatchedFilmIds(db, userIds) {
-  const { rows } = await db.query('SELECT film_id FROM watched_films WHERE user_id = ANY($1)', [
-    userIds,
-  ]);
+  const { rows } = await db.query(
+    `SELECT film_id FROM swipe_events WHERE user_id = ANY($1) AND action = 'seen' AND NOT is_undone`,
+    [userIds],
+  );
   return rows.map((row) => row.film_id);
 }

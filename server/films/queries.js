@@ -19,6 +19,10 @@ export function buildFilmSql(film) {
   )`;
 }
 
+/** The API's fields for the caller's state of a film, from a row of `user_films`. */
+export const FILM_STATE_SQL = `user_films.verdict AS "myVerdict",
+  user_films.saved_at IS NOT NULL AS "isSaved", user_films.seen_at IS NOT NULL AS "isSeen"`;
+
 /** Returns the films in the order of `filmIds`, without any that do not exist. */
 export async function listFilmsByIds(db, filmIds) {
   const { rows } = await db.query({
@@ -42,9 +46,9 @@ export async function findFilmDetail(db, userId, filmId) {
         (SELECT ${buildFilmSql('previous')} FROM films previous WHERE id = films.follows_id) AS follows,
         coalesce(counts.loves, 0) AS loves,
         coalesce(counts.hates, 0) AS hates,
-        (SELECT verdict FROM swipes WHERE user_id = $1 AND film_id = $2) AS "myVerdict",
-        EXISTS (SELECT FROM watchlist_items WHERE user_id = $1 AND film_id = $2) AS "isSaved"
+        ${FILM_STATE_SQL}
       FROM films LEFT JOIN film_counts counts ON counts.film_id = $2
+      LEFT JOIN user_films ON user_films.user_id = $1 AND user_films.film_id = $2
       WHERE films.id = $2`,
     values: [userId, filmId],
   });

@@ -4,6 +4,7 @@ import { isConnectionError } from '../database/errors.js';
 import { runTransaction } from '../database/pool.js';
 import { requestRescoring } from '../matches/rescoringQueries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
+import { replaceSwipes } from '../swipes/swipeLog.js';
 import { createNotFoundError } from './guards.js';
 import { listInvolvedUserIds } from './listQueries.js';
 import {
@@ -15,12 +16,23 @@ import {
   publishNewVersion,
   updateHost,
 } from './queries.js';
+import { listVotesAsSwipes } from './voteQueries.js';
 
 export const SESSION_LIST_CHANGED = { type: 'sessionListChanged' };
+
+/** Runs only at the finish, so that no count, score or suggestion reveals a live vote. */
+async function storeVotesAsSwipes(db, sessionId, userIds) {
+  // A fixed order keeps two sessions with the same users from deadlocking.
+  for (const userId of userIds.toSorted()) {
+    const swipes = await listVotesAsSwipes(db, sessionId, userId);
+    await replaceSwipes(db, userId, { source: 'session', sourceId: sessionId }, swipes);
+  }
+}
 
 /** Stores the results of a locked, active session, and returns it as finished. */
 export async function finishSession(db, session, now, preferredFilmId) {
   const userIds = session.participants.map((participant) => participant.id);
+  await storeVotesAsSwipes(db, session.id, userIds);
   const standings = await getFilmStandings(db, session.filmIds, userIds);
   const results = computeResults(session, standings, preferredFilmId);
   await markSessionFinished(db, session.id, results, now);

@@ -146,8 +146,8 @@ export async function getFilmStandings(db, filmIds, userIds) {
     text: `
       WITH counts AS MATERIALIZED (SELECT * FROM film_counts WHERE film_id = ANY($1))
       SELECT deck.id,
-        (SELECT count(*)::integer FROM watchlist_items
-         WHERE user_id = ANY($2) AND film_id = deck.id) AS "savedCount",
+        (SELECT count(*)::integer FROM user_films
+         WHERE user_id = ANY($2) AND film_id = deck.id AND saved_at IS NOT NULL) AS "savedCount",
         coalesce(loves::float / nullif(loves + hates, 0), 0) AS "loveShare"
       FROM unnest($1::text[]) deck (id) LEFT JOIN counts ON counts.film_id = deck.id`,
     values: [filmIds, userIds],

@@ -1,57 +1,35 @@
 import { AppError } from '../../rules/errors.js';
 import { swipeEntrySchema } from '../../rules/schemas/swipes.js';
 import { runTransaction } from '../database/pool.js';
-import { lockUser } from '../people/queries.js';
-import {
-  deleteWatchlistItem,
-  insertSwipeEvents,
-  insertWatchedFilm,
-  undoSwipeEvents,
-} from './queries.js';
+import { getEventTimes } from './eventQueries.js';
+import { appendSwipes } from './swipeLog.js';
+import { convertSwipeTimes } from './swipeTimes.js';
 
-function classifyEntries(rawEntries, now) {
-  const swipes = [];
-  const undos = [];
-  const malformedIds = [];
-  for (const rawEntry of rawEntries) {
-    const { data: entry } = swipeEntrySchema.safeParse(rawEntry);
-    if (!entry) malformedIds.push(rawEntry.id);
-    else if (entry.action === 'undo') undos.push(entry);
-    else swipes.push({ ...entry, at: entry.at > now ? now : entry.at });
-  }
-  return { swipes, undos, malformedIds };
-}
-
-/** Returns the ids of the undo entries whose swipe does not exist. */
-async function applyUndos(db, userId, undos) {
-  if (undos.length === 0) return [];
-  const undoneIds = await undoSwipeEvents(
-    db,
-    userId,
-    undos.map((undo) => undo.undoes),
-  );
-  return undos.filter((undo) => !undoneIds.includes(undo.undoes)).map((undo) => undo.id);
+function getRefusalCode(entry, notFoundIds) {
+  if (!entry) return 'invalid_input';
+  return notFoundIds.includes(entry.undoes ?? entry.id) ? 'not_found' : null;
 }
 
 /** Stores a batch from a device's queue in one transaction, and returns the refused entries. */
-export async function applySwipeBatch({ db: pool, clock }, userId, rawEntries) {
-  const { swipes, undos, malformedIds } = classifyEntries(rawEntries, clock.now());
-  const notFoundIds = await runTransaction(pool, async (db) => {
-    // Two overlapping batches, such as a request and its retry, would otherwise deadlock.
-    await lockUser(db, userId);
-    const idsWithoutFilm = await insertSwipeEvents(db, userId, 'feed', swipes);
-    return [...idsWithoutFilm, ...(await applyUndos(db, userId, undos))];
-  });
-  return [
-    ...malformedIds.map((id) => ({ id, code: 'invalid_input' })),
-    ...notFoundIds.map((id) => ({ id, code: 'not_found' })),
-  ];
+export async function applySwipeBatch({ db: pool, clock }, userId, batch) {
+  const now = clock.now();
+  const entries = batch.swipes.map((rawEntry) => swipeEntrySchema.safeParse(rawEntry).data);
+  const deviceSwipes = entries.filter((entry) => entry && entry.action !== 'undo');
+  const undoIds = entries.flatMap((entry) => entry?.undoes ?? []);
+
+  const earlierIds = deviceSwipes.flatMap((swipe) => swipe.after ?? []);
+  const storedTimes = await getEventTimes(pool, userId, earlierIds);
+  const swipes = convertSwipeTimes(deviceSwipes, { sentAt: batch.sentAt, now, storedTimes });
+  const notFoundIds = await runTransaction(pool, (db) => appendSwipes(db, userId, swipes, undoIds));
+
+  return batch.swipes
+    .map(({ id }, index) => ({ id, code: getRefusalCode(entries[index], notFoundIds) }))
+    .filter((refusal) => refusal.code);
 }
 
-/** Takes a film off the user's watchlist and out of their later decks. */
-export function markFilmWatched(pool, userId, filmId) {
-  return runTransaction(pool, async (db) => {
-    if (!(await insertWatchedFilm(db, userId, filmId))) throw new AppError('not_found');
-    await deleteWatchlistItem(db, userId, filmId);
-  });
+/** Applies `actions` to one film, as if the user had swiped them now. */
+export async function applyFilmActions({ db: pool, clock }, userId, filmId, actions) {
+  const swipes = actions.map((action) => ({ filmId, action, at: clock.now() }));
+  const notFoundIds = await runTransaction(pool, (db) => appendSwipes(db, userId, swipes));
+  if (notFoundIds.length > 0) throw new AppError('not_found', "We couldn't find that film.");
 }

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../rules/time.js';
-import { foldFilmTotalDeltas } from './queries.js';
+import { foldFilmTotalDeltas } from './derivedQueries.js';
 import { createSwipeRoutes } from './routes.js';
 
 export function createSwipesFeature(context) {

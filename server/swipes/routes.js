@@ -1,49 +1,61 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { filmIdSchema, idSchema } from '../../rules/schemas/common.js';
+import { FILM_LIST_FILTERS } from '../../rules/filmState.js';
+import { filmIdSchema, idSchema, instantSchema } from '../../rules/schemas/common.js';
 import { swipeBatchSchema } from '../../rules/schemas/swipes.js';
 import { MAX_SWIPES_PER_REQUEST } from '../../rules/swipes.js';
 import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
-import { applySwipeBatch, markFilmWatched } from './actions.js';
-import { deleteWatchlistItem, listSwipesOfFilms, listWatchlistItems } from './queries.js';
+import { applyFilmActions, applySwipeBatch } from './actions.js';
+import { countUserFilms, listFilmStates, listUserFilms } from './listQueries.js';
 
 const lookupSchema = z.object({ filmIds: z.array(filmIdSchema).max(MAX_SWIPES_PER_REQUEST) });
-const watchlistQuerySchema = createPageQuerySchema(idSchema);
+const listNameSchema = z.enum(Object.keys(FILM_LIST_FILTERS));
+const listQuerySchema = createPageQuerySchema(z.tuple([instantSchema, idSchema]));
 
 export function createSwipeRoutes(context) {
   const { db } = context;
   const router = Router();
 
+  async function getListPage(request, listName) {
+    const { cursor, limit } = parseInput(listQuerySchema, request.query);
+    const films = await listUserFilms(db, request.user.id, listName, { cursor, limit: limit + 1 });
+    return buildPage(films, limit, (film) => [film.listedAt, film.sequence]);
+  }
+
+  function createActionHandler(actions) {
+    return async (request, response) => {
+      const filmId = parsePathParameter(filmIdSchema, request.params.filmId);
+      await applyFilmActions(context, request.user.id, filmId, actions);
+      response.status(204).end();
+    };
+  }
+
   router.post('/swipes', async (request, response) => {
-    const { swipes } = parseInput(swipeBatchSchema, request.body);
-    response.json({ refused: await applySwipeBatch(context, request.user.id, swipes) });
+    const batch = parseInput(swipeBatchSchema, request.body);
+    response.json({ refused: await applySwipeBatch(context, request.user.id, batch) });
   });
 
   router.post('/swipes/lookup', async (request, response) => {
     const { filmIds } = parseInput(lookupSchema, request.body);
-    response.json(buildSinglePage(await listSwipesOfFilms(db, request.user.id, filmIds)));
+    response.json(buildSinglePage(await listFilmStates(db, request.user.id, filmIds)));
+  });
+
+  router.get('/me/films', async (request, response) => {
+    response.json(await countUserFilms(db, request.user.id));
+  });
+
+  router.get('/me/films/:listName', async (request, response) => {
+    const listName = parsePathParameter(listNameSchema, request.params.listName);
+    response.json(await getListPage(request, listName));
   });
 
   router.get('/watchlist', async (request, response) => {
-    const { cursor, limit } = parseInput(watchlistQuerySchema, request.query);
-    const range = { beforeSequence: cursor, limit: limit + 1 };
-    const rows = await listWatchlistItems(db, request.user.id, range);
-    const { items, nextCursor } = buildPage(rows, limit, (row) => row.sequence);
-    response.json({ items: items.map((item) => item.film), nextCursor });
+    response.json(await getListPage(request, 'watchlist'));
   });
 
-  router.delete('/watchlist/:filmId', async (request, response) => {
-    const filmId = parsePathParameter(filmIdSchema, request.params.filmId);
-    await deleteWatchlistItem(db, request.user.id, filmId);
-    response.status(204).end();
-  });
-
-  router.put('/watched/:filmId', async (request, response) => {
-    const filmId = parsePathParameter(filmIdSchema, request.params.filmId);
-    await markFilmWatched(db, request.user.id, filmId);
-    response.status(204).end();
-  });
+  router.delete('/watchlist/:filmId', createActionHandler(['unsave']));
+  router.put('/watched/:filmId', createActionHandler(['seen', 'unsave']));
 
   return router;
 }

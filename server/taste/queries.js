@@ -55,8 +55,11 @@ export async function listSwipers(db, userIds) {
     name: 'list-swipers',
     text: `
       SELECT id, genres, (
-        SELECT json_agg(ARRAY[film_id, coalesce(verdict, 'save')] ORDER BY swiped_at, film_id)
-        FROM swipes WHERE user_id = users.id
+        SELECT json_agg(
+          ARRAY[film_id, coalesce(verdict, 'save')]
+          ORDER BY coalesce(judged_at, saved_at, seen_at), film_id
+        )
+        FROM user_films WHERE user_id = users.id
       ) AS swipes
       FROM users WHERE id = ANY($1) ORDER BY id`,
     values: [userIds],

@@ -28,8 +28,8 @@ function dealToPair(settings = {}, db = server.db) {
 async function insertVotes(voters, filmId) {
   const sessionId = await insertSharedSession(server, voters);
   await server.db.query(
-    `INSERT INTO session_votes (session_id, user_id, film_id, verdict, swipe_event_id)
-     SELECT $1, unnest($2::bigint[]), $3, 'skip', gen_random_uuid()`,
+    `INSERT INTO session_votes (session_id, user_id, film_id, verdict, cast_at)
+     SELECT $1, unnest($2::bigint[]), $3, 'skip', now()`,
     [sessionId, getIds(voters), filmId],
   );
 }

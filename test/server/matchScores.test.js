@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import * as fc from 'fast-check';
-import { insertSwipeEvents } from '../../server/swipes/queries.js';
+import { appendSwipes } from '../../server/swipes/swipeLog.js';
 import { buildSwipe, buildUndo, createApiClient } from '../support/apiClient.js';
 import { deleteAllSwipes, insertUser } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
@@ -126,7 +126,7 @@ describe('the limit of 200 kept matches', () => {
   async function insertLoverOf(lovedIds) {
     const userId = await insertUser(server.db);
     const swipes = lovedIds.map((filmId) => buildSwipe(filmId, 'love'));
-    await insertSwipeEvents(server.db, userId, 'feed', swipes);
+    await appendSwipes(server.db, userId, swipes);
     return userId;
   }
 

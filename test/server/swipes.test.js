@@ -55,6 +55,33 @@ describe('POST /swipes', () => {
     assert.equal((await getVerdicts()).myVerdict, 'hate');
   });
 
+  it("corrects a phone's slow clock by sentAt", async () => {
+    await sendSwipes(buildSwipe(filmId, 'hate', getTimeFromNow(-MINUTE_MS)));
+    const sentAt = getTimeFromNow(-2 * MINUTE_MS);
+    await user.post('/swipes', { swipes: [buildSwipe(filmId, 'love', sentAt)], sentAt });
+    assert.equal((await getVerdicts()).myVerdict, 'love');
+  });
+
+  it("corrects a phone's fast clock by sentAt", async () => {
+    await sendSwipes(buildSwipe(filmId, 'hate'));
+    const olderLove = buildSwipe(filmId, 'love', getTimeFromNow(DAY_MS - MINUTE_MS));
+    await user.post('/swipes', { swipes: [olderLove], sentAt: getTimeFromNow(DAY_MS) });
+    assert.equal((await getVerdicts()).myVerdict, 'hate');
+  });
+
+  it('never dates a swipe before the one that it names in after', async () => {
+    const love = buildSwipe(filmId, 'love');
+    await sendSwipes(love);
+    await sendSwipes({ ...buildSwipe(filmId, 'hate', getTimeFromNow(-MINUTE_MS)), after: love.id });
+    assert.equal((await getVerdicts()).myVerdict, 'hate');
+  });
+
+  it('takes a cleared verdict out of the counts', async () => {
+    await sendSwipes(buildSwipe(filmId, 'love'));
+    await sendSwipes(buildSwipe(filmId, 'clear'));
+    assert.deepEqual(await getVerdicts(), { loves: 0, hates: 0, myVerdict: null });
+  });
+
   it('refuses bad entries and applies the rest', async () => {
     const malformed = { id: randomUUID(), action: 'adore' };
     const unknownFilm = buildSwipe('no-such-film', 'love');
@@ -136,6 +163,12 @@ describe('the watchlist', () => {
   it('loses a film that is marked as watched', async () => {
     await sendSwipes(buildSwipe(filmId, 'save'));
     await user.put(`/watched/${filmId}`);
+    assert.deepEqual(await listWatchlistIds(), []);
+  });
+
+  it('does not regain a watched film from an older save that arrives late', async () => {
+    await user.put(`/watched/${filmId}`);
+    await sendSwipes(buildSwipe(filmId, 'save', getTimeFromNow(-MINUTE_MS)));
     assert.deepEqual(await listWatchlistIds(), []);
   });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import * as fc from 'fast-check';
 import { runTransaction } from '../../server/database/pool.js';
-import { insertSwipeEvents } from '../../server/swipes/queries.js';
+import { appendSwipes } from '../../server/swipes/swipeLog.js';
 import { predictTaste } from '../../server/taste/model.js';
 import { selectTop } from '../../server/taste/selectTop.js';
 import { createTasteIndexLoader } from '../../server/taste/tasteIndexLoader.js';
@@ -27,7 +27,7 @@ beforeEach(async () => {
 const getIndex = () => server.context.taste.getCurrentIndex(server.db);
 
 function insertSwipe(swiperId, filmId, action, db = server.db) {
-  return insertSwipeEvents(db, swiperId, 'feed', [buildSwipe(filmId, action)]);
+  return appendSwipes(db, swiperId, [buildSwipe(filmId, action)]);
 }
 
 function insertSwipers(count, filmId, action) {

@@ -17,8 +17,9 @@ export function buildFilms(prefix, count, fields = {}) {
 /** Deletes every swipe and match, so that the users of earlier tests have no influence. */
 export async function deleteAllSwipes(db) {
   await db.query(`
-    DELETE FROM session_votes; DELETE FROM swipe_events; DELETE FROM swipes;
-    DELETE FROM watchlist_items; DELETE FROM watched_films;
+    DELETE FROM session_votes; DELETE FROM swipe_events; DELETE FROM user_films;
+    UPDATE taste_profiles
+    SET verdict_codes = '{}', changed_in = DEFAULT, change_count = change_count + 1;
     DELETE FROM film_total_deltas; DELETE FROM film_totals;
     DELETE FROM matches; DELETE FROM rescoring_requests`);
 }

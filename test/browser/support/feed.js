@@ -13,8 +13,8 @@ export async function openFeed({ server, openApp }, options = {}) {
 /** Returns the user's stored swipes as `{ title, verdict }`, oldest first. */
 export async function listStoredSwipes(server, user) {
   const { rows } = await server.db.query(
-    `SELECT title, verdict FROM swipes JOIN films ON films.id = film_id
-     WHERE user_id = $1 ORDER BY swiped_at`,
+    `SELECT title, verdict FROM user_films JOIN films ON films.id = film_id
+     WHERE user_id = $1 ORDER BY revision`,
     [user.id],
   );
   return rows;

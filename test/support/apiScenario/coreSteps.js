@@ -16,6 +16,8 @@ export async function runFeedSteps({ call, user }) {
   });
   await call(user, 'GET /films/:filmId', { params });
   await call(user, 'GET /search', { query: { title: film.title.slice(0, 3) } });
+  await call(user, 'GET /me/films');
+  await call(user, 'GET /me/films/:listName', { params: { listName: 'loved' } });
   await call(user, 'GET /watchlist');
   await call(user, 'DELETE /watchlist/:filmId', { params });
   await call(user, 'PUT /watched/:filmId', { params });
