@@ -6,13 +6,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { sizes } from '../../theme/tokens';
-import { ACTION_VECTORS, getDragTransform } from './directions';
+import { DIRECTION_VECTORS, getDragTransform } from './directions';
 import Stamp from './Stamp';
 import { EXIT_SLOT_COUNT } from './useStackMotion';
 
 // Reanimated skips this animation when the system asks for reduced motion.
 const EXIT_TIMING = { duration: 260, easing: Easing.out(Easing.quad) };
-const DEFAULT_EXIT = { action: 'skip', x: 0, y: 0 };
+const DEFAULT_EXIT = { direction: 'down', x: 0, y: 0 };
 
 /** The card's offset on one axis: the drag while it is on top, plus its flight out or back. */
 function useCardOffset({ axis, index, motion, exitProgress, exitDistance }) {
@@ -20,7 +20,7 @@ function useCardOffset({ axis, index, motion, exitProgress, exitDistance }) {
   const drag = axis === 'x' ? motion.dragX : motion.dragY;
   return useDerivedValue(() => {
     const exit = exits.get()[index % EXIT_SLOT_COUNT] ?? DEFAULT_EXIT;
-    const flight = exitProgress.get() * ACTION_VECTORS[exit.action][axis] * exitDistance;
+    const flight = exitProgress.get() * DIRECTION_VECTORS[exit.direction][axis] * exitDistance;
     if (index < topIndex.get()) return exit[axis] + flight;
     return index === topIndex.get() ? drag.get() + flight : flight;
   });

@@ -4,20 +4,21 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { ACTION_STYLES } from '../../theme/swipeActions';
 import { palettes, radii, spacing } from '../../theme/tokens';
 import Text from '../ui/Text';
-import { COMMIT_DISTANCE, readDrag } from './directions';
+import { ACTION_DIRECTIONS, COMMIT_DISTANCE, readDrag } from './directions';
 
 const FADE_IN_DISTANCE = 20;
-const ROTATIONS = { love: '-12deg', hate: '12deg', save: '-4deg', skip: '4deg' };
+const ROTATIONS = { right: '-12deg', left: '12deg', up: '-4deg', down: '4deg' };
 
 /** The word that grows on a card while it is dragged by `x` and `y` towards `action`. */
 function Stamp({ action, label, x, y }) {
+  const direction = ACTION_DIRECTIONS[action];
   const animatedStyle = useAnimatedStyle(() => {
     const drag = readDrag(x.get(), y.get());
-    const distance = drag.action === action ? drag.distance : 0;
+    const distance = drag.direction === direction ? drag.distance : 0;
     const progress = interpolate(distance, [FADE_IN_DISTANCE, COMMIT_DISTANCE], [0, 1], 'clamp');
     return {
       opacity: progress,
-      transform: [{ rotate: ROTATIONS[action] }, { scale: 0.7 + 0.4 * progress }],
+      transform: [{ rotate: ROTATIONS[direction] }, { scale: 0.7 + 0.4 * progress }],
     };
   });
   const backgroundColor = palettes.dark[ACTION_STYLES[action].color];
@@ -25,7 +26,7 @@ function Stamp({ action, label, x, y }) {
   return (
     <Animated.View
       aria-hidden
-      style={[styles.stamp, styles[action], { backgroundColor }, animatedStyle]}
+      style={[styles.stamp, styles[direction], { backgroundColor }, animatedStyle]}
     >
       <Text variant="display" color="onPrimary" allowFontScaling={false} style={styles.label}>
         {label}
@@ -44,9 +45,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
-  love: { top: '22%', left: spacing.xl },
-  hate: { top: '22%', right: spacing.xl },
-  save: { top: '52%', alignSelf: 'center' },
-  skip: { top: '22%', alignSelf: 'center' },
+  right: { top: '22%', left: spacing.xl },
+  left: { top: '22%', right: spacing.xl },
+  up: { top: '52%', alignSelf: 'center' },
+  down: { top: '22%', alignSelf: 'center' },
   label: { letterSpacing: 2, textTransform: 'uppercase' },
 });

@@ -1,46 +1,42 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 import { isLoveOrHate } from '../../../rules/swipes.js';
-import { useColors } from '../../context/AppearanceContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useKeyBindings } from '../../hooks/useKeyBindings';
 import { ACTION_STYLES } from '../../theme/swipeActions';
 import { sizes } from '../../theme/tokens';
-import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
+import { findAction } from './directions';
+import SwipeButton from './SwipeButton';
 
-const BUTTON_ORDER = ['hate', 'skip', 'love', 'save'];
+const BUTTON_DIRECTIONS = ['left', 'down', 'right', 'up'];
 
 /**
- * The buttons and keys of a CardStack: Undo, and one for each action in `labels`.
- * `children` replace the action buttons.
+ * The buttons and keys of a CardStack: Undo, and one for each action in `labels`. A button's
+ * position depends only on its direction. `hasCaptions` shows each label under its button.
  */
-export default function SwipeControls({ labels, canSwipe, canUndo, onSwipe, onUndo, children }) {
-  const colors = useColors();
+export default function SwipeControls({ labels, hasCaptions, canSwipe, canUndo, onSwipe, onUndo }) {
   const isCompact = useIsCompact();
-  const verdictSize = isCompact ? 54 : 64;
+  const getAction = (direction) => findAction(Object.keys(labels), direction);
 
   useKeyBindings({
-    ArrowRight: () => onSwipe('love'),
-    ArrowLeft: () => onSwipe('hate'),
-    ArrowUp: () => onSwipe('save'),
-    ArrowDown: () => onSwipe('skip'),
+    ArrowRight: () => onSwipe(getAction('right')),
+    ArrowLeft: () => onSwipe(getAction('left')),
+    ArrowUp: () => onSwipe(getAction('up')),
+    ArrowDown: () => onSwipe(getAction('down')),
     Backspace: () => canUndo && onUndo(),
   });
 
-  function renderButton(action) {
-    // The spacer keeps Love and Hate centred.
-    if (!labels[action]) return <View key={action} style={{ width: sizes.touchTarget }} />;
-    const { icon, color } = ACTION_STYLES[action];
-    const isVerdict = isLoveOrHate(action);
+  function renderButton(direction) {
+    const action = getAction(direction);
+    if (!action) return <View key={direction} style={{ width: sizes.touchTarget }} />;
     return (
-      <IconButton
-        key={action}
-        icon={icon}
-        color={color}
+      <SwipeButton
+        key={direction}
+        {...ACTION_STYLES[action]}
         label={labels[action]}
-        size={isVerdict ? verdictSize : sizes.touchTarget}
-        style={isVerdict && { borderColor: colors[color], borderWidth: 1.5 }}
+        isLarge={isLoveOrHate(action)}
+        hasCaption={hasCaptions}
         disabled={!canSwipe}
         onPress={() => onSwipe(action)}
       />
@@ -48,9 +44,15 @@ export default function SwipeControls({ labels, canSwipe, canUndo, onSwipe, onUn
   }
 
   return (
-    <Row gap={isCompact ? 'sm' : 'md'} justify="center" style={{ height: verdictSize }}>
-      <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={() => onUndo()} />
-      {children || BUTTON_ORDER.map(renderButton)}
+    <Row gap={isCompact ? 'sm' : 'md'} justify="center">
+      <SwipeButton
+        icon={Undo2}
+        label="Undo"
+        hasCaption={hasCaptions}
+        disabled={!canUndo}
+        onPress={() => onUndo()}
+      />
+      {BUTTON_DIRECTIONS.map(renderButton)}
     </Row>
   );
 }

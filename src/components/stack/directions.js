@@ -1,10 +1,19 @@
 // Each swipe action's direction, and how a drag is read. These functions run on the UI thread.
 
-export const ACTION_VECTORS = {
-  love: { x: 1, y: 0 },
-  hate: { x: -1, y: 0 },
-  save: { x: 0, y: -1 },
-  skip: { x: 0, y: 1 },
+/** A stack offers `save` or `seen`, never both. */
+export const ACTION_DIRECTIONS = {
+  love: 'right',
+  hate: 'left',
+  skip: 'down',
+  save: 'up',
+  seen: 'up',
+};
+
+export const DIRECTION_VECTORS = {
+  right: { x: 1, y: 0 },
+  left: { x: -1, y: 0 },
+  down: { x: 0, y: 1 },
+  up: { x: 0, y: -1 },
 };
 
 export const COMMIT_DISTANCE = 110;
@@ -13,24 +22,30 @@ const FLICK_DISTANCE = 40;
 const FLICK_SPEED = 500;
 const TILT_DEGREES_PER_POINT = 0.05;
 
+/** Returns the one of `actions` that lies in `direction`, or undefined. */
+export function findAction(actions, direction) {
+  'worklet';
+  return actions.find((action) => ACTION_DIRECTIONS[action] === direction);
+}
+
 export function getDragTransform(x, y) {
   'worklet';
   return [{ translateX: x }, { translateY: y }, { rotate: `${x * TILT_DEGREES_PER_POINT}deg` }];
 }
 
-/** Returns the action that a drag by `x` and `y` points to, and how far it has gone that way. */
+/** Returns the main direction of a drag by `x` and `y`, and its distance in that direction. */
 export function readDrag(x, y) {
   'worklet';
-  if (Math.abs(x) >= Math.abs(y)) return { action: x > 0 ? 'love' : 'hate', distance: Math.abs(x) };
-  return { action: y > 0 ? 'skip' : 'save', distance: Math.abs(y) };
+  if (Math.abs(x) < Math.abs(y)) return { direction: y > 0 ? 'down' : 'up', distance: Math.abs(y) };
+  return { direction: x > 0 ? 'right' : 'left', distance: Math.abs(x) };
 }
 
 /**
- * Returns the action that releasing the drag commits, or null. Speed only lowers the threshold,
+ * Returns the direction that releasing the drag commits, or null. Speed only lowers the threshold,
  * because browsers can report a release velocity with the wrong sign.
  */
-export function getCommittedAction(x, y, speed) {
+export function getCommittedDirection(x, y, speed) {
   'worklet';
-  const { action, distance } = readDrag(x, y);
-  return distance >= (speed >= FLICK_SPEED ? FLICK_DISTANCE : COMMIT_DISTANCE) ? action : null;
+  const { direction, distance } = readDrag(x, y);
+  return distance >= (speed >= FLICK_SPEED ? FLICK_DISTANCE : COMMIT_DISTANCE) ? direction : null;
 }

@@ -2,7 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { playThresholdFeedback } from '../../utils/feedback';
-import { getCommittedAction } from './directions';
+import { findAction, getCommittedDirection } from './directions';
 
 const DRAG_START_DISTANCE = 6;
 // A card that is pulled back this far from its furthest point is being put back, not flicked.
@@ -18,8 +18,10 @@ export function useStackGesture({ motion, cardCount, actions, isEnabled, onSwipe
 
   function getAllowedAction(event, speed) {
     'worklet';
-    const action = getCommittedAction(event.translationX, event.translationY, speed);
-    return actions.includes(action) ? action : null;
+    return findAction(
+      actions,
+      getCommittedDirection(event.translationX, event.translationY, speed),
+    );
   }
 
   // A key press or an undo can replace the top card in the middle of a drag.
@@ -43,7 +45,7 @@ export function useStackGesture({ motion, cardCount, actions, isEnabled, onSwipe
       dragY.set(event.translationY);
       const distance = Math.hypot(event.translationX, event.translationY);
       furthestDistance.set(Math.max(furthestDistance.get(), distance));
-      const wouldCommit = getAllowedAction(event, 0) !== null;
+      const wouldCommit = Boolean(getAllowedAction(event, 0));
       if (wouldCommit && !isPastThreshold.get()) scheduleOnRN(playThresholdFeedback);
       isPastThreshold.set(wouldCommit);
     })

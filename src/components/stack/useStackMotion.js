@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { ACTION_DIRECTIONS } from './directions';
 
 // More than the number of swipes that can be undone, so an undone card returns the way it left.
 export const EXIT_SLOT_COUNT = 32;
@@ -24,7 +25,7 @@ export function useStackMotion(initialIndex) {
 
     function dismissCard(index, action) {
       'worklet';
-      const exit = { action, x: dragX.get(), y: dragY.get() };
+      const exit = { direction: ACTION_DIRECTIONS[action], x: dragX.get(), y: dragY.get() };
       exits.set({ ...exits.get(), [index % EXIT_SLOT_COUNT]: exit });
       moveTo(index + 1);
     }

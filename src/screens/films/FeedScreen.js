@@ -9,7 +9,6 @@ import Logo from '../../components/layout/Logo';
 import Screen from '../../components/layout/Screen';
 import SwipeControls from '../../components/stack/SwipeControls';
 import OfflineBanner from '../../components/states/OfflineBanner';
-import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import VaultButton from '../../components/vault/VaultButton';
 import { useWaitingSwipeCount } from '../../context/SwipeQueueContext';
@@ -74,16 +73,7 @@ export default function FeedScreen() {
           canUndo={Boolean(feed.lastSwipe)}
           onSwipe={swipeTopCard}
           onUndo={feed.undo}
-        >
-          {topCard?.ad && (
-            <Button
-              label="Next film"
-              variant="secondary"
-              onPress={() => swipeTopCard('hate')}
-              style={styles.nextButton}
-            />
-          )}
-        </SwipeControls>
+        />
       </View>
     </Screen>
   );
@@ -92,5 +82,4 @@ export default function FeedScreen() {
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   lastSwipe: { alignItems: 'center', height: sizes.touchTarget },
-  nextButton: { paddingHorizontal: spacing.xxl },
 });
