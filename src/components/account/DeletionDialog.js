@@ -2,7 +2,7 @@ import { createDeletionSchema } from '../../../rules/schemas/accounts.js';
 import { useAccount } from '../../context/AccountContext';
 import { useRequestDeletion } from '../../hooks/account/useRequestDeletion';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import ConfirmDialog from '../dialogs/ConfirmDialog';
+import FormDialog from '../dialogs/FormDialog';
 import FormField from '../ui/FormField';
 
 export default function DeletionDialog({ isVisible, onClose }) {
@@ -15,15 +15,15 @@ export default function DeletionDialog({ isVisible, onClose }) {
   });
 
   return (
-    <ConfirmDialog
+    <FormDialog
       isVisible={isVisible}
       title="Delete your data?"
       message={`This can’t be undone. To confirm, type your handle: ${handle}`}
-      confirmLabel="Delete for good"
+      submitLabel="Delete for good"
       cancelLabel="Keep my account"
-      isLoading={form.isSubmitting}
+      isSubmitting={form.isSubmitting}
       error={form.formError}
-      onConfirm={form.submit}
+      onSubmit={form.submit}
       onClose={onClose}
       onHidden={form.reset}
     >
@@ -35,6 +35,6 @@ export default function DeletionDialog({ isVisible, onClose }) {
         autoComplete="off"
         autoCorrect={false}
       />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

@@ -9,14 +9,16 @@ export default function UnlinkButton({ partner }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <HeaderButton label="Unlink" onPress={() => setIsConfirming(true)} />
+      <HeaderButton
+        label="Unlink"
+        isLoading={unlinking.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Unlink from ${formatHandle(partner)}?`}
         message="You’ll stop seeing each other’s watchlists. The Couple Pass stays with whoever bought it."
         confirmLabel="Unlink us"
-        isLoading={unlinking.isPending}
-        error={unlinking.error?.message}
         onConfirm={unlinking.mutate}
         onClose={() => setIsConfirming(false)}
       />

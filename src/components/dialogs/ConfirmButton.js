@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { showToast } from '../../services/toasts';
 import IconButton from '../ui/IconButton';
 import ConfirmDialog from './ConfirmDialog';
 
@@ -6,19 +7,21 @@ import ConfirmDialog from './ConfirmDialog';
 export default function ConfirmButton({ icon, label, mutation, input, ...dialogProps }) {
   // It is null until the first press, so that a long list does not mount a modal for each row.
   const [isOpen, setIsOpen] = useState(null);
-  const closeDialog = () => setIsOpen(false);
 
   return (
     <>
-      <IconButton icon={icon} label={label} isPlain onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={icon}
+        label={label}
+        isPlain
+        disabled={mutation.isPending}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen !== null && (
         <ConfirmDialog
           isVisible={isOpen}
-          isLoading={mutation.isPending}
-          error={mutation.error?.message}
-          onConfirm={() => mutation.mutate(input, { onSuccess: closeDialog })}
-          onClose={closeDialog}
-          onHidden={mutation.reset}
+          onConfirm={() => mutation.mutate(input, { onError: (error) => showToast(error.message) })}
+          onClose={() => setIsOpen(false)}
           {...dialogProps}
         />
       )}

@@ -1,30 +1,14 @@
-import Button from '../ui/Button';
-import InlineError from '../ui/InlineError';
 import Dialog from './Dialog';
 
+/** Asks before an action. Confirming closes the dialog, and `onConfirm` runs once it is hidden. */
 export default function ConfirmDialog({
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive = true,
-  isConfirmDisabled,
-  isLoading,
-  error,
   onConfirm,
-  children,
   ...dialogProps
 }) {
+  const variant = isDestructive ? 'danger' : 'primary';
   return (
-    <Dialog {...dialogProps}>
-      {children}
-      <InlineError message={error} />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        disabled={isConfirmDisabled}
-        isLoading={isLoading}
-        onPress={() => onConfirm()}
-      />
-      <Button label={cancelLabel} variant="secondary" onPress={dialogProps.onClose} />
-    </Dialog>
+    <Dialog actions={[{ label: confirmLabel, variant, onPress: onConfirm }]} {...dialogProps} />
   );
 }

@@ -1,16 +1,49 @@
+import { useRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import KeyboardAvoider from '../layout/KeyboardAvoider';
+import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 const FADE_DURATION_MS = 150;
 // On iOS onModalHide fires before the native modal has gone, when no other can be presented.
 const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
-export default function Dialog({ isVisible, title, message, onClose, onHidden, children }) {
+/**
+ * A modal with a button for each of `actions` (`{ label, icon, variant, onPress }`) and one that
+ * cancels. Each button calls `onClose`. An action's `onPress` runs only once the modal is hidden,
+ * because navigating or presenting another modal before that can freeze iOS.
+ */
+export default function Dialog({
+  isVisible,
+  title,
+  message,
+  actions = [],
+  cancelLabel = 'Cancel',
+  cancelVariant = 'secondary',
+  onClose,
+  onHidden,
+  children,
+}) {
   const styles = useStyles();
+  const pendingActionRef = useRef(null);
+
+  function selectAction(action) {
+    // The buttons still take presses during the fade-out.
+    if (!isVisible) return;
+    pendingActionRef.current = action;
+    onClose();
+  }
+
+  function handleHidden() {
+    const action = pendingActionRef.current;
+    pendingActionRef.current = null;
+    onHidden?.();
+    action?.onPress();
+  }
+
   return (
     <Modal
       isVisible={isVisible}
@@ -29,7 +62,7 @@ export default function Dialog({ isVisible, title, message, onClose, onHidden, c
         />
       }
       onBackButtonPress={onClose}
-      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
+      {...{ [HIDDEN_EVENT]: handleHidden }}
       statusBarTranslucent
     >
       <KeyboardAvoider style={styles.container}>
@@ -40,6 +73,15 @@ export default function Dialog({ isVisible, title, message, onClose, onHidden, c
             </Text>
             {Boolean(message) && <Text color="muted">{message}</Text>}
             {children}
+            {actions.map((action) => (
+              <Button
+                key={action.label}
+                variant="secondary"
+                {...action}
+                onPress={() => selectAction(action)}
+              />
+            ))}
+            <Button label={cancelLabel} variant={cancelVariant} onPress={onClose} />
           </ScrollView>
         </View>
       </KeyboardAvoider>

@@ -34,11 +34,6 @@ export default function QueueEntry({ entry }) {
     style: styles.button,
   };
 
-  function suspendUser() {
-    setIsConfirming(false);
-    decision.mutate('suspend');
-  }
-
   return (
     <Panel role="article">
       <Row gap="md">
@@ -80,7 +75,7 @@ export default function QueueEntry({ entry }) {
         title="Suspend this account?"
         message={`${formatHandle(user)} is signed out everywhere and can’t sign in again. Everything they posted is hidden.`}
         confirmLabel="Suspend account"
-        onConfirm={suspendUser}
+        onConfirm={() => decision.mutate('suspend')}
         onClose={() => setIsConfirming(false)}
       />
     </Panel>

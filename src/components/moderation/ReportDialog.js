@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSendReport } from '../../hooks/moderation/useModeration';
 import { showToast } from '../../services/toasts';
-import ConfirmDialog from '../dialogs/ConfirmDialog';
+import FormDialog from '../dialogs/FormDialog';
 import RadioChips from '../ui/RadioChips';
 
 const TARGETS = {
@@ -27,15 +27,15 @@ export default function ReportDialog({ isVisible, targetType, targetId, onClose 
   }
 
   return (
-    <ConfirmDialog
+    <FormDialog
       isVisible={isVisible}
       title={title}
       message="What’s wrong? They won’t know who told us."
-      confirmLabel="Send report"
-      isConfirmDisabled={reason === null}
-      isLoading={report.isPending}
+      submitLabel="Send report"
+      canSubmit={reason !== null}
+      isSubmitting={report.isPending}
       error={report.error?.message}
-      onConfirm={() => report.mutate({ targetType, targetId, reason })}
+      onSubmit={() => report.mutate({ targetType, targetId, reason })}
       onClose={onClose}
       onHidden={resetForm}
     >
@@ -48,6 +48,6 @@ export default function ReportDialog({ isVisible, targetType, targetId, onClose 
         value={reason}
         onChange={setReason}
       />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

@@ -8,7 +8,7 @@ import { useEndSession, useStartSession } from '../../hooks/sessions/useSession'
 import { spacing } from '../../theme/tokens';
 import { formatHandle } from '../../utils/format';
 import { listSetupLabels } from '../../utils/sessionText';
-import ConfirmDialog from '../dialogs/ConfirmDialog';
+import Dialog from '../dialogs/Dialog';
 import HeaderButton from '../layout/HeaderButton';
 import Screen from '../layout/Screen';
 import Button from '../ui/Button';
@@ -105,7 +105,8 @@ export default function Lobby({ session, connection }) {
       actions={
         <HeaderButton
           label={isHost ? 'Cancel' : 'Leave'}
-          disabled={!connection.isReady || cancellation.isPending}
+          disabled={!connection.isReady}
+          isLoading={cancellation.isPending}
           onPress={exitLobby}
         />
       }
@@ -122,18 +123,17 @@ export default function Lobby({ session, connection }) {
         </Row>
         <People session={session} />
       </View>
-      <ConfirmDialog
+      <Dialog
         isVisible={isConfirmingCancel}
         title="Cancel this session?"
         message="The room closes for everyone. Or leave, and the others go on without you."
-        confirmLabel="Cancel for everyone"
+        actions={[
+          { label: 'Just leave', onPress: leaveLobby },
+          { label: 'Cancel for everyone', variant: 'danger', onPress: cancelSession },
+        ]}
         cancelLabel="Stay"
-        isLoading={cancellation.isPending}
-        onConfirm={cancelSession}
         onClose={() => setIsConfirmingCancel(false)}
-      >
-        <Button label="Just leave" variant="secondary" onPress={leaveLobby} />
-      </ConfirmDialog>
+      />
     </Screen>
   );
 }

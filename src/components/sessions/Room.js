@@ -60,6 +60,7 @@ export default function Room({ session, connection }) {
           <HeaderButton
             label="End"
             disabled={!isEnabled}
+            isLoading={ending.isPending}
             onPress={() => setIsConfirmingEnd(true)}
           />
         )
@@ -107,7 +108,6 @@ export default function Room({ session, connection }) {
         confirmLabel="End and see results"
         cancelLabel={topFilm ? 'Keep swiping' : 'Keep waiting'}
         isDestructive={false}
-        isLoading={ending.isPending}
         onConfirm={endSession}
         onClose={() => setIsConfirmingEnd(false)}
       />

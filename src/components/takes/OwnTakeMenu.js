@@ -29,7 +29,6 @@ export default function OwnTakeMenu({ take }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const pinItems = usePinItems(take);
   const deletion = useDeleteTake();
-  const closeDialog = () => setIsConfirming(false);
 
   return (
     <>
@@ -46,9 +45,8 @@ export default function OwnTakeMenu({ take }) {
         title="Delete your take?"
         message="Its votes go with it. This can’t be undone."
         confirmLabel="Delete take"
-        isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate(take.id, { onSettled: closeDialog })}
-        onClose={closeDialog}
+        onConfirm={() => deletion.mutate(take.id)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -26,9 +26,13 @@ export default function FilterButton({ title, icon, options, value, onChange }) 
         onPress={() => setIsOpen(true)}
         style={styles.button}
       />
-      <Dialog isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <Dialog
+        isVisible={isOpen}
+        title={title}
+        cancelVariant="text"
+        onClose={() => setIsOpen(false)}
+      >
         <RadioChips label={title} options={options} value={value} onChange={selectValue} />
-        <Button label="Cancel" variant="text" onPress={() => setIsOpen(false)} />
       </Dialog>
     </>
   );

@@ -17,13 +17,13 @@ function useCoupleQuery(name, sendRequest) {
 }
 
 // A link also changes the user's plan, and with it the feed's ads and the contacts.
-function useCoupleMutation(sendRequest) {
+function useCoupleMutation(sendRequest, { showsErrorInline = true } = {}) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
     onSuccess: () => queryClient.invalidateQueries(),
-    meta: { showsErrorInline: true },
+    meta: { showsErrorInline },
   });
 }
 
@@ -31,4 +31,4 @@ export const useCouple = () => useCoupleQuery('link', fetchCouple);
 export const useCoupleWatchlists = () => useCoupleQuery('watchlists', fetchCoupleWatchlists);
 export const useCreateLinkCode = () => useCoupleMutation(createLinkCode);
 export const useLinkPartner = () => useCoupleMutation(linkPartner);
-export const useUnlinkPartner = () => useCoupleMutation(unlinkPartner);
+export const useUnlinkPartner = () => useCoupleMutation(unlinkPartner, { showsErrorInline: false });
