@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { parseSignInCode } from '../codes.js';
 import { GENRES } from '../genres.js';
+import { cleanIdentifier } from '../text.js';
 import { photoUrlSchema } from './photos.js';
 
-export const SIGN_IN_CODE_LENGTH = 6;
 export const MIN_GENRES = 3;
 export const MAX_GENRES = 10;
 
@@ -12,15 +13,14 @@ const WRONG_HANDLE_MESSAGE = "That isn't your handle.";
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(cleanIdentifier)
   .toLowerCase()
   .max(254, { error: EMAIL_MESSAGE, abort: true })
   .pipe(z.email(EMAIL_MESSAGE));
 
 export const handleSchema = z
   .string('Choose a handle.')
-  .trim()
-  .overwrite((handle) => handle.replace(/^@/, ''))
+  .overwrite((handle) => cleanIdentifier(handle).replace(/^@/, ''))
   .min(3, 'A handle needs at least 3 characters.')
   .max(20, 'A handle can have at most 20 characters.')
   .regex(/^\w*$/, 'Use only letters, digits and underscores.');
@@ -29,10 +29,7 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 
 export const codeLoginSchema = z.object({
   email: emailSchema,
-  code: z
-    .string(CODE_MESSAGE)
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, CODE_MESSAGE),
+  code: z.string(CODE_MESSAGE).transform(parseSignInCode).pipe(z.string(CODE_MESSAGE)),
 });
 
 export const nonceRequestSchema = z.object({ provider: z.string() });

@@ -5,7 +5,7 @@ import { photoUrlSchema } from './photos.js';
 export const messageSchema = z
   .object({
     threadId: idSchema,
-    text: createTextSchema({ label: 'A message', max: 1000 }).nullish(),
+    text: createTextSchema({ label: 'A message', max: 1000, isMultiline: true }).nullish(),
     photoUrl: photoUrlSchema.nullish(),
     clientId: z.uuid().nullish(),
   })

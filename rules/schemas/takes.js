@@ -4,7 +4,12 @@ import { createTextSchema } from './common.js';
 
 export const takeSchema = z.object({
   verdict: z.enum(['love', 'hate'], 'Pick a side: love or hate.'),
-  text: createTextSchema({ label: 'Your take', min: MIN_TAKE_LENGTH, max: MAX_TAKE_LENGTH }),
+  text: createTextSchema({
+    label: 'Your take',
+    min: MIN_TAKE_LENGTH,
+    max: MAX_TAKE_LENGTH,
+    isMultiline: true,
+  }),
   spoiler: z.boolean().default(false),
 });
 

@@ -4,7 +4,9 @@ import { createTextSchema, filmIdSchema, idSchema, instantSchema } from './commo
 
 export const tribeSchema = z.object({
   name: createTextSchema({ label: 'The name', min: 3, max: 40 }),
-  description: createTextSchema({ label: 'The description', max: 300 }).default(''),
+  description: createTextSchema({ label: 'The description', max: 300, isMultiline: true }).default(
+    '',
+  ),
   visibility: z.enum(TRIBE_VISIBILITIES),
 });
 

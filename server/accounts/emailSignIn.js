@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH } from '../../rules/codes.js';
 import { AppError } from '../../rules/errors.js';
-import { SIGN_IN_CODE_LENGTH } from '../../rules/schemas/accounts.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../rules/time.js';
 import { runTransaction } from '../database/pool.js';
 import { createSharedRateLimit } from '../platform/rateLimits.js';
@@ -19,6 +19,8 @@ const CODE_REQUEST_LIMITS = [
   { name: 'sign-in-codes', limit: 5, windowMs: 10 * MINUTE_MS },
   { name: 'sign-in-codes-daily', limit: 30, windowMs: DAY_MS },
 ];
+const WRONG_CODE_MESSAGE = 'That code is wrong. Check the latest email.';
+const SPENT_CODE_MESSAGE = 'That code no longer works. Ask for a new one.';
 
 function generateCode() {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -64,12 +66,13 @@ export function createEmailSignIn({ db: pool, clock, mailer, logger }) {
     const now = clock.now();
     const attempt = { email, codeHash: hashCode(email, code), maxAttempts: MAX_CODE_ATTEMPTS, now };
     // A wrong code returns instead of throwing, so that its attempt is committed.
-    const login = await runTransaction(pool, async (db) => {
-      if (!(await attemptSignInCode(db, attempt))) return null;
+    const { login, errorMessage } = await runTransaction(pool, async (db) => {
+      const { isCorrect, canRetry } = await attemptSignInCode(db, attempt);
+      if (!isCorrect) return { errorMessage: canRetry ? WRONG_CODE_MESSAGE : SPENT_CODE_MESSAGE };
       await deleteSignInCode(db, email);
-      return completeSignIn(db, await upsertUserByEmail(db, email, now), now);
+      return { login: await completeSignIn(db, await upsertUserByEmail(db, email, now), now) };
     });
-    if (!login) throw new AppError('invalid_code', undefined, { field: 'code' });
+    if (!login) throw new AppError('invalid_code', errorMessage, { field: 'code' });
     return login;
   }
 

@@ -11,10 +11,10 @@ export async function attemptSignInCode(db, { email, codeHash, maxAttempts, now 
   const { rows } = await db.query(
     `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
      WHERE email = $1 AND attempt_count < $3 AND expires_at > $4
-     RETURNING code_hash = $2 AS "isCorrect"`,
+     RETURNING code_hash = $2 AS "isCorrect", attempt_count < $3 AS "canRetry"`,
     [email, codeHash, maxAttempts, now],
   );
-  return rows[0]?.isCorrect ?? false;
+  return rows[0] ?? { isCorrect: false, canRetry: false };
 }
 
 export async function deleteSignInCode(db, email) {

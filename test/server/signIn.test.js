@@ -6,6 +6,8 @@ import { createApiClient } from '../support/apiClient.js';
 import { signIn } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
+const SPENT_CODE = { code: 'invalid_code', message: /Ask for a new one/ };
+
 const server = await startTestServer();
 after(() => server.close());
 
@@ -51,7 +53,14 @@ describe('sign-in by email code', () => {
   it('refuses a code after 10 minutes', async () => {
     const code = await requestCode('late@example.com');
     server.clock.advance(10 * MINUTE_MS);
-    await assert.rejects(submitCode('late@example.com', code), { code: 'invalid_code' });
+    await assert.rejects(submitCode('late@example.com', code), SPENT_CODE);
+  });
+
+  it('does not tell the user to ask for a new code after one typo', async () => {
+    const code = await requestCode('typo@example.com');
+    await assert.rejects(submitCode('typo@example.com', getWrongCode(code)), {
+      message: 'That code is wrong. Check the latest email.',
+    });
   });
 
   it('refuses the right code after five wrong ones', async () => {
@@ -60,7 +69,7 @@ describe('sign-in by email code', () => {
     for (let attempt = 0; attempt < 5; attempt += 1) {
       await assert.rejects(submitCode(email, getWrongCode(code)), { code: 'invalid_code' });
     }
-    await assert.rejects(submitCode(email, code), { code: 'invalid_code' });
+    await assert.rejects(submitCode(email, code), SPENT_CODE);
   });
 
   it('refuses a sixth code for one address in 10 minutes', async () => {

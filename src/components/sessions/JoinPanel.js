@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { buildSessionShareMessage } from '../../../rules/codes.js';
 import { useServices } from '../../context/ServicesContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { palettes, radii, spacing } from '../../theme/tokens';
@@ -37,7 +38,7 @@ export default function JoinPanel({ session }) {
             icon={Share}
             variant="secondary"
             isSmall={isCompact}
-            onPress={() => shareText(`Help me pick a film on Thumbwar: ${link}`)}
+            onPress={() => shareText(buildSessionShareMessage(link))}
           />
         </View>
       </View>

@@ -2,6 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { countCharacters } from '../../../rules/schemas/common.js';
 import { MAX_TAKE_LENGTH } from '../../../rules/takes.js';
+import { cleanMultilineText } from '../../../rules/text.js';
 import Chip from '../ui/Chip';
 import FormField from '../ui/FormField';
 import InlineError from '../ui/InlineError';
@@ -19,7 +20,7 @@ const VERDICT_OPTIONS = [
 export default function TakeFields({ control }) {
   const verdict = useController({ control, name: 'verdict' });
   const spoiler = useController({ control, name: 'spoiler' });
-  const length = countCharacters(useWatch({ control, name: 'text' }).trim());
+  const length = countCharacters(cleanMultilineText(useWatch({ control, name: 'text' })));
 
   return (
     <>
