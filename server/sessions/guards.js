@@ -2,8 +2,8 @@ import { AppError } from '../../rules/errors.js';
 import { findParticipant, LOBBY_TIMEOUT_MS } from '../../rules/sessions.js';
 
 /** One error for unknown, expired and forbidden sessions, so that it reveals nothing. */
-export function createNotFoundError() {
-  return new AppError('not_found', 'Session not found', { field: 'code' });
+export function createNotFoundError(details) {
+  return new AppError('not_found', 'Session not found', { field: 'code', ...details });
 }
 
 /** True from the deadline on, also before the job has stored the state. */

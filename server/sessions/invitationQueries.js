@@ -2,8 +2,8 @@ import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
 import { buildBlockedInSessionSql } from './participantQueries.js';
 
 /**
- * Invites those of `inviteeIds` who could join and have no invitation waiting, and returns their
- * ids. It passes over the others silently, so that a block is not revealed.
+ * Invites those of `inviteeIds` who could join and have no pending or declined invitation, and
+ * returns their ids. It skips the others silently, so that a block is not revealed.
  */
 export async function insertInvitations(db, sessionId, inviterId, inviteeIds) {
   const { rows } = await db.query(
@@ -12,8 +12,7 @@ export async function insertInvitations(db, sessionId, inviterId, inviteeIds) {
      WHERE id = ANY($3) AND ${buildVisibleSql('users', '$2')}
        AND NOT ${buildBlockedInSessionSql('$1', 'users.id')}
        AND id NOT IN (SELECT user_id FROM session_participants WHERE session_id = $1)
-     ON CONFLICT (session_id, user_id) DO UPDATE SET is_declined = false, inviter_id = $2
-     WHERE session_invitations.is_declined
+     ON CONFLICT (session_id, user_id) DO NOTHING
      RETURNING user_id`,
     [sessionId, inviterId, inviteeIds],
   );
@@ -27,14 +26,14 @@ export async function deleteInvitation(db, sessionId, userId) {
   ]);
 }
 
-/** Returns false if no invitation was waiting. */
+/** Returns the inviter's id, or undefined if no invitation was pending. */
 export async function markInvitationDeclined(db, sessionId, userId) {
-  const { rowCount } = await db.query(
+  const { rows } = await db.query(
     `UPDATE session_invitations SET is_declined = true
-     WHERE session_id = $1 AND user_id = $2 AND NOT is_declined`,
+     WHERE session_id = $1 AND user_id = $2 AND NOT is_declined RETURNING inviter_id`,
     [sessionId, userId],
   );
-  return rowCount === 1;
+  return rows[0]?.inviter_id;
 }
 
 /** Returns the invitations that the user can still accept, the latest first. */

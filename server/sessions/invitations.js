@@ -1,5 +1,6 @@
 import { AppError } from '../../rules/errors.js';
 import { findParticipant, MAX_PARTICIPANTS } from '../../rules/sessions.js';
+import { consumeInvitationLimit, exhaustInvitationLimit } from '../people/invitationLimit.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { createNotFoundError, requireOpenSession, requireParticipant } from './guards.js';
@@ -8,8 +9,9 @@ import { touchSession } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
 /** Stores invitations from the participant `inviterId`, and tells the invitees at the commit. */
-export async function sendInvitations(db, session, inviterId, inviteeIds) {
-  const invitedIds = await insertInvitations(db, session.id, inviterId, inviteeIds);
+export async function sendInvitations(db, session, inviterId, inviteeIds, now) {
+  const allowedIds = await consumeInvitationLimit(db, inviterId, inviteeIds, now);
+  const invitedIds = await insertInvitations(db, session.id, inviterId, allowedIds);
   const { id, handle, photoUrl } = findParticipant(session, inviterId);
   const { id: sessionId, code, kind } = session;
   const invitation = { sessionId, code, kind, inviter: { id, handle, photoUrl } };
@@ -24,7 +26,7 @@ export function inviteToSession(context, sessionId, inviterId, inviteeIds) {
       throw new AppError('forbidden', 'A couple session is just for the two of you.');
     }
     if (session.participants.length >= MAX_PARTICIPANTS) throw new AppError('session_full');
-    await sendInvitations(db, session, inviterId, inviteeIds);
+    await sendInvitations(db, session, inviterId, inviteeIds, context.clock.now());
     await touchSession(db, sessionId, context.clock.now());
     return { events: [SESSION_CHANGED] };
   });
@@ -32,7 +34,9 @@ export function inviteToSession(context, sessionId, inviterId, inviteeIds) {
 
 export function declineInvitation(context, sessionId, userId) {
   return changeSession(context, sessionId, async (db) => {
-    if (!(await markInvitationDeclined(db, sessionId, userId))) throw createNotFoundError();
+    const inviterId = await markInvitationDeclined(db, sessionId, userId);
+    if (!inviterId) throw createNotFoundError();
+    await exhaustInvitationLimit(db, inviterId, userId, context.clock.now());
     await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
     return { events: [SESSION_CHANGED] };
   });

@@ -1,7 +1,7 @@
 import { parseCode } from '../../rules/codes.js';
 import { AppError } from '../../rules/errors.js';
 import { findParticipant, isSessionOpen, MAX_PARTICIPANTS } from '../../rules/sessions.js';
-import { findPartner } from '../couples/queries.js';
+import { findCodeOwnerId, findPartner } from '../couples/queries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
@@ -59,12 +59,19 @@ export function joinSession(context, sessionId, { userId, isConnected }) {
   });
 }
 
+/** Couple codes look like session codes, so the error names `code` as `coupleCode` if it is one. */
+async function createUnknownCodeError({ db, clock }, userId, code) {
+  const ownerId = await findCodeOwnerId(db, userId, code, clock.now());
+  return createNotFoundError(ownerId && { coupleCode: code });
+}
+
 export async function joinSessionByCode(context, codeText, joiner) {
-  const found = await findSessionByCode(context.db, joiner.userId, parseCode(codeText));
+  const code = parseCode(codeText);
+  const found = await findSessionByCode(context.db, joiner.userId, code);
   // A participant's reconnect is no guess, so wrong codes never lock anyone out of their own room.
   if (found?.isParticipant) return joinSession(context, found.id, joiner);
-  return context.limitGuesses(joiner.userId, () => {
-    if (!found) throw createNotFoundError();
+  return context.limitGuesses(joiner.userId, async () => {
+    if (!found) throw await createUnknownCodeError(context, joiner.userId, code);
     return joinSession(context, found.id, joiner);
   });
 }

@@ -30,7 +30,7 @@ async function openLobby(db, hostId, setup, now) {
     insertSession(db, { code, hostId, setup, now }),
   );
   await insertParticipant(db, id, hostId, { isConnected: false, now });
-  await sendInvitations(db, await findSession(db, id), hostId, inviteeIds);
+  await sendInvitations(db, await findSession(db, id), hostId, inviteeIds, now);
   await notifyUsers(db, [hostId], SESSION_LIST_CHANGED);
   return findSession(db, id);
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { buildCoupleShareMessage } from '../../rules/codes.js';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import { insertBlock } from '../../server/blocks/queries.js';
 import { unlinkCouple } from '../../server/couples/actions.js';
@@ -44,6 +45,18 @@ describe('a link code', () => {
     await enterCode(partner, ` ${code.toLowerCase()} `);
     assert.deepEqual(await getLinkState(partner), { partnerId: buyer.id, couplePass: true });
     assert.deepEqual(await getLinkState(buyer), { partnerId: partner.id, couplePass: true });
+  });
+
+  it('is accepted inside the message of "Share code"', async () => {
+    const couple = await enterCode(partner, buildCoupleShareMessage(code));
+    assert.equal(couple.partner.id, buyer.id);
+  });
+
+  it('is named as a couple code when it is entered as a session code', async () => {
+    await assert.rejects(partner.post('/sessions/join', { code }), {
+      code: 'not_found',
+      details: { field: 'code', coupleCode: code },
+    });
   });
 
   it("tells the buyer's devices when it is used", async () => {

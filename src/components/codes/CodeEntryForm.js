@@ -3,10 +3,10 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import SingleFieldForm from '../ui/SingleFieldForm';
 
 /** Takes a session or couple code. A rejection of `onSubmit(code)` shows under the field. */
-export default function CodeEntryForm({ onSubmit, ...props }) {
+export default function CodeEntryForm({ initialCode = '', onSubmit, ...props }) {
   const form = useSchemaForm({
     schema: codeEntrySchema,
-    defaultValues: { code: '' },
+    defaultValues: { code: initialCode },
     async onSubmit({ code }) {
       await onSubmit(code);
       form.reset();

@@ -1,4 +1,6 @@
+import { useRoute } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
+import { buildCoupleShareMessage } from '../../../rules/codes.js';
 import { useCreateLinkCode, useLinkPartner } from '../../hooks/couples/useCouple';
 import { PRODUCTS } from '../../theme/products';
 import { formatDate, formatTime } from '../../utils/format';
@@ -15,10 +17,7 @@ import PartnerAvatars from './PartnerAvatars';
 
 function OwnCode({ linkCode }) {
   const creation = useCreateLinkCode();
-  const shareCode = () =>
-    shareText(
-      `Link up with me on Thumbwar: open Sessions, tap "Enter partner code" and type ${linkCode.code}`,
-    );
+  const shareCode = () => shareText(buildCoupleShareMessage(linkCode.code));
 
   return (
     <Panel>
@@ -47,6 +46,7 @@ function OwnCode({ linkCode }) {
 
 /** The Couple screen of someone without a partner. */
 export default function PartnerLinking({ couple: { couplePass, linkCode } }) {
+  const route = useRoute();
   const linking = useLinkPartner();
   return (
     <>
@@ -57,6 +57,7 @@ export default function PartnerLinking({ couple: { couplePass, linkCode } }) {
       {couplePass && <OwnCode linkCode={linkCode} />}
       <Section title="Enter partner code">
         <CodeEntryForm
+          initialCode={route.params?.code}
           label="Partner code"
           placeholder="6 characters"
           submitLabel="Link"

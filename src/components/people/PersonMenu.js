@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
+import { useAccount } from '../../context/AccountContext';
 import { useBlockUser } from '../../hooks/matches/useBlocks';
 import { showToast } from '../../services/toasts';
 import { formatHandle } from '../../utils/format';
@@ -8,14 +9,18 @@ import ConfirmDialog from '../dialogs/ConfirmDialog';
 import MenuButton from '../dialogs/MenuButton';
 import ReportDialog from '../moderation/ReportDialog';
 
-/** The header menu of a screen about one person. `onBlocked` must leave that screen. */
+const BLOCK_EFFECT =
+  'You won’t see each other in matches, sessions, invitations, messages or takes.';
+
+/** Offers Report and Block. On a screen that is about `user`, `onBlocked` must leave it. */
 export default function PersonMenu({ user, onBlocked }) {
   const handle = formatHandle(user);
+  const isPartner = useAccount().user.partnerId === user.id;
   const [openDialog, setOpenDialog] = useState(null);
   const block = useBlockUser({
     onBlocked() {
       showToast(`${handle} is blocked`);
-      onBlocked();
+      onBlocked?.();
     },
   });
 
@@ -38,7 +43,11 @@ export default function PersonMenu({ user, onBlocked }) {
       <ConfirmDialog
         isVisible={openDialog === 'block'}
         title={`Block ${handle}?`}
-        message="You won’t see each other in matches, sessions, messages or takes. You can undo this in Settings."
+        message={
+          isPartner
+            ? `This ends your link as partners, and unblocking won’t bring it back. ${BLOCK_EFFECT}`
+            : `${BLOCK_EFFECT} You can undo this in Settings.`
+        }
         confirmLabel="Block"
         isLoading={block.isPending}
         onConfirm={() => block.mutate(user.id)}

@@ -4,6 +4,7 @@ import { useJoinSession } from '../../hooks/sessions/useSession';
 import { useDeclineInvitation } from '../../hooks/sessions/useSessionLists';
 import { spacing } from '../../theme/tokens';
 import { formatHandle } from '../../utils/format';
+import PersonMenu from '../people/PersonMenu';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import Panel from '../ui/Panel';
@@ -30,7 +31,10 @@ export default function InvitationCard({ invitation, action, style }) {
             {kind === 'couple' ? 'wants to pick tonight’s film' : 'invites you to pick a film'}
           </Text>
         </View>
-        {action}
+        <View style={styles.actions}>
+          <PersonMenu user={inviter} />
+          {action}
+        </View>
       </Row>
       <SessionError error={join.error} />
       <Row>
@@ -54,4 +58,8 @@ export default function InvitationCard({ invitation, action, style }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  fill: { flex: 1 },
+  actions: { flexDirection: 'row' },
+});

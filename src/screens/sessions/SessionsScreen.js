@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import CodeEntryForm from '../../components/codes/CodeEntryForm';
 import CoupleRow from '../../components/couples/CoupleRow';
 import Screen from '../../components/layout/Screen';
 import InvitationCard from '../../components/sessions/InvitationCard';
+import JoinByCode from '../../components/sessions/JoinByCode';
 import SessionRow from '../../components/sessions/SessionRow';
 import SessionStarter from '../../components/sessions/SessionStarter';
 import QueryList from '../../components/states/QueryList';
 import SocketBanner from '../../components/states/SocketBanner';
 import Section from '../../components/ui/Section';
 import Text from '../../components/ui/Text';
-import { useOpenSession } from '../../hooks/sessions/useOpenSession';
-import { useJoinSession } from '../../hooks/sessions/useSession';
 import { useInvitations, useSessionList } from '../../hooks/sessions/useSessionLists';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../theme/tokens';
@@ -36,21 +34,6 @@ function OpenSessions() {
       {query.data.items.map((summary) => (
         <SessionRow key={summary.id} summary={summary} />
       ))}
-    </Section>
-  );
-}
-
-function JoinByCode() {
-  const openSession = useOpenSession();
-  const join = useJoinSession((session) => openSession(session.id));
-  return (
-    <Section title="Join with a code">
-      <CodeEntryForm
-        label="Session code"
-        placeholder="Code or link"
-        submitLabel="Join"
-        onSubmit={join.mutateAsync}
-      />
     </Section>
   );
 }

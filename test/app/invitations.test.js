@@ -1,0 +1,49 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppError } from '../../rules/errors.js';
+import { pressButton } from './support/pressButton';
+import { renderApp } from './support/renderApp';
+import { buildList } from './support/samples';
+
+const NOOR = { id: '2', handle: 'noor' };
+const SESSION_INVITATION = { sessionId: '9', code: 'K7M4XQ', kind: 'friends', inviter: NOOR };
+const ROUTES = {
+  'GET /sessions': buildList([]),
+  'GET /couple': { partner: null, couplePass: false, linkCode: null },
+  'GET /session-invitations': buildList([SESSION_INVITATION]),
+  'PUT /blocks/2': null,
+  'POST /reports': null,
+};
+
+describe.each([['session', '/app/sessions']])('a %s invitation', (_kind, path) => {
+  it('lets the invitee block its sender', async () => {
+    const { rest } = await renderApp({ path, routes: ROUTES });
+    await pressButton('More about @noor');
+    await pressButton('Block');
+    await screen.findByText('Block @noor?');
+    await pressButton('Block');
+    await waitFor(() => expect(rest.listBodies('PUT /blocks/2')).toHaveLength(1));
+  });
+
+  it('lets the invitee report its sender', async () => {
+    const { rest } = await renderApp({ path, routes: ROUTES });
+    await pressButton('More about @noor');
+    await pressButton('Report');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Spam' }));
+    await pressButton('Send report');
+    const expected = [{ targetType: 'user', targetId: NOOR.id, reason: 'Spam' }];
+    await waitFor(() => expect(rest.listBodies('POST /reports')).toEqual(expected));
+  });
+});
+
+describe('a couple code in the session box', () => {
+  it('opens the Couple screen with the code filled in', async () => {
+    const error = new AppError('not_found', 'Session not found', { coupleCode: 'W9P3ZD' });
+    await renderApp({
+      path: '/app/sessions',
+      routes: { ...ROUTES, 'POST /sessions/join': () => Promise.reject(error) },
+    });
+    fireEvent.changeText(await screen.findByLabelText('Session code'), 'w9p3zd');
+    await pressButton('Join');
+    expect(await screen.findByLabelText('Partner code')).toHaveDisplayValue('W9P3ZD');
+  });
+});
