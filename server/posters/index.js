@@ -1,23 +1,27 @@
-import { OPENING_FILM_COUNT } from '../../rules/feed.js';
-import { HOUR_MS } from '../../rules/time.js';
 import { createPosterStore } from './posterStore.js';
-import { listUnrenderedPosterKeys } from './queries.js';
+import { createPrerenderJobs } from './prerenderJobs.js';
 import { createRenderWorker } from './renderWorker.js';
 import { createPosterRoutes } from './routes.js';
 
-export function createPostersFeature({ db }) {
+const BUSY_UTILIZATION = 0.25;
+
+/** Returns a function that tells whether the event loop has been busy since its previous call. */
+function createBusyCheck() {
+  let previousSample = performance.eventLoopUtilization();
+  return function isServerBusy() {
+    const { utilization } = performance.eventLoopUtilization(previousSample);
+    previousSample = performance.eventLoopUtilization();
+    return utilization > BUSY_UTILIZATION;
+  };
+}
+
+export function createPostersFeature({ db, settings }) {
   const worker = createRenderWorker();
   const store = createPosterStore(db, worker.renderPoster);
-
-  // Only the opening films need this: the app requests every later poster well before its card.
-  async function renderOpeningPosters() {
-    const keys = await listUnrenderedPosterKeys(db, OPENING_FILM_COUNT);
-    for (const key of keys) await store.getPoster(key);
-  }
-
+  const filmCount = settings.PRERENDERED_POSTERS;
   return {
     publicRoutes: createPosterRoutes(store),
-    jobs: [{ name: 'render opening posters', intervalMs: HOUR_MS, run: renderOpeningPosters }],
+    jobs: createPrerenderJobs({ db, store, filmCount, isServerBusy: createBusyCheck() }),
     stop: worker.close,
   };
 }

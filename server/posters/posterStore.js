@@ -3,6 +3,16 @@ import { findPosterImage, findPosterSource, insertPosterImage } from './queries.
 /** Keeps posters in PostgreSQL, and calls `renderPoster` for those that are not there yet. */
 export function createPosterStore(db, renderPoster) {
   const pendingLoads = new Map();
+  let activeRenderCount = 0;
+
+  async function renderImage(source) {
+    activeRenderCount += 1;
+    try {
+      return await renderPoster(source);
+    } finally {
+      activeRenderCount -= 1;
+    }
+  }
 
   async function loadPoster(key) {
     const storedImage = await findPosterImage(db, key);
@@ -10,7 +20,7 @@ export function createPosterStore(db, renderPoster) {
 
     const source = await findPosterSource(db, key);
     if (!source) return undefined;
-    const image = await renderPoster(source);
+    const image = await renderImage(source);
     await insertPosterImage(db, key, image);
     return image;
   }
@@ -24,5 +34,5 @@ export function createPosterStore(db, renderPoster) {
     return pendingLoads.get(key);
   }
 
-  return { getPoster };
+  return { getPoster, isRendering: () => activeRenderCount > 0 };
 }

@@ -1,3 +1,5 @@
+import { OPENING_FILM_COUNT } from '../../rules/feed.js';
+
 export async function findPosterImage(db, key) {
   const { rows } = await db.query('SELECT image FROM posters WHERE key = $1', [key]);
   return rows[0]?.image;
@@ -19,14 +21,20 @@ export async function insertPosterImage(db, key, image) {
   ]);
 }
 
-/** Returns the poster keys of the first `filmCount` films that have no stored image. */
+/** Returns the keys that lack an image, of `filmCount` films: the opening ones, then by fame. */
 export async function listUnrenderedPosterKeys(db, filmCount) {
   const { rows } = await db.query(
     `SELECT poster_key AS key
-     FROM (SELECT * FROM films ORDER BY ordinal LIMIT $1) first_films
-     WHERE poster_url IS NULL AND NOT EXISTS (SELECT FROM posters WHERE key = poster_key)
-     ORDER BY ordinal`,
-    [filmCount],
+     FROM (
+       SELECT poster_key, row_number() OVER (
+         ORDER BY ordinal IN (SELECT ordinal FROM films ORDER BY ordinal LIMIT $2) DESC,
+           fame DESC NULLS LAST, ordinal
+       ) AS rank
+       FROM films WHERE poster_url IS NULL
+     ) ranked_films
+     WHERE rank <= $1 AND NOT EXISTS (SELECT FROM posters WHERE key = poster_key)
+     ORDER BY rank`,
+    [filmCount, OPENING_FILM_COUNT],
   );
   return rows.map((row) => row.key);
 }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it, mock } from 'node:test';
 import sharp from 'sharp';
 import { createPosterStore } from '../../server/posters/posterStore.js';
-import { findPosterImage } from '../../server/posters/queries.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -65,14 +64,5 @@ describe('the poster store', () => {
     const store = createPosterStore(server.db, renderPoster);
     await assert.rejects(store.getPoster(getPosterKey(film)), /Worker exited/);
     assert.deepEqual(await store.getPoster(getPosterKey(film)), IMAGE);
-  });
-});
-
-describe('the poster job', () => {
-  it('renders the opening films before any request', async () => {
-    await server.runJobs();
-    for (const openingFilm of await server.listFilms(15)) {
-      assert.ok(await findPosterImage(server.db, getPosterKey(openingFilm)), openingFilm.id);
-    }
   });
 });

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { createApiClient } from './apiClient.js';
 import { signUp } from './signUp.js';
 import { startSmtpMailbox } from './smtpMailbox.js';
+import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../../server/main.js', import.meta.url));
 const ADMIN_PATH = fileURLToPath(new URL('../../server/admin.js', import.meta.url));
@@ -22,6 +23,7 @@ export async function startServerProcess({ databaseUrl, port = 0, environment = 
       MAIL_FROM: 'Thumbwar <hello@example.com>',
       PORT: String(port),
       LOG_LEVEL: 'info',
+      ...TEST_ENVIRONMENT,
       ...environment,
     },
   });

@@ -10,6 +10,7 @@ import { createApiClient } from './apiClient.js';
 import { signUp } from './signUp.js';
 import { createTestClock } from './testClock.js';
 import { createSeededDatabase } from './testDatabase.js';
+import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 /**
  * Starts the real server in this process, on a new database with the starter films. Its jobs run
@@ -24,7 +25,10 @@ export async function startTestServer({ databaseUrl, environment = {}, ...parts 
   const DATABASE_URL = databaseUrl ?? ownDatabase.url;
   const { clock = createTestClock(), mailer = createMailbox() } = parts;
   const server = await createServer({
-    settings: { ...optionalSettingsSchema.parse(environment), DATABASE_URL },
+    settings: {
+      ...optionalSettingsSchema.parse({ ...TEST_ENVIRONMENT, ...environment }),
+      DATABASE_URL,
+    },
     logger: createLogger('error'),
     receiptChecker: createInstantReceiptChecker(clock),
     ...parts,
