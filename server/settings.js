@@ -1,5 +1,6 @@
 import dotenv from 'dotenv';
 import { z } from 'zod';
+import { linkTemplatesSchema } from './films/filmLinks.js';
 
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z
@@ -35,6 +36,8 @@ export const optionalSettingsSchema = z.object({
     .optional(),
   TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  FILM_LINKS: z.string().transform(parseJson).pipe(linkTemplatesSchema).default([]),
+  PRERENDERED_POSTERS: z.coerce.number('must be a number of films').int().min(0).default(20_000),
   OIDC_PROVIDERS: z.string().transform(parseJson).pipe(z.array(providerSchema)).default([]),
 });
 

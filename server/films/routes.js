@@ -5,18 +5,19 @@ import { filmIdSchema } from '../../rules/schemas/common.js';
 import { normalizeTitle } from '../../rules/titles.js';
 import { buildSinglePage } from '../http/pagination.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
+import { buildFilmLinks } from './filmLinks.js';
 import { findFilmDetail, searchFilms } from './queries.js';
 
 const searchQuerySchema = z.object({ title: z.string().max(200) });
 
-export function createFilmRoutes({ db }) {
+export function createFilmRoutes({ db, settings }) {
   const router = Router();
 
   router.get('/films/:filmId', async (request, response) => {
     const filmId = parsePathParameter(filmIdSchema, request.params.filmId);
     const film = await findFilmDetail(db, request.user.id, filmId);
     if (!film) throw new AppError('not_found', "We couldn't find that film.");
-    response.json(film);
+    response.json({ ...film, links: buildFilmLinks(settings.FILM_LINKS, film) });
   });
 
   router.get('/search', async (request, response) => {
