@@ -109,6 +109,15 @@ describe('a chat', () => {
     expect(getInput()).toHaveProp('readOnly', true);
     expect(screen.getByRole('button', { name: 'Add a photo' })).toBeDisabled();
   });
+
+  it('disables only sending when the socket drops while the input has focus', async () => {
+    const { realtime } = await renderChat();
+    fireEvent(getInput(), 'focus');
+    await act(async () => realtime.setStatus('offline'));
+    fireEvent.changeText(getInput(), 'Still typing');
+    expect(getInput()).toHaveProp('readOnly', false);
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
 });
 
 describe('the list of conversations', () => {

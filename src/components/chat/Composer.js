@@ -1,6 +1,7 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useRealtimeStatus } from '../../context/RealtimeContext';
 import { useMessageDraft } from '../../hooks/chat/useMessageDraft';
@@ -22,6 +23,7 @@ const MAX_INPUT_HEIGHT = 120;
 export default function Composer({ threadId }) {
   const styles = useStyles();
   const isConnected = useRealtimeStatus() === 'open';
+  const [isFocused, setIsFocused] = useState(false);
   const { draft, hasContent, editDraft, sendDraft, isSending, error } = useMessageDraft(threadId);
   const upload = usePhotoUpload({ onUploaded: (photoUrl) => editDraft({ photoUrl }) });
 
@@ -58,7 +60,10 @@ export default function Composer({ threadId }) {
             isLabelHidden
             placeholder="Message"
             multiline
-            readOnly={!isConnected}
+            // A phone closes the keyboard when the focused input becomes read-only.
+            readOnly={!isConnected && !isFocused}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             value={draft.text}
             onChangeText={(text) => editDraft({ text })}
             style={styles.input}

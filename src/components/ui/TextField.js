@@ -1,13 +1,25 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useAppearance, useColors } from '../../context/AppearanceContext';
 import { createStyleHook } from '../../theme/createStyleHook';
-import { radii, sizes, spacing, typography } from '../../theme/tokens';
+import { applyOpacity, radii, sizes, spacing, typography } from '../../theme/tokens';
 import InlineError from './InlineError';
 import Text from './Text';
 
+// iOS makes the highlight behind selected text translucent itself. Android paints it as given.
+const SELECTION_OPACITY = Platform.select({ android: 0.35, default: 1 });
+
 /** A labelled input, with its `error` text or else its `hint` below. */
-export default function TextField({ label, isLabelHidden, hint, error, style, onBlur, ...props }) {
+export default function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const styles = useStyles();
   const colors = useColors();
   const { scheme } = useAppearance();
@@ -25,8 +37,13 @@ export default function TextField({ label, isLabelHidden, hint, error, style, on
         aria-invalid={Boolean(error)}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
-        selectionColor={colors.primary}
-        onFocus={() => setIsFocused(true)}
+        cursorColor={colors.primary}
+        selectionColor={applyOpacity(colors.primary, SELECTION_OPACITY)}
+        selectionHandleColor={colors.primary}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
