@@ -3,29 +3,15 @@ import AppFrame from './src/components/layout/AppFrame';
 import CrashBoundary from './src/components/layout/CrashBoundary';
 import { AccountProvider, useAccount } from './src/context/AccountContext';
 import { AppearanceProvider } from './src/context/AppearanceContext';
-import { RealtimeProvider } from './src/context/RealtimeContext';
 import { ServicesProvider } from './src/context/ServicesContext';
-import { SwipeQueueProvider } from './src/context/SwipeQueueContext';
-import AppNavigator from './src/navigation/AppNavigator';
 import { usePendingLink } from './src/navigation/pendingLink';
-import { getScreen } from './src/navigation/screenLoader';
-
-const WelcomeScreen = getScreen('Welcome');
-const ProfileSetupScreen = getScreen('ProfileSetup');
+import SignedInApp from './src/navigation/SignedInApp';
+import WelcomeScreen from './src/screens/account/WelcomeScreen';
 
 function AccountGate() {
   const { user } = useAccount();
   usePendingLink({ isBlocked: !user?.handle });
-
-  if (!user) return <WelcomeScreen />;
-  if (!user.handle) return <ProfileSetupScreen />;
-  return (
-    <RealtimeProvider>
-      <SwipeQueueProvider>
-        <AppNavigator />
-      </SwipeQueueProvider>
-    </RealtimeProvider>
-  );
+  return user ? <SignedInApp /> : <WelcomeScreen />;
 }
 
 /** @param {{ services: import('./src/services/createServices').Services }} props */

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Badge from '../components/ui/Badge';
 import Icon from '../components/ui/Icon';
 import Text from '../components/ui/Text';
@@ -6,6 +6,9 @@ import Touchable from '../components/ui/Touchable';
 import { createStyleHook } from '../theme/createStyleHook';
 import { spacing } from '../theme/tokens';
 import { TABS } from './routes';
+
+// React Native maps 'tab' to no iOS trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const useNoBadge = () => 0;
 
@@ -17,7 +20,7 @@ function TabButton({ tab, isSelected, onPress }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? `${name}, ${badgeCount} new` : name}
       onPress={onPress}

@@ -7,55 +7,98 @@ import Users from 'lucide-react-native/icons/users';
 import { useUnseenMatchCount } from '../hooks/matches/useMatches';
 import { useInvitationCount } from '../hooks/sessions/useSessionLists';
 import { useTribeInvitationCount } from '../hooks/tribes/useTribes';
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import EditProfileScreen from '../screens/account/EditProfileScreen';
+import ConversationsScreen from '../screens/chat/ConversationsScreen';
+import DirectChatScreen from '../screens/chat/DirectChatScreen';
+import TribeChatScreen from '../screens/chat/TribeChatScreen';
+import CoupleScreen from '../screens/couples/CoupleScreen';
 import FeedScreen from '../screens/films/FeedScreen';
-import { getScreen } from './screenLoader';
-
-/** `name` is also the screen's export from src/screens/index.js. */
-function defineRoute(name, path, details) {
-  return { name, path, component: getScreen(name), ...details };
-}
+import FilmScreen from '../screens/films/FilmScreen';
+import SearchScreen from '../screens/films/SearchScreen';
+import MatchesScreen from '../screens/matches/MatchesScreen';
+import MatchScreen from '../screens/matches/MatchScreen';
+import BlockListScreen from '../screens/profile/BlockListScreen';
+import CreditsScreen from '../screens/profile/CreditsScreen';
+import MyProfileScreen from '../screens/profile/MyProfileScreen';
+import PreferencesScreen from '../screens/profile/PreferencesScreen';
+import SubscriptionScreen from '../screens/profile/SubscriptionScreen';
+import JoinLinkScreen from '../screens/sessions/JoinLinkScreen';
+import NewSessionScreen from '../screens/sessions/NewSessionScreen';
+import SessionInviteScreen from '../screens/sessions/SessionInviteScreen';
+import SessionScreen from '../screens/sessions/SessionScreen';
+import SessionsScreen from '../screens/sessions/SessionsScreen';
+import ModerationScreen from '../screens/takes/ModerationScreen';
+import VaultScreen from '../screens/takes/VaultScreen';
+import WriteTakeScreen from '../screens/takes/WriteTakeScreen';
+import FindTribesScreen from '../screens/tribes/FindTribesScreen';
+import NewPartyScreen from '../screens/tribes/NewPartyScreen';
+import NewTribeScreen from '../screens/tribes/NewTribeScreen';
+import TribeInviteScreen from '../screens/tribes/TribeInviteScreen';
+import TribeScreen from '../screens/tribes/TribeScreen';
+import TribesScreen from '../screens/tribes/TribesScreen';
 
 export const TABS = [
   { name: 'Feed', path: '', component: FeedScreen, icon: GalleryHorizontalEnd },
-  defineRoute('Matches', 'app/matches', {
+  {
+    name: 'Matches',
+    path: 'app/matches',
+    component: MatchesScreen,
     icon: HeartHandshake,
     useBadgeCount: useUnseenMatchCount,
-  }),
-  defineRoute('Sessions', 'app/sessions', { icon: Swords, useBadgeCount: useInvitationCount }),
-  defineRoute('Tribes', 'app/tribes', { icon: Users, useBadgeCount: useTribeInvitationCount }),
-  defineRoute('Profile', 'app/profile', { icon: CircleUser }),
+  },
+  {
+    name: 'Sessions',
+    path: 'app/sessions',
+    component: SessionsScreen,
+    icon: Swords,
+    useBadgeCount: useInvitationCount,
+  },
+  {
+    name: 'Tribes',
+    path: 'app/tribes',
+    component: TribesScreen,
+    icon: Users,
+    useBadgeCount: useTribeInvitationCount,
+  },
+  { name: 'Profile', path: 'app/profile', component: MyProfileScreen, icon: CircleUser },
 ];
 
 /** The screens that stack above the tabs. */
 export const SCREENS = [
-  defineRoute('Film', 'app/film/:filmId'),
-  defineRoute('WriteTake', 'app/film/:filmId/take'),
-  defineRoute('Search', 'app/search'),
-  defineRoute('Vault', 'app/vault'),
+  { name: 'Film', path: 'app/film/:filmId', component: FilmScreen },
+  { name: 'WriteTake', path: 'app/film/:filmId/take', component: WriteTakeScreen },
+  { name: 'Search', path: 'app/search', component: SearchScreen },
+  { name: 'Vault', path: 'app/vault', component: VaultScreen },
 
-  defineRoute('Match', 'app/matches/:userId'),
-  defineRoute('Conversations', 'app/messages'),
-  defineRoute('DirectChat', 'app/messages/:userId'),
+  { name: 'Match', path: 'app/matches/:userId', component: MatchScreen },
+  { name: 'Conversations', path: 'app/messages', component: ConversationsScreen },
+  { name: 'DirectChat', path: 'app/messages/:userId', component: DirectChatScreen },
 
-  defineRoute('NewSession', 'app/new-session'),
-  defineRoute('JoinLink', 'join/:code'),
+  { name: 'NewSession', path: 'app/new-session', component: NewSessionScreen },
+  { name: 'JoinLink', path: 'join/:code', component: JoinLinkScreen },
   // The back gesture of iOS would take over a swipe to the right.
-  defineRoute('Session', 'app/session/:sessionId', { options: { gestureEnabled: false } }),
-  defineRoute('SessionInvite', 'app/session/:sessionId/invite'),
-  defineRoute('Couple', 'app/couple'),
+  {
+    name: 'Session',
+    path: 'app/session/:sessionId',
+    component: SessionScreen,
+    options: { gestureEnabled: false },
+  },
+  { name: 'SessionInvite', path: 'app/session/:sessionId/invite', component: SessionInviteScreen },
+  { name: 'Couple', path: 'app/couple', component: CoupleScreen },
 
-  defineRoute('FindTribes', 'app/tribes/find'),
-  defineRoute('NewTribe', 'app/tribes/new'),
-  defineRoute('Tribe', 'app/tribes/:tribeId'),
-  defineRoute('TribeInvite', 'app/tribes/:tribeId/invite'),
-  defineRoute('TribeChat', 'app/tribes/:tribeId/chat'),
-  defineRoute('NewParty', 'app/tribes/:tribeId/parties/new'),
+  { name: 'FindTribes', path: 'app/tribes/find', component: FindTribesScreen },
+  { name: 'NewTribe', path: 'app/tribes/new', component: NewTribeScreen },
+  { name: 'Tribe', path: 'app/tribes/:tribeId', component: TribeScreen },
+  { name: 'TribeInvite', path: 'app/tribes/:tribeId/invite', component: TribeInviteScreen },
+  { name: 'TribeChat', path: 'app/tribes/:tribeId/chat', component: TribeChatScreen },
+  { name: 'NewParty', path: 'app/tribes/:tribeId/parties/new', component: NewPartyScreen },
 
-  defineRoute('EditProfile', 'app/edit-profile'),
-  defineRoute('Settings', 'app/settings'),
-  defineRoute('Subscription', 'app/subscription'),
-  defineRoute('BlockList', 'app/blocked'),
-  defineRoute('Moderation', 'app/moderation'),
-  defineRoute('Credits', 'app/credits'),
-  defineRoute('DeleteAccount', 'app/delete-account'),
+  { name: 'EditProfile', path: 'app/edit-profile', component: EditProfileScreen },
+  { name: 'Settings', path: 'app/settings', component: PreferencesScreen },
+  { name: 'Subscription', path: 'app/subscription', component: SubscriptionScreen },
+  { name: 'BlockList', path: 'app/blocked', component: BlockListScreen },
+  { name: 'Moderation', path: 'app/moderation', component: ModerationScreen },
+  { name: 'Credits', path: 'app/credits', component: CreditsScreen },
+  { name: 'DeleteAccount', path: 'app/delete-account', component: DeleteAccountScreen },
 ];

@@ -84,7 +84,7 @@ describe('the Welcome screen', () => {
     );
     await fireEventAsync.press(await screen.findByRole('button', { name: 'Sign out' }));
     await enterCode('123456');
-    expect(await screen.findByRole('tab', { name: 'Feed', selected: true })).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Feed')).toBeSelected();
     expect(screen.queryByText('Sign out')).not.toBeOnTheScreen();
   });
 });

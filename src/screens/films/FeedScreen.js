@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FeedStack from '../../components/feed/FeedStack';
 import LastSwipeChip from '../../components/feed/LastSwipeChip';
@@ -13,7 +13,6 @@ import IconButton from '../../components/ui/IconButton';
 import VaultButton from '../../components/vault/VaultButton';
 import { useWaitingSwipeCount } from '../../context/SwipeQueueContext';
 import { useFeed } from '../../hooks/feed/useFeed';
-import { preloadScreens } from '../../navigation/screenLoader';
 import { sizes, spacing } from '../../theme/tokens';
 import { FILM_LABELS } from '../../utils/feedCards';
 import { formatCount } from '../../utils/format';
@@ -47,11 +46,6 @@ export default function FeedScreen() {
   const stackRef = useRef(null);
   const topCard = feed.cards[feed.topIndex];
   const swipeTopCard = (action) => stackRef.current?.swipe(action);
-
-  const hasLoaded = Boolean(topCard ?? feed.error);
-  useEffect(() => {
-    if (hasLoaded) preloadScreens();
-  }, [hasLoaded]);
 
   return (
     <Screen

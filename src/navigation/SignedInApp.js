@@ -1,0 +1,17 @@
+import { useAccount } from '../context/AccountContext';
+import { RealtimeProvider } from '../context/RealtimeContext';
+import { SwipeQueueProvider } from '../context/SwipeQueueContext';
+import ProfileSetupScreen from '../screens/account/ProfileSetupScreen';
+import AppNavigator from './AppNavigator';
+
+export default function SignedInApp() {
+  const { user } = useAccount();
+  if (!user.handle) return <ProfileSetupScreen />;
+  return (
+    <RealtimeProvider>
+      <SwipeQueueProvider>
+        <AppNavigator />
+      </SwipeQueueProvider>
+    </RealtimeProvider>
+  );
+}
