@@ -18,6 +18,10 @@ const ERRORS = {
   session_finished: { status: 409, message: 'That session has already finished.' },
   too_large: { status: 413, message: "That's too large to send." },
   unsupported_media: { status: 415, message: "That file isn't a picture we can read." },
+  idempotency_key_reused: {
+    status: 422,
+    message: 'Your first try went through, without these changes. Go back to see it.',
+  },
   rate_limited: { status: 429, message: 'Too many tries. Wait a moment and try again.' },
   internal: { status: 500, message: 'Something went wrong on our side. Try again.' },
   mail_failed: { status: 502, message: "We couldn't send the email. Try again in a moment." },

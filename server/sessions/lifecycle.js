@@ -3,6 +3,7 @@ import { findParticipant, isSessionOpen, MIN_PARTICIPANTS } from '../../rules/se
 import { requirePartnerId } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
 import { dealDeck } from '../decks/dealDeck.js';
+import { runIdempotentTransaction } from '../idempotency/actions.js';
 import { insertWithUniqueCode } from '../platform/codes.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, finishSession, SESSION_LIST_CHANGED } from './changeSession.js';
@@ -21,6 +22,7 @@ import {
 } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
+/** Returns the new session's id. */
 async function openLobby(db, hostId, setup, now) {
   const inviteeIds =
     setup.kind === 'couple' ? [await requirePartnerId(db, hostId, now)] : setup.inviteeIds;
@@ -32,11 +34,14 @@ async function openLobby(db, hostId, setup, now) {
   await insertParticipant(db, id, hostId, { isConnected: false, now });
   await sendInvitations(db, await findSession(db, id), hostId, inviteeIds, now);
   await notifyUsers(db, [hostId], SESSION_LIST_CHANGED);
-  return findSession(db, id);
+  return id;
 }
 
-export function createSession({ db: pool, clock }, hostId, setup) {
-  return runTransaction(pool, (db) => openLobby(db, hostId, setup, clock.now()));
+export async function createSession(context, hostId, setup, idempotencyKey) {
+  const sessionId = await runIdempotentTransaction(context, idempotencyKey, (db) =>
+    openLobby(db, hostId, setup, context.clock.now()),
+  );
+  return findSession(context.db, sessionId);
 }
 
 /** "20 more": the first participant to ask opens the next lobby, and the others join it. */
@@ -50,8 +55,7 @@ export async function continueSession(context, sessionId, userId) {
 
     const inviteeIds = previous.participants.map((participant) => participant.id);
     const setup = { ...previous, previousSessionId: sessionId, inviteeIds };
-    const lobby = await openLobby(db, userId, setup, context.clock.now());
-    return lobby.id;
+    return openLobby(db, userId, setup, context.clock.now());
   });
   return joinSession(context, nextSessionId, { userId, isConnected: false });
 }

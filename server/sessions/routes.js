@@ -10,6 +10,7 @@ import {
 import { MINUTE_MS } from '../../rules/time.js';
 import { listFilmsByIds } from '../films/queries.js';
 import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
+import { readIdempotencyKey } from '../idempotency/actions.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { requireParticipant } from './guards.js';
@@ -60,7 +61,7 @@ export function createSessionRoutes(context) {
     respondWithSession(async (request, userId) => {
       const setup = parseInput(sessionSetupSchema, request.body);
       if (setup.inviteeIds.length > 0) await invitationLimit.consume(userId);
-      return createSession(context, userId, setup);
+      return createSession(context, userId, setup, readIdempotencyKey(request));
     }),
   );
 

@@ -3,6 +3,7 @@ import { TOP_TAKE_COUNT } from '../../rules/takes.js';
 import { runTransaction } from '../database/pool.js';
 import { listFilmsByIds } from '../films/queries.js';
 import { buildSinglePage } from '../http/pagination.js';
+import { runIdempotentTransaction } from '../idempotency/actions.js';
 import { getPlanLimits, requirePremium } from '../people/plans.js';
 import { lockUser } from '../people/queries.js';
 import {
@@ -50,9 +51,9 @@ export async function getFilmTakes({ db, clock }, viewerId, filmId) {
   };
 }
 
-export function postTake(context, userId, filmId, fields) {
+export function postTake(context, userId, { filmId, ...fields }, idempotencyKey) {
   const now = context.clock.now();
-  return runTransaction(context.db, async (db) => {
+  return runIdempotentTransaction(context, idempotencyKey, async (db) => {
     await requireFilm(db, filmId);
     await lockUser(db, userId);
     const { takesPerFilm } = await getPlanLimits(db, userId, now);

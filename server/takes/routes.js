@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { filmIdSchema, idSchema } from '../../rules/schemas/common.js';
 import { takeSchema, takeVoteSchema } from '../../rules/schemas/takes.js';
 import { MINUTE_MS } from '../../rules/time.js';
+import { readIdempotencyKey } from '../idempotency/actions.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { deleteOwnTake, getFilmTakes, getTake, pinTake, postTake, unpinTake } from './actions.js';
@@ -24,7 +25,9 @@ export function createTakeRoutes(context) {
     const filmId = parseFilmId(request);
     const fields = parseInput(takeSchema, request.body);
     await postingLimit.consume(request.user.id);
-    response.status(201).json(await postTake(context, request.user.id, filmId, fields));
+    const draft = { ...fields, filmId };
+    const take = await postTake(context, request.user.id, draft, readIdempotencyKey(request));
+    response.status(201).json(take);
   });
 
   router.get('/takes/:takeId', async (request, response) => {

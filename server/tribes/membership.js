@@ -7,7 +7,7 @@ import {
   insertGroupThread,
   insertThreadMember,
 } from '../chat/threadQueries.js';
-import { runTransaction } from '../database/pool.js';
+import { runIdempotentTransaction } from '../idempotency/actions.js';
 import { getProfile } from '../people/actions.js';
 import { lockUser } from '../people/queries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
@@ -61,12 +61,13 @@ async function endMembership(db, tribe, userId) {
   }
 }
 
-export function createTribe({ db: pool, clock }, ownerId, details) {
-  return runTransaction(pool, async (db) => {
+export function createTribe(context, ownerId, details, idempotencyKey) {
+  const now = context.clock.now();
+  return runIdempotentTransaction(context, idempotencyKey, async (db) => {
     await lockUser(db, ownerId);
-    await requireBelowTribeLimit(db, ownerId, clock.now());
+    await requireBelowTribeLimit(db, ownerId, now);
     const threadId = await insertGroupThread(db);
-    const tribe = await insertTribe(db, { ...details, ownerId, threadId }, clock.now());
+    const tribe = await insertTribe(db, { ...details, ownerId, threadId }, now);
     await startMembership(db, tribe, ownerId);
     await notifyUsers(db, [ownerId], { type: 'tribeChanged', tribeId: tribe.id });
     return getTribe(db, ownerId, tribe.id);

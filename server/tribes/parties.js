@@ -1,7 +1,8 @@
 import { AppError } from '../../rules/errors.js';
 import { addMilliseconds } from '../../rules/time.js';
 import { findPartyTimeError, MAX_UPCOMING_PARTIES, PARTY_DURATION_MS } from '../../rules/tribes.js';
-import { changeTribe } from './changeTribe.js';
+import { runIdempotentTransaction } from '../idempotency/actions.js';
+import { changeTribe, changeTribeInTransaction } from './changeTribe.js';
 import { requireMember, requireOwner, requireVisibleTribe } from './guards.js';
 import { deleteParty, insertParty, listParties, upsertRsvp } from './partyQueries.js';
 
@@ -21,22 +22,27 @@ export async function getParties({ db, clock }, viewerId, tribeId) {
   return listUpcomingParties(db, viewerId, tribeId, clock.now());
 }
 
-export function scheduleParty(context, ownerId, tribeId, details) {
-  const now = context.clock.now();
-  return changeTribe(context, ownerId, tribeId, async (db, tribe) => {
-    requireOwner(tribe, ownerId);
-    const timeError = findPartyTimeError(details.startsAt, now);
-    if (timeError) throw new AppError('invalid_input', timeError, { field: 'startsAt' });
-    const parties = await listUpcomingParties(db, ownerId, tribeId, now);
-    if (parties.length >= MAX_UPCOMING_PARTIES) {
-      const message = `A Tribe can plan ${MAX_UPCOMING_PARTIES} watch parties at a time.`;
-      throw new AppError('conflict', message);
-    }
+async function addParty(db, ownerId, tribe, details, now) {
+  requireOwner(tribe, ownerId);
+  const timeError = findPartyTimeError(details.startsAt, now);
+  if (timeError) throw new AppError('invalid_input', timeError, { field: 'startsAt' });
+  const parties = await listUpcomingParties(db, ownerId, tribe.id, now);
+  if (parties.length >= MAX_UPCOMING_PARTIES) {
+    const message = `A Tribe can plan ${MAX_UPCOMING_PARTIES} watch parties at a time.`;
+    throw new AppError('conflict', message);
+  }
 
-    const partyId = await insertParty(db, tribeId, details);
-    if (!partyId) throw new AppError('not_found', "We couldn't find that film.");
-    return requireUpcomingParty(db, ownerId, { tribeId, partyId }, now);
-  });
+  const partyId = await insertParty(db, tribe.id, details);
+  if (!partyId) throw new AppError('not_found', "We couldn't find that film.");
+  return requireUpcomingParty(db, ownerId, { tribeId: tribe.id, partyId }, now);
+}
+
+export function scheduleParty(context, ownerId, { tribeId, ...details }, idempotencyKey) {
+  return runIdempotentTransaction(context, idempotencyKey, (db) =>
+    changeTribeInTransaction(db, ownerId, tribeId, (_db, tribe) =>
+      addParty(db, ownerId, tribe, details, context.clock.now()),
+    ),
+  );
 }
 
 /** `partyKey` is `{ tribeId, partyId }`. */

@@ -8,6 +8,7 @@ import {
   tribeSearchSchema,
 } from '../../rules/schemas/tribes.js';
 import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
+import { readIdempotencyKey } from '../idempotency/actions.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { declineTribeInvitation, inviteToTribe } from './invitations.js';
 import { createTribe, joinTribe, leaveTribe, removeMember } from './membership.js';
@@ -34,7 +35,8 @@ export function createTribeRoutes(context) {
 
   router.post('/tribes', async (request, response) => {
     const details = parseInput(tribeSchema, request.body);
-    response.status(201).json(await createTribe(context, request.user.id, details));
+    const tribe = await createTribe(context, request.user.id, details, readIdempotencyKey(request));
+    response.status(201).json(tribe);
   });
 
   router.get('/tribes/public', async (request, response) => {
@@ -84,8 +86,13 @@ export function createTribeRoutes(context) {
   });
 
   router.post('/tribes/:tribeId/parties', async (request, response) => {
-    const details = parseInput(partySchema, request.body);
-    const party = await scheduleParty(context, request.user.id, parseTribeId(request), details);
+    const details = { ...parseInput(partySchema, request.body), tribeId: parseTribeId(request) };
+    const party = await scheduleParty(
+      context,
+      request.user.id,
+      details,
+      readIdempotencyKey(request),
+    );
     response.status(201).json(party);
   });
 

@@ -3,7 +3,7 @@ const getSessionPath = (sessionId) => `/sessions/${encodeURIComponent(sessionId)
 export const fetchSession = (api, sessionId) => api.get(getSessionPath(sessionId));
 export const fetchSessions = (api, state, cursor) =>
   api.get('/sessions', { params: { state, cursor } });
-export const createSession = (api, setup) => api.post('/sessions', setup);
+export const createSession = (api, setup, config) => api.post('/sessions', setup, config);
 export const joinSession = (api, code) => api.post('/sessions/join', { code });
 export const startSession = (api, sessionId) => api.post(`${getSessionPath(sessionId)}/start`);
 export const continueSession = (api, sessionId) => api.post(`${getSessionPath(sessionId)}/next`);

@@ -2,7 +2,8 @@ const buildFilmTakesPath = (filmId) => `/films/${encodeURIComponent(filmId)}/tak
 
 export const fetchFilmTakes = (api, filmId) => api.get(buildFilmTakesPath(filmId));
 
-export const postTake = (api, filmId, fields) => api.post(buildFilmTakesPath(filmId), fields);
+export const postTake = (api, { filmId, ...fields }, config) =>
+  api.post(buildFilmTakesPath(filmId), fields, config);
 
 export const fetchTake = (api, takeId) => api.get(`/takes/${takeId}`);
 

@@ -9,7 +9,7 @@ export const searchTribes = (api, search, cursor) =>
 
 export const fetchTribe = (api, tribeId) => api.get(buildTribePath(tribeId));
 
-export const createTribe = (api, details) => api.post('/tribes', details);
+export const createTribe = (api, details, config) => api.post('/tribes', details, config);
 
 export const joinTribe = (api, tribeId) => api.post(`${buildTribePath(tribeId)}/join`);
 
@@ -26,8 +26,8 @@ export const removeMember = (api, { tribeId, userId }) =>
 
 export const fetchParties = (api, tribeId) => api.get(`${buildTribePath(tribeId)}/parties`);
 
-export const scheduleParty = (api, { tribeId, filmId, startsAt }) =>
-  api.post(`${buildTribePath(tribeId)}/parties`, { filmId, startsAt });
+export const scheduleParty = (api, { tribeId, filmId, startsAt }, config) =>
+  api.post(`${buildTribePath(tribeId)}/parties`, { filmId, startsAt }, config);
 
 export const cancelParty = (api, party) =>
   api.delete(`${buildTribePath(party.tribeId)}/parties/${party.id}`);

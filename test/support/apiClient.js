@@ -16,7 +16,7 @@ export function buildUndo(swipe) {
  * that has the response's `status`: `assert.rejects(client.get('/me'), { status: 401 })`.
  */
 export function createApiClient(serverUrl, token) {
-  async function request(method, path, body) {
+  async function request(method, path, body, headers) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(`${serverUrl}${path}`, {
       method,
@@ -24,6 +24,7 @@ export function createApiClient(serverUrl, token) {
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
+        ...headers,
       },
       body: isJson ? JSON.stringify(body) : body,
     });
@@ -37,7 +38,7 @@ export function createApiClient(serverUrl, token) {
     token,
     request,
     get: (path) => request('GET', path),
-    post: (path, body) => request('POST', path, body),
+    post: (path, body, headers) => request('POST', path, body, headers),
     put: (path, body) => request('PUT', path, body),
     patch: (path, body) => request('PATCH', path, body),
     delete: (path) => request('DELETE', path),

@@ -11,6 +11,7 @@ import {
 import { useApi } from '../../context/AccountContext';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
 import { mergeSessions } from '../../utils/sessionState';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 
 const getSessionKey = (sessionId) => ['session', sessionId];
 
@@ -53,7 +54,8 @@ function useSessionMutation(sendRequest, { onSuccess, showsErrorInline = true } 
   });
 }
 
-export const useCreateSession = (onSuccess) => useSessionMutation(createSession, { onSuccess });
+export const useCreateSession = (onSuccess) =>
+  useSessionMutation(useIdempotentRequest(createSession), { onSuccess });
 export const useJoinSession = (onSuccess) => useSessionMutation(joinSession, { onSuccess });
 export const useContinueSession = (onSuccess) => useSessionMutation(continueSession, { onSuccess });
 export const useInviteToSession = (onSuccess) => useSessionMutation(inviteToSession, { onSuccess });

@@ -9,6 +9,7 @@ import {
 } from '../../api/takes';
 import { useApi } from '../../context/AccountContext';
 import { showToast } from '../../services/toasts';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 
 export function useFilmTakes(filmId) {
   const api = useApi();
@@ -30,8 +31,9 @@ export function useTake(takeId) {
 export function usePostTake(filmId) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const sendTake = useIdempotentRequest(postTake);
   return useMutation({
-    mutationFn: (fields) => postTake(api, filmId, fields),
+    mutationFn: (fields) => sendTake(api, { filmId, ...fields }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['takes'] }),
     meta: { showsErrorInline: true },
   });
