@@ -58,3 +58,9 @@ export function applySwipe(state, { action, source = 'feed', at }) {
 export function resolveFilmState(swipes) {
   return [...swipes].sort((a, b) => a.at - b.at).reduce(applySwipe, EMPTY_FILM_STATE);
 }
+
+/** Returns how a film's `{ loves, hates }` change when one user's verdict does. */
+export function getCountChanges(previousVerdict, verdict) {
+  const getChange = (counted) => Number(verdict === counted) - Number(previousVerdict === counted);
+  return { loves: getChange('love'), hates: getChange('hate') };
+}

@@ -2,7 +2,11 @@ import { buildFilmSql, FILM_STATE_SQL } from '../films/queries.js';
 
 // The lists of FILM_LIST_FILTERS, each with the time at which a film joined it.
 const LISTS = {
-  watchlist: { filterSql: 'saved_at IS NOT NULL', timeSql: 'saved_at', sequenceSql: 'save_sequence' },
+  watchlist: {
+    filterSql: 'saved_at IS NOT NULL',
+    timeSql: 'saved_at',
+    sequenceSql: 'save_sequence',
+  },
   loved: { filterSql: `verdict = 'love'`, timeSql: 'judged_at' },
   hated: { filterSql: `verdict = 'hate'`, timeSql: 'judged_at' },
   seen: { filterSql: 'seen_at IS NOT NULL', timeSql: 'seen_at' },
@@ -11,7 +15,7 @@ const LISTS = {
 export async function listFilmStates(db, userId, filmIds) {
   const { rows } = await db.query(
     `SELECT film_id AS "filmId", verdict, coalesce(source, 'feed') AS source,
-       coalesce(judged_at, saved_at, seen_at) AS "createdAt", revision
+       coalesce(judged_at, saved_at, seen_at) AS "createdAt", revision, ${FILM_STATE_SQL}
      FROM user_films WHERE user_id = $1 AND film_id = ANY($2)`,
     [userId, filmIds],
   );

@@ -1,5 +1,5 @@
 // The only writers of swipe_events and of the rows that derive from it. `db` is in a transaction.
-import { isEmptyState, resolveFilmState } from '../../rules/filmState.js';
+import { getCountChanges, isEmptyState, resolveFilmState } from '../../rules/filmState.js';
 import { applyVerdictDeltas, replaceFilmStates } from './derivedQueries.js';
 import {
   deleteSourceEvents,
@@ -8,12 +8,6 @@ import {
   lockSwipeLog,
   undoSwipeEvents,
 } from './eventQueries.js';
-
-function buildVerdictDelta({ filmId, myVerdict }, previousVerdict) {
-  const getChange = (verdict) =>
-    Number(myVerdict === verdict) - Number(previousVerdict === verdict);
-  return { filmId, loves: getChange('love'), hates: getChange('hate') };
-}
 
 /** Brings user_films, the films' totals and the taste profile into line with the log. */
 async function deriveFilmStates(db, userId, changedFilmIds) {
@@ -32,9 +26,10 @@ async function deriveFilmStates(db, userId, changedFilmIds) {
 
   const storedStates = states.filter((state) => !isEmptyState(state));
   const previousVerdicts = await replaceFilmStates(db, userId, filmIds, storedStates);
-  const deltas = states.map((state) =>
-    buildVerdictDelta(state, previousVerdicts.get(state.filmId)),
-  );
+  const deltas = states.map(({ filmId, myVerdict }) => ({
+    filmId,
+    ...getCountChanges(previousVerdicts.get(filmId), myVerdict),
+  }));
   await applyVerdictDeltas(db, userId, deltas);
 }
 

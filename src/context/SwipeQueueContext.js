@@ -1,33 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { cacheSentEntries } from '../services/filmCache';
 import { subscribeToResume } from '../services/queryClient';
+import { persistFilmLists } from '../services/storedFilmLists';
 import { createSwipeQueue } from '../services/swipeQueue';
+import { createSwipeRecorder } from '../services/swipeRecorder';
 import { useAccount } from './AccountContext';
 import { useRealtimeEvent } from './RealtimeContext';
 
 const SwipeQueueContext = createContext(null);
 
-export function SwipeQueueProvider({ children }) {
-  const { api, user } = useAccount();
-  const queryClient = useQueryClient();
+function createSwipeServices({ api, user }, queryClient) {
+  const queue = createSwipeQueue({
+    api,
+    storage: AsyncStorage,
+    userId: user.id,
+    onSent: (entries) => cacheSentEntries(queryClient, entries),
+  });
+  return { queue, recorder: createSwipeRecorder({ queue, queryClient }) };
+}
 
-  const [queue] = useState(() =>
-    createSwipeQueue({
-      api,
-      storage: AsyncStorage,
-      userId: user.id,
-      onSent(entries) {
-        for (const { filmId } of entries) {
-          queryClient.invalidateQueries({ queryKey: ['films', filmId] }, { cancelRefetch: false });
-        }
-        if (entries.some(({ action }) => action === 'save' || action === 'undo')) {
-          queryClient.invalidateQueries({ queryKey: ['watchlist'] });
-        }
-      },
-    }),
-  );
+export function SwipeQueueProvider({ children }) {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const [services] = useState(() => createSwipeServices(account, queryClient));
+  const { queue } = services;
 
   useEffect(() => {
     queue.start();
@@ -38,16 +36,18 @@ export function SwipeQueueProvider({ children }) {
     };
   }, [queue]);
 
+  const userId = account.user.id;
+  useEffect(() => persistFilmLists(queryClient, userId), [queryClient, userId]);
+
   useRealtimeEvent('statusChanged', (status) => status === 'open' && queue.flushInBackground());
 
-  return <SwipeQueueContext value={queue}>{children}</SwipeQueueContext>;
+  return <SwipeQueueContext value={services}>{children}</SwipeQueueContext>;
 }
 
 export function useSwipeQueue() {
-  return useContext(SwipeQueueContext);
+  return useContext(SwipeQueueContext).queue;
 }
 
-/** The number of swipes that are waiting because the last attempt to send them failed. */
-export function useWaitingSwipeCount() {
-  return useStore(useSwipeQueue().store, (state) => (state.error ? state.entries.length : 0));
+export function useSwipeRecorder() {
+  return useContext(SwipeQueueContext).recorder;
 }

@@ -4,13 +4,17 @@ function mergePages({ pages }) {
   return { ...pages[0], items: pages.flatMap((page) => page.items) };
 }
 
-/** Queries a `{ items, nextCursor }` list. `data` is its first page, with every loaded item. */
-export function usePagedQuery({ fetchPage, ...options }) {
-  return useInfiniteQuery({
+/** Returns the query options of a `{ items, nextCursor }` list. */
+export function buildPagedOptions({ fetchPage, ...options }) {
+  return {
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    select: mergePages,
     ...options,
-  });
+  };
+}
+
+/** Queries a `{ items, nextCursor }` list. `data` is its first page, with every loaded item. */
+export function usePagedQuery(options) {
+  return useInfiniteQuery(buildPagedOptions({ select: mergePages, ...options }));
 }

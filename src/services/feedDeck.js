@@ -1,16 +1,14 @@
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
+import { isEmptyState } from '../../rules/filmState.js';
+import { MAX_SWIPES_PER_REQUEST } from '../../rules/swipes.js';
 import { fetchFeedPage, lookUpSwipes } from '../api/films';
+import { applyEntriesToFilm, getFilmState } from '../utils/queuedSwipes';
 import { readStoredValue, writeStoredValue } from './storage';
 
 export const PREFETCH_COUNT = 20;
-const MAX_UNDO_COUNT = 20;
 
-/** A card is outdated once the server has another swipe of its film than the card shows. */
-function isOutdated(film, swipe) {
-  return swipe !== undefined && (!film.myVerdict || film.myVerdict !== swipe.verdict);
-}
-
-/** One account's feed: its films, the position in them and the undo history. */
+/** One account's feed: its films and the position in them. It follows the recorder's changes. */
 export function createFeedDeck({ api, queue, recorder, userId }) {
   const storageKey = `feed:${userId}`;
   const store = createStore(() => ({
@@ -23,12 +21,13 @@ export function createFeedDeck({ api, queue, recorder, userId }) {
     earlierFilmCount: 0,
     // Ads up to this film count have been swiped away.
     dismissedAdFilmCount: 0,
-    history: [],
     isLoading: true,
     error: null,
   }));
   const { getState, setState } = store;
-  const filmIdsSwipedHere = new Set();
+  const topCardChanges = new WeakSet();
+  // A lookup that is in flight may have seen a swipe on these that has since been undone.
+  const restoredFilmIds = new Set();
 
   const listUpcomingFilms = () => getState().films.slice(getState().position);
 
@@ -43,15 +42,32 @@ export function createFeedDeck({ api, queue, recorder, userId }) {
     });
   }
 
+  function isChangedByQueue(film) {
+    const currentFilm = applyEntriesToFilm(film, queue.store.getState().entries);
+    return !shallow(getFilmState(film), getFilmState(currentFilm));
+  }
+
+  function appendFilms(films, changes) {
+    const upcomingIds = new Set(listUpcomingFilms().map((film) => film.id));
+    const newFilms = films.filter((film) => !upcomingIds.has(film.id));
+    updateAndPersist({ films: [...getState().films, ...newFilms], ...changes });
+  }
+
+  function removeUpcomingFilms(shouldRemove) {
+    const { films, position, generation } = getState();
+    const remaining = films.filter((film, index) => index < position || !shouldRemove(film));
+    if (remaining.length < films.length) {
+      updateAndPersist({ films: remaining, generation: generation + 1 });
+    }
+  }
+
   async function loadMoreFilms() {
     if (getState().isLoading || listUpcomingFilms().length >= PREFETCH_COUNT) return;
-    setState({ isLoading: true, error: null });
+    setState({ isLoading: true });
     try {
       const { items, nextCursor } = await fetchFeedPage(api, getState().cursor);
-      const upcomingIds = new Set(listUpcomingFilms().map((film) => film.id));
-      const newFilms = items.filter((film) => !upcomingIds.has(film.id));
-      const films = [...getState().films, ...newFilms];
-      updateAndPersist({ films, cursor: nextCursor, isLoading: false });
+      const films = items.filter((film) => !isChangedByQueue(film));
+      appendFilms(films, { cursor: nextCursor, isLoading: false, error: null });
     } catch (error) {
       // A cursor that the server rejects would fail every retry.
       const cursor = error.code === 'invalid_input' ? null : getState().cursor;
@@ -59,32 +75,48 @@ export function createFeedDeck({ api, queue, recorder, userId }) {
     }
   }
 
-  function removeUpcomingFilms(shouldRemove) {
-    const { films, position, generation } = getState();
-    const remaining = films.filter(
-      (film, index) => index < position || filmIdsSwipedHere.has(film.id) || !shouldRemove(film),
+  /** Sends the queue, then drops the cards whose film has changed since they were dealt. */
+  async function removeOutdatedFilms() {
+    const sendError = await queue.flushInBackground();
+    if (sendError) return removeUpcomingFilms(isChangedByQueue);
+    const films = listUpcomingFilms().slice(0, MAX_SWIPES_PER_REQUEST);
+    if (films.length === 0) return;
+    restoredFilmIds.clear();
+    const { items } = await lookUpSwipes(
+      api,
+      films.map((film) => film.id),
     );
-    if (remaining.length < films.length) {
-      updateAndPersist({ films: remaining, generation: generation + 1 });
-    }
+    const revisions = new Map(items.map((state) => [state.filmId, state.revision]));
+    removeUpcomingFilms(
+      ({ id, revision }) =>
+        revisions.has(id) && revisions.get(id) !== revision && !restoredFilmIds.has(id),
+    );
   }
 
-  /** Sends the queue, then drops the cards that were swiped elsewhere. */
-  async function removeOutdatedFilms() {
-    const filmIds = listUpcomingFilms().map((film) => film.id);
-    const sendError = await queue.flushInBackground();
-    if (sendError || filmIds.length === 0) return;
-    try {
-      const { items } = await lookUpSwipes(api, filmIds);
-      const swipesByFilmId = new Map(items.map((swipe) => [swipe.filmId, swipe]));
-      removeUpcomingFilms((film) => isOutdated(film, swipesByFilmId.get(film.id)));
-    } catch (error) {
-      setState({ error });
+  // A change takes its film's card away, whichever screen made it.
+  function handleRecorded(change) {
+    const { films, position } = getState();
+    if (films[position]?.id === change.film.id) {
+      topCardChanges.add(change);
+      updateAndPersist({ position: position + 1 });
+    } else {
+      removeUpcomingFilms((film) => film.id === change.film.id);
     }
+    if (isEmptyState(change.film)) appendFilms([change.film]);
+    loadMoreFilms();
+  }
+
+  function handleUndone(change) {
+    restoredFilmIds.add(change.film.id);
+    if (topCardChanges.has(change)) updateAndPersist({ position: getState().position - 1 });
+    else if (isEmptyState(change.previousFilm)) appendFilms([change.previousFilm]);
+    else removeUpcomingFilms((film) => film.id === change.film.id);
   }
 
   const restored = readStoredValue(storageKey).then((storedState) => {
     setState({ ...storedState, isLoading: false });
+    recorder.events.on('recorded', handleRecorded);
+    recorder.events.on('undone', handleUndone);
   });
 
   return {
@@ -93,35 +125,18 @@ export function createFeedDeck({ api, queue, recorder, userId }) {
     /** Brings the deck up to date with the server, as far as the connection allows. */
     async synchronize() {
       await restored;
-      await removeOutdatedFilms();
+      await removeOutdatedFilms().catch((error) => setState({ error }));
       await loadMoreFilms();
     },
 
     swipeFilm(film, action) {
-      const { films, position, history } = getState();
       // On a film that comes round again, down keeps the earlier verdict.
-      const isKept = action === 'skip' && Boolean(film.myVerdict);
-      const record = isKept ? null : recorder.recordSwipe(film, action);
-      if (films[position] !== film) return;
-      filmIdsSwipedHere.add(film.id);
-      const step = { film, action: isKept ? film.myVerdict : action, record };
-      updateAndPersist({
-        position: position + 1,
-        history: [...history, step].slice(-MAX_UNDO_COUNT),
-      });
-      loadMoreFilms();
+      if (action === 'skip' && film.myVerdict) recorder.recordChange(film);
+      else recorder.recordChange(film, action);
     },
 
     dismissAd(filmCount) {
       updateAndPersist({ dismissedAdFilmCount: filmCount });
-    },
-
-    undo() {
-      const { position, history } = getState();
-      if (history.length === 0) return;
-      const { record } = history.at(-1);
-      if (record) recorder.undoSwipe(record);
-      updateAndPersist({ position: position - 1, history: history.slice(0, -1) });
     },
   };
 }

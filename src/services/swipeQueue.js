@@ -13,6 +13,18 @@ function reportStorageFailure(error) {
 }
 
 /**
+ * An entry of POST /swipes, with two fields that let screens show it before it is sent.
+ *
+ * @typedef {object} QueueEntry
+ * @property {object} [film] The film, with its state before this entry.
+ * @property {object} [restores] For an undo, the state that it returns to.
+ */
+
+function omitLocalFields({ film, restores, ...swipe }) {
+  return swipe;
+}
+
+/**
  * One account's stored queue of swipes. An entry leaves it only when the server has accepted or
  * refused it. Each entry has a storage key of its own, so browser tabs cannot overwrite each other.
  */
@@ -41,16 +53,17 @@ export function createSwipeQueue({ api, storage, userId, onSent }) {
   async function sendBatch() {
     const batch = store.getState().entries.slice(0, MAX_SWIPES_PER_REQUEST);
     await latestWrite;
-    const response = await sendSwipes(api, batch);
+    const response = await sendSwipes(api, batch.map(omitLocalFields));
     // A captive portal answers 200 with a page of its own.
     if (!Array.isArray(response?.refused)) throw new AppError('offline');
     await storage.multiRemove(batch.map(getKey)).catch(reportStorageFailure);
+    const refusedIds = new Set(response.refused.map((refusal) => refusal.id));
+    onSent(batch.filter((entry) => !refusedIds.has(entry.id)));
     const sentIds = new Set(batch.map((entry) => entry.id));
     store.setState(({ entries }) => ({
       entries: entries.filter((entry) => !sentIds.has(entry.id)),
     }));
     failureCount = 0;
-    onSent(batch);
   }
 
   function scheduleRetry(error) {
@@ -86,12 +99,17 @@ export function createSwipeQueue({ api, storage, userId, onSent }) {
     store,
     flushInBackground,
 
-    /** Queues `{ id, filmId, action, undoes? }`. */
+    /** Queues a QueueEntry, and gives it its `at` and `after`. */
     add(swipe) {
-      // Strictly rising times keep two swipes of the same millisecond in order.
-      latestTime = Math.max(latestTime + 1, Date.now());
-      const entry = { ...swipe, at: new Date(latestTime).toISOString() };
-      store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+      const { entries } = store.getState();
+      // Strictly rising times keep the order within a millisecond, and when the clock is set back.
+      const previousTime = Math.max(latestTime, new Date(entries.at(-1)?.at ?? 0));
+      latestTime = Math.max(previousTime + 1, Date.now());
+      const after = entries.findLast(
+        ({ filmId, action }) => filmId === swipe.filmId && action !== 'undo',
+      )?.id;
+      const entry = { ...swipe, at: new Date(latestTime).toISOString(), after };
+      store.setState({ entries: [...entries, entry] });
       latestWrite = storage
         .setItem(getKey(entry), JSON.stringify(entry))
         .catch(reportStorageFailure);

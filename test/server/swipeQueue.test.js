@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import * as fc from 'fast-check';
 import { AppError } from '../../rules/errors.js';
-import { SWIPE_ACTIONS } from '../../rules/swipes.js';
+import { FILM_ACTIONS } from '../../rules/swipes.js';
 import { issueToken, revokeTokens } from '../../server/accounts/tokens.js';
 import { createApiClient } from '../../src/api/client.js';
 import { createSwipeQueue } from '../../src/services/swipeQueue.js';
@@ -70,10 +70,13 @@ function createDevice(user) {
 /** The plain statement of the outcome: what the swipes that were not undone leave behind. */
 function getExpectedState(swipes, filmId) {
   const actions = swipes.filter((swipe) => swipe.filmId === filmId).map((swipe) => swipe.action);
-  const myVerdict = actions.findLast((action) => action !== 'save') ?? null;
+  const findLastOf = (...names) => actions.findLast((action) => names.includes(action));
+  const lastVerdict = findLastOf('love', 'hate', 'skip', 'clear') ?? 'clear';
+  const myVerdict = lastVerdict === 'clear' ? null : lastVerdict;
   return {
     myVerdict,
-    isSaved: actions.includes('save'),
+    isSaved: findLastOf('save', 'unsave') === 'save',
+    isSeen: (findLastOf('love', 'hate', 'seen', 'unseen') ?? 'unseen') !== 'unseen',
     addedLoves: Number(myVerdict === 'love'),
     addedHates: Number(myVerdict === 'hate'),
   };
@@ -82,7 +85,7 @@ function getExpectedState(swipes, filmId) {
 const swipeStep = fc.record({
   type: fc.constant('swipe'),
   filmId: fc.constantFrom(...filmIds),
-  action: fc.constantFrom(...SWIPE_ACTIONS),
+  action: fc.constantFrom(...FILM_ACTIONS),
 });
 const networkStep = fc.record({
   type: fc.constant('network'),
@@ -141,6 +144,7 @@ describe('the swipe queue', () => {
       const actual = (await fetchDetails(device.token)).map((detail, index) => ({
         myVerdict: detail.myVerdict,
         isSaved: detail.isSaved,
+        isSeen: detail.isSeen,
         addedLoves: detail.loves - detailsBefore[index].loves,
         addedHates: detail.hates - detailsBefore[index].hates,
       }));

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { isLoveOrHate } from '../../../rules/swipes.js';
 import { useFilm, useOpenFilm } from '../../hooks/films/useFilm';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -10,7 +11,17 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-const PAST_TENSES = { love: 'loved', hate: 'hated', save: 'saved', skip: 'skipped' };
+const PAST_TENSES = {
+  love: 'loved',
+  hate: 'hated',
+  skip: 'skipped',
+  clear: 'verdict cleared',
+  save: 'saved',
+  unsave: 'unsaved',
+  seen: 'seen',
+  unseen: 'not seen',
+};
+const REMOVAL_STYLE = { icon: Eraser, color: 'muted' };
 
 function describeOutcome(action, { loves, hates } = {}) {
   if (!isLoveOrHate(action) || loves === undefined) return PAST_TENSES[action];
@@ -18,15 +29,12 @@ function describeOutcome(action, { loves, hates } = {}) {
   return `${formatPercent((100 * (action === 'love' ? loves : hates)) / (loves + hates))} agree`;
 }
 
-export default function LastSwipeChip({ film, action: swipedAction }) {
+/** Shows the change that Undo would reverse. "Keep" has no `action`. */
+export default function LastSwipeChip({ film, action = film.myVerdict ?? 'skip' }) {
   const styles = useStyles();
   const openFilm = useOpenFilm();
-  const { data: detail } = useFilm(film.id);
-  // Film detail may have changed the verdict since the swipe.
-  const hasVerdict = isLoveOrHate(swipedAction) && isLoveOrHate(detail?.myVerdict);
-  const action = hasVerdict ? detail.myVerdict : swipedAction;
-  const outcome = describeOutcome(action, detail);
-  const { icon, color } = ACTION_STYLES[action];
+  const outcome = describeOutcome(action, useFilm(film.id).data);
+  const { icon, color } = ACTION_STYLES[action] ?? REMOVAL_STYLE;
 
   return (
     <Touchable

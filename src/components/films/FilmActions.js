@@ -1,9 +1,8 @@
 import { useColors } from '../../context/AppearanceContext';
-import { useSwipeRecorder } from '../../hooks/films/useSwipeRecorder';
-import { useRemoveFromWatchlist } from '../../hooks/films/useWatchlist';
+import { useSwipeRecorder } from '../../context/SwipeQueueContext';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { ACTION_STYLES } from '../../theme/swipeActions';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -21,34 +20,33 @@ function ActionToggle({ action, isActive, onPress }) {
       style={[styles.toggle, isActive && { backgroundColor: colors[color] }]}
     >
       <Icon icon={icon} color={isActive ? 'background' : color} isFilled={isActive} />
-      <Text variant="button" color={isActive ? 'background' : 'text'} maxFontSizeMultiplier={1.3}>
+      <Text variant="button" color={isActive ? 'background' : 'text'} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** Changes the user's verdict on a film, and whether it is on their watchlist. */
+/** Sets or clears the user's verdict on a film, its save, and whether they have seen it. */
 export default function FilmActions({ film }) {
-  const { recordSwipe } = useSwipeRecorder();
-  const removal = useRemoveFromWatchlist();
-
-  function toggleSaved() {
-    if (film.isSaved) removal.mutate(film.id);
-    else recordSwipe(film, 'save');
-  }
+  const { recordChange } = useSwipeRecorder();
+  const toggles = [
+    { action: 'love', reverseAction: 'clear', isActive: film.myVerdict === 'love' },
+    { action: 'hate', reverseAction: 'clear', isActive: film.myVerdict === 'hate' },
+    { action: 'save', reverseAction: 'unsave', isActive: Boolean(film.isSaved) },
+    { action: 'seen', reverseAction: 'unseen', isActive: Boolean(film.isSeen) },
+  ];
 
   return (
     <Row>
-      {['love', 'hate'].map((verdict) => (
+      {toggles.map(({ action, reverseAction, isActive }) => (
         <ActionToggle
-          key={verdict}
-          action={verdict}
-          isActive={film.myVerdict === verdict}
-          onPress={() => recordSwipe(film, verdict)}
+          key={action}
+          action={action}
+          isActive={isActive}
+          onPress={() => recordChange(film, isActive ? reverseAction : action)}
         />
       ))}
-      <ActionToggle action="save" isActive={Boolean(film.isSaved)} onPress={toggleSaved} />
     </Row>
   );
 }
@@ -56,12 +54,11 @@ export default function FilmActions({ film }) {
 const useStyles = createStyleHook((colors) => ({
   toggle: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.control,
-    borderRadius: radii.pill,
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
     backgroundColor: colors.raised,
   },
 }));

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSwipeRecorder } from '../../context/SwipeQueueContext';
 import { useFilm } from '../../hooks/films/useFilm';
-import { useSwipeRecorder } from '../../hooks/films/useSwipeRecorder';
-import { useMarkFilmWatched, useRemoveFromWatchlist } from '../../hooks/films/useWatchlist';
 import { useOpenSession } from '../../hooks/sessions/useOpenSession';
 import { useContinueSession } from '../../hooks/sessions/useSession';
 import { showToast } from '../../services/toasts';
@@ -21,8 +21,7 @@ import SessionError from './SessionError';
 
 function PickActions({ film }) {
   const isSaved = Boolean(useFilm(film.id).data?.isSaved);
-  const { recordSwipe } = useSwipeRecorder();
-  const removal = useRemoveFromWatchlist();
+  const { recordChange } = useSwipeRecorder();
   return (
     <>
       <IconButton
@@ -30,7 +29,7 @@ function PickActions({ film }) {
         label={isSaved ? 'Remove from watchlist' : 'Save for later'}
         color={isSaved ? 'accent' : 'muted'}
         isFilled={isSaved}
-        onPress={() => (isSaved ? removal.mutate(film.id) : recordSwipe(film, 'save'))}
+        onPress={() => recordChange(film, isSaved ? 'unsave' : 'save')}
       />
       <IconButton
         icon={Share}
@@ -47,18 +46,21 @@ function NextSteps({ sessionId, pick }) {
   const navigation = useNavigation();
   const openSession = useOpenSession();
   const continuation = useContinueSession((lobby) => openSession(lobby.id));
-  const watching = useMarkFilmWatched();
+  const { recordChange } = useSwipeRecorder();
+  const [isWatching, setIsWatching] = useState(false);
 
-  function announceWatching() {
+  function startWatching() {
+    recordChange(pick, 'seen', 'unsave');
+    setIsWatching(true);
     playSuccessFeedback();
     showToast(`Enjoy ${pick.title}! It won’t be dealt to you again.`);
   }
 
   const mainAction =
-    pick && !watching.isSuccess
+    pick && !isWatching
       ? {
           label: 'Let’s watch',
-          onPress: () => watching.mutate(pick.id, { onSuccess: announceWatching }),
+          onPress: startWatching,
         }
       : { label: 'Done', onPress: () => navigation.goBack() };
 
@@ -73,12 +75,7 @@ function NextSteps({ sessionId, pick }) {
           onPress={() => continuation.mutate(sessionId)}
           style={styles.button}
         />
-        <Button
-          {...mainAction}
-          variant={pick ? 'primary' : 'secondary'}
-          isLoading={watching.isPending}
-          style={styles.button}
-        />
+        <Button {...mainAction} variant={pick ? 'primary' : 'secondary'} style={styles.button} />
       </Row>
     </>
   );

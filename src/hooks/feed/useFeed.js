@@ -1,15 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { shouldShowAds } from '../../../rules/plans.js';
+import { SECOND_MS } from '../../../rules/time.js';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSwipeQueue } from '../../context/SwipeQueueContext';
+import { useSwipeQueue, useSwipeRecorder } from '../../context/SwipeQueueContext';
 import { createFeedDeck, PREFETCH_COUNT } from '../../services/feedDeck';
 import { subscribeToResume } from '../../services/queryClient';
 import { buildFeedCards, findTopIndex } from '../../utils/feedCards';
+import { useFilmListPrefetch } from '../films/useFilmLists';
 import { usePosterPrefetch } from '../films/usePosterPrefetch';
-import { useSwipeRecorder } from '../films/useSwipeRecorder';
+
+const RETRY_INTERVAL_MS = 4 * SECOND_MS;
 
 function useFeedDeck() {
   const { api, user } = useAccount();
@@ -23,6 +26,15 @@ function useFeedDeck() {
       return subscribeToResume(deck.synchronize);
     }, [deck]),
   );
+
+  // An empty feed recovers by itself from an outage that no network event announces.
+  const isEmpty = useStore(deck.store, ({ films, position }) => position >= films.length);
+  useEffect(() => {
+    if (!isEmpty) return undefined;
+    const timer = setInterval(deck.synchronize, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [deck, isEmpty]);
+
   return deck;
 }
 
@@ -30,6 +42,8 @@ export function useFeed() {
   const deck = useFeedDeck();
   const state = useStore(deck.store);
   const { films, position, earlierFilmCount, dismissedAdFilmCount } = state;
+  const recorder = useSwipeRecorder();
+  const lastSwipe = useStore(recorder.store, ({ history }) => history.at(-1));
   const { adSlot } = useServices();
   const hasAds = shouldShowAds(useAccount().user);
 
@@ -39,6 +53,7 @@ export function useFeed() {
   );
   const swipedFilmCount = earlierFilmCount + position;
   usePosterPrefetch(films.slice(position, position + PREFETCH_COUNT + 1));
+  useFilmListPrefetch(films.length > 0);
 
   return {
     cards,
@@ -46,11 +61,11 @@ export function useFeed() {
     /** Changes whenever cards are removed, which the stack needs a remount for. */
     stackKey: `${state.generation} ${hasAds}`,
     isFirstCard: swipedFilmCount === 0,
-    lastSwipe: state.history.at(-1),
+    lastSwipe,
     error: state.error,
     swipe: (card, action) =>
       card.ad ? deck.dismissAd(card.filmCount) : deck.swipeFilm(card.film, action),
-    undo: deck.undo,
+    undo: recorder.undoLastChange,
     retry: deck.synchronize,
   };
 }

@@ -1,23 +1,29 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { fetchFilm, searchFilms } from '../../api/films';
 import { useApi } from '../../context/AccountContext';
 import { useSwipeQueue } from '../../context/SwipeQueueContext';
+import { getFilmKey } from '../../services/filmCache';
+import { applyEntriesToFilm } from '../../utils/queuedSwipes';
 
-/** A Film with `loves`, `hates`, `myVerdict` and `isSaved`. Until it has loaded, it may lack them. */
+/**
+ * A Film with its counts and the user's state of it, unsent changes included. Until it has loaded,
+ * it may lack them.
+ */
 export function useFilm(filmId) {
   const api = useApi();
-  const queue = useSwipeQueue();
-  return useQuery({
-    queryKey: ['films', filmId],
-    async queryFn() {
-      // The counts must include the user's own latest swipe.
-      if (queue.store.getState().entries.some((entry) => entry.filmId === filmId)) {
-        await queue.flush();
-      }
-      return fetchFilm(api, filmId);
-    },
+  const entries = useStore(
+    useSwipeQueue().store,
+    useShallow((queue) => queue.entries.filter((entry) => entry.filmId === filmId)),
+  );
+  const { data, error, isError, refetch } = useQuery({
+    queryKey: getFilmKey(filmId),
+    queryFn: () => fetchFilm(api, filmId),
   });
+  const film = data ?? entries[0]?.film;
+  return { data: film && applyEntriesToFilm(film, entries), error, isError, refetch };
 }
 
 /** Returns a function that opens Film detail at once, on what the caller knows of the film. */
@@ -25,8 +31,8 @@ export function useOpenFilm() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   return function openFilm(film) {
-    const queryKey = ['films', film.id];
-    queryClient.setQueryData(queryKey, (detail) => detail ?? film, { updatedAt: 0 });
+    const queryKey = getFilmKey(film.id);
+    queryClient.setQueryData(queryKey, (detail) => ({ ...film, ...detail }), { updatedAt: 0 });
     navigation.navigate('Film', { filmId: film.id });
   };
 }

@@ -4,24 +4,16 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FeedStack from '../../components/feed/FeedStack';
 import LastSwipeChip from '../../components/feed/LastSwipeChip';
+import QueueBanner from '../../components/feed/QueueBanner';
 import PosterBackdrop from '../../components/films/PosterBackdrop';
 import Logo from '../../components/layout/Logo';
 import Screen from '../../components/layout/Screen';
 import SwipeControls from '../../components/stack/SwipeControls';
-import OfflineBanner from '../../components/states/OfflineBanner';
 import IconButton from '../../components/ui/IconButton';
 import VaultButton from '../../components/vault/VaultButton';
-import { useWaitingSwipeCount } from '../../context/SwipeQueueContext';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { sizes, spacing } from '../../theme/tokens';
 import { FILM_LABELS } from '../../utils/feedCards';
-import { formatCount } from '../../utils/format';
-
-function QueueBanner() {
-  const count = useWaitingSwipeCount();
-  const detail = count > 0 && `${formatCount(count, 'swipe')} waiting`;
-  return <OfflineBanner isDisconnected={count > 0} detail={detail} />;
-}
 
 function HeaderActions() {
   const navigation = useNavigation();

@@ -1,52 +1,28 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
-import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import FilmRow from '../../components/films/FilmRow';
 import Screen from '../../components/layout/Screen';
+import FilmListPicker from '../../components/profile/FilmListPicker';
+import FilmListRow from '../../components/profile/FilmListRow';
 import ProfileHeader from '../../components/profile/ProfileHeader';
 import QueryList from '../../components/states/QueryList';
 import StatusMessage from '../../components/states/StatusMessage';
 import PinnedTake from '../../components/takes/PinnedTake';
 import IconButton from '../../components/ui/IconButton';
-import Section from '../../components/ui/Section';
 import { useAccount } from '../../context/AccountContext';
-import { useSwipeRecorder } from '../../hooks/films/useSwipeRecorder';
-import { useRemoveFromWatchlist, useWatchlist } from '../../hooks/films/useWatchlist';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { showToast } from '../../services/toasts';
+import { useFilmList } from '../../hooks/films/useFilmLists';
+import { FILM_LIST_STYLES } from '../../theme/filmLists';
 import { spacing } from '../../theme/tokens';
 
-function WatchlistRow({ film }) {
-  const { recordSwipe } = useSwipeRecorder();
-  const removal = useRemoveFromWatchlist({
-    onRemoved: () =>
-      showToast(`Removed ${film.title}`, {
-        label: 'Undo',
-        onPress: () => recordSwipe(film, 'save'),
-      }),
-  });
-  return (
-    <FilmRow
-      film={film}
-      action={
-        <IconButton
-          icon={X}
-          label={`Remove ${film.title}`}
-          isPlain
-          disabled={removal.isPending}
-          onPress={() => removal.mutate(film.id)}
-        />
-      }
-    />
-  );
-}
+// In screen heights. FlatList's default of 21 keeps some 200 rows and their posters mounted.
+const RENDER_WINDOW_SIZE = 7;
 
 export default function MyProfileScreen({ navigation }) {
   const { user } = useAccount();
-  const watchlist = useWatchlist();
-  useRefetchOnFocus(watchlist);
+  const [listName, setListName] = useState('watchlist');
+  const list = useFilmList(listName);
+  const { icon, subject, emptyTitle, emptyMessage } = FILM_LIST_STYLES[listName];
 
   return (
     <Screen
@@ -67,21 +43,24 @@ export default function MyProfileScreen({ navigation }) {
       }
     >
       <QueryList
-        query={watchlist}
-        subject="your watchlist"
+        query={list}
+        windowSize={RENDER_WINDOW_SIZE}
+        subject={subject}
         header={
           <View style={styles.header}>
             <ProfileHeader user={user} />
             <PinnedTake user={user} />
-            <Section title="Watchlist" />
+            <FilmListPicker value={listName} onChange={setListName} />
           </View>
         }
-        renderItem={({ item }) => <WatchlistRow film={item} />}
+        renderItem={({ item }) => (
+          <FilmListRow film={item} isRemovable={listName === 'watchlist'} />
+        )}
         empty={
           <StatusMessage
-            icon={Bookmark}
-            title="Swipe up to save films"
-            message="They wait here for your next film night."
+            icon={icon}
+            title={emptyTitle}
+            message={emptyMessage}
             action={{ label: 'Start swiping', onPress: () => navigation.navigate('Feed') }}
           />
         }
@@ -90,4 +69,4 @@ export default function MyProfileScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.xl } });
+const styles = StyleSheet.create({ header: { gap: spacing.lg, marginBottom: spacing.xs } });
