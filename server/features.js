@@ -1,7 +1,7 @@
 import { createAccountsFeature } from './accounts/index.js';
 import { createBillingRoutes } from './billing/routes.js';
 import { createBlockRoutes } from './blocks/routes.js';
-import { seedStarterFilms } from './catalogue/seeding.js';
+import { createCatalogueFeature } from './catalogue/index.js';
 import { createChatFeature } from './chat/index.js';
 import { createCoupleRoutes } from './couples/routes.js';
 import { createDeletionFeature } from './deletion/index.js';
@@ -44,7 +44,7 @@ export const FEATURE_FACTORIES = {
   billing: (context) => ({ routes: createBillingRoutes(context) }),
   photos: createPhotosFeature,
   posters: createPostersFeature,
-  catalogue: ({ db }) => ({ start: () => seedStarterFilms(db) }),
+  catalogue: createCatalogueFeature,
   taste: createTasteFeature,
   films: (context) => ({ accountRoutes: createFilmRoutes(context) }),
   swipes: createSwipesFeature,

@@ -1,26 +1,18 @@
-import { normalizeTitle } from '../../rules/titles.js';
-
 const FILM_COLUMNS_SQL = `
-  title, search_title, year, other_titles, genres, synopsis, director, cast_names, language,
+  title, year, other_titles, genres, synopsis, director, cast_names, language,
   runtime, rating, follows_id, fame, acclaim, tones, poster_url, poster_design`;
 
 const FILM_VALUES_SQL = `
-  film.title, film."searchTitle", film.year, coalesce(film."otherTitles", '{}'), film.genres,
+  film.title, film.year, coalesce(film."otherTitles", '{}'), film.genres,
   film.synopsis, film.director, coalesce(film.cast, '{}'), film.language, film.runtime, film.rating,
   film.follows, film.fame, film.acclaim, film.tones, film."posterUrl", film.poster`;
 
 const FILM_RECORDS_SQL = `
   ROWS FROM (json_to_recordset($1) AS (
-    id text, title text, "searchTitle" text, year integer, "otherTitles" text[], genres text[],
+    id text, title text, year integer, "otherTitles" text[], genres text[],
     synopsis text, director text, "cast" text[], language text, runtime integer, rating text,
     follows text, fame integer, acclaim integer, tones jsonb, "posterUrl" text, poster jsonb
   )) WITH ORDINALITY film`;
-
-function serializeFilms(films) {
-  return JSON.stringify(
-    films.map((film) => ({ ...film, searchTitle: normalizeTitle(film.title) })),
-  );
-}
 
 /** Makes other imports and starting servers wait for this transaction. Readers of films do not. */
 export async function lockCatalogue(db) {
@@ -53,6 +45,26 @@ export async function listCatalogueFilms(db) {
   return rows.map((row) => row.film);
 }
 
+/** Returns the next films. `seriesPosition` counts from 1, and is null outside a series. */
+export async function listSearchableFilms(db, afterOrdinal, limit) {
+  const { rows } = await db.query(
+    `SELECT id, ordinal, title, year, other_titles AS "otherTitles", director, cast_names AS "cast",
+       fame, (
+         WITH RECURSIVE series AS (
+           SELECT films.id, films.follows_id
+           UNION
+           SELECT previous.id, previous.follows_id
+           FROM series JOIN films previous ON previous.id = series.follows_id
+         )
+         SELECT count(*)::integer FROM series
+         HAVING count(*) > 1 OR EXISTS (SELECT FROM films sequel WHERE sequel.follows_id = films.id)
+       ) AS "seriesPosition"
+     FROM films WHERE ordinal > $1 ORDER BY ordinal LIMIT $2`,
+    [afterOrdinal, limit],
+  );
+  return rows;
+}
+
 /** The order of `films` becomes the order of their ordinals. */
 export async function insertFilms(db, films) {
   // Even a statement that writes no row raises the catalogue version.
@@ -60,7 +72,7 @@ export async function insertFilms(db, films) {
   await db.query(
     `INSERT INTO films (id, ${FILM_COLUMNS_SQL})
      SELECT film.id, ${FILM_VALUES_SQL} FROM ${FILM_RECORDS_SQL} ORDER BY ordinality`,
-    [serializeFilms(films)],
+    [JSON.stringify(films)],
   );
 }
 
@@ -69,6 +81,6 @@ export async function updateFilms(db, films) {
   await db.query(
     `UPDATE films SET (${FILM_COLUMNS_SQL}) = (${FILM_VALUES_SQL})
      FROM ${FILM_RECORDS_SQL} WHERE films.id = film.id`,
-    [serializeFilms(films)],
+    [JSON.stringify(films)],
   );
 }

@@ -6,14 +6,17 @@ const NUMERAL_SEQUENCES = [
    seventeen eighteen nineteen twenty`,
   'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx',
 ];
-const DIGITS_BY_NUMERAL = new Map(
-  NUMERAL_SEQUENCES.flatMap((sequence) =>
+const ABBREVIATIONS = { brothers: 'bros', doctor: 'dr', mister: 'mr', saint: 'st', versus: 'vs' };
+
+const CANONICAL_WORDS = new Map([
+  ...Object.entries(ABBREVIATIONS),
+  ...NUMERAL_SEQUENCES.flatMap((sequence) =>
     sequence.split(/\s+/).map((numeral, index) => [numeral, String(index + 1)]),
   ),
-);
+]);
 
-const ARTICLES = ['the', 'a', 'an'];
-const PART_WORDS = ['part', 'pt', 'chapter', 'episode', 'volume', 'vol'];
+export const ARTICLES = ['the', 'a', 'an'];
+export const PART_WORDS = ['part', 'pt', 'chapter', 'episode', 'volume', 'vol'];
 
 /**
  * Splits `text` into lower-case words without punctuation. Only Latin letters lose their marks,
@@ -30,9 +33,9 @@ export function splitWords(text) {
   return foldedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
-/** Returns `word` in digits if it is an English or Roman numeral up to 20, or else unchanged. */
-export function convertNumeral(word) {
-  return DIGITS_BY_NUMERAL.get(word) ?? word;
+/** Returns the one spelling that stands for all of a word's: "2" for "two" and "ii". */
+export function getCanonicalWord(word) {
+  return CANONICAL_WORDS.get(word) ?? word;
 }
 
 export function removeArticle(words) {
@@ -44,7 +47,7 @@ export function buildTitleKey(words) {
   return (
     words
       // A single letter that starts a title is no numeral: "X", "V/H/S".
-      .map((word, index) => (index === 0 && word.length === 1 ? word : convertNumeral(word)))
+      .map((word, index) => (index === 0 && word.length === 1 ? word : getCanonicalWord(word)))
       .filter((word, index, all) => !(PART_WORDS.includes(word) && /^\d/.test(all[index + 1])))
       .join('')
   );

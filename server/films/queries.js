@@ -1,5 +1,3 @@
-const MAX_SEARCH_RESULTS = 30;
-
 /** The API's Film, as JSON, from the `films` row with the alias `film`. */
 export function buildFilmSql(film) {
   return `json_build_object(
@@ -53,20 +51,4 @@ export async function findFilmDetail(db, userId, filmId) {
     values: [userId, filmId],
   });
   return rows.map(({ film, ...detail }) => ({ ...film, ...detail }))[0];
-}
-
-/** Ranks an exact title first, then titles that start with the text, then by fame. */
-export async function searchFilms(db, normalizedText) {
-  const { rows } = await db.query(
-    `SELECT ${buildFilmSql('found')} AS film
-     FROM (
-       SELECT * FROM films WHERE strpos(search_title, $1) > 0
-       ORDER BY search_title IN ($1, 'the' || $1) DESC,
-         starts_with(search_title, $1) OR starts_with(search_title, 'the' || $1) DESC,
-         fame DESC NULLS LAST, length(search_title), year DESC
-       LIMIT $2
-     ) found`,
-    [normalizedText, MAX_SEARCH_RESULTS],
-  );
-  return rows.map((row) => row.film);
 }

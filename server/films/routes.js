@@ -2,15 +2,14 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { AppError } from '../../rules/errors.js';
 import { filmIdSchema } from '../../rules/schemas/common.js';
-import { normalizeTitle } from '../../rules/titles.js';
 import { buildSinglePage } from '../http/pagination.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { buildFilmLinks } from './filmLinks.js';
-import { findFilmDetail, searchFilms } from './queries.js';
+import { findFilmDetail, listFilmsByIds } from './queries.js';
 
 const searchQuerySchema = z.object({ title: z.string().max(200) });
 
-export function createFilmRoutes({ db, settings }) {
+export function createFilmRoutes({ db, filmSearch, settings }) {
   const router = Router();
 
   router.get('/films/:filmId', async (request, response) => {
@@ -21,8 +20,9 @@ export function createFilmRoutes({ db, settings }) {
   });
 
   router.get('/search', async (request, response) => {
-    const text = normalizeTitle(parseInput(searchQuerySchema, request.query).title);
-    response.json(buildSinglePage(text ? await searchFilms(db, text) : []));
+    const { title } = parseInput(searchQuerySchema, request.query);
+    const index = await filmSearch.getCurrentIndex();
+    response.json(buildSinglePage(await listFilmsByIds(db, index.findFilmIds(title))));
   });
 
   return router;
