@@ -57,3 +57,8 @@ export class AppError extends Error {
 export function isAccessError(error) {
   return error?.status === 403 || error?.status === 404;
 }
+
+/** True when the user's plan is the reason for the refusal. */
+export function isPlanError(error) {
+  return ['limit_reached', 'premium_required', 'couple_pass_required'].includes(error?.code);
+}

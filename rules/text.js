@@ -13,6 +13,10 @@ export function cleanIdentifier(text) {
   return text.normalize('NFKC').replace(INVISIBLE_PATTERN, '').trim();
 }
 
+export function cleanHandle(text) {
+  return cleanIdentifier(text).replace(/^@/, '');
+}
+
 export function countLines(text) {
   return text.split('\n').length;
 }

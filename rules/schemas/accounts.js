@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseSignInCode } from '../codes.js';
 import { GENRES } from '../genres.js';
-import { cleanIdentifier } from '../text.js';
+import { cleanHandle, cleanIdentifier } from '../text.js';
 import { photoUrlSchema } from './photos.js';
 
 export const MIN_GENRES = 3;
@@ -20,7 +20,7 @@ export const emailSchema = z
 
 export const handleSchema = z
   .string('Choose a handle.')
-  .overwrite((handle) => cleanIdentifier(handle).replace(/^@/, ''))
+  .overwrite(cleanHandle)
   .min(3, 'A handle needs at least 3 characters.')
   .max(20, 'A handle can have at most 20 characters.')
   .regex(/^\w*$/, 'Use only letters, digits and underscores.');

@@ -1,12 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { useWatch } from 'react-hook-form';
-import { AppError } from '../../../rules/errors.js';
-import { profileSchema } from '../../../rules/schemas/accounts.js';
-import { useAccount } from '../../context/AccountContext';
-import { useContacts, useHandleLookup } from '../../hooks/usePeople';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useContacts } from '../../hooks/usePeople';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
 import { formatHandle } from '../../utils/format';
@@ -18,7 +12,6 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
 const RELATION_LABELS = { partner: 'Partner', session: 'Recent', tribe: 'Tribe', match: 'Match' };
-const handleFormSchema = profileSchema.pick({ handle: true });
 
 function PersonToggle({ contact: { user, relation }, isSelected, ...props }) {
   const styles = useStyles();
@@ -48,42 +41,24 @@ function PersonToggle({ contact: { user, relation }, isSelected, ...props }) {
   );
 }
 
-/** Chooses up to `limit` users among the contacts or by handle. `excludedIds` are in already. */
-export default function PeoplePicker({ selectedUsers, onChange, limit, excludedIds = [] }) {
+/** Added users come first, so that they are in view. Typing never hides a selected user. */
+function listChoices(contacts, { addedUsers, selectedIds, excludedIds, typedHandle }) {
+  const entries = [...addedUsers.map((user) => ({ user })), ...contacts];
+  // A Map keeps a repeated key's first position and its last value, which has the relation.
+  const choicesById = new Map(entries.map((entry) => [entry.user.id, entry]));
+  const isMatch = (user) => user.handle.toLowerCase().includes(typedHandle.toLowerCase());
+  return [...choicesById.values()]
+    .filter(({ user }) => !excludedIds.includes(user.id))
+    .filter(({ user }) => selectedIds.includes(user.id) || isMatch(user));
+}
+
+/** Chooses users among the contacts or by handle. `picker` comes from usePeoplePicker(). */
+export default function PeoplePicker({ picker }) {
   const styles = useStyles();
-  const { user: me } = useAccount();
+  const { form, selectedIds, isFull, toggleUser } = picker;
   const contactsQuery = useContacts();
-  const lookUpHandle = useHandleLookup();
-  // These lead the row, so that a choice made elsewhere or by handle is in view.
-  const [leadingUsers, setLeadingUsers] = useState(selectedUsers);
-  const isSelected = (user) => selectedUsers.some(({ id }) => id === user.id);
-  const omitUser = (users, user) => users.filter(({ id }) => id !== user.id);
-  const isFull = selectedUsers.length >= limit;
-
-  async function addByHandle({ handle }) {
-    const user = await lookUpHandle(handle);
-    if (user.id === me.id || excludedIds.includes(user.id)) {
-      throw new AppError('conflict', `${formatHandle(user)} is already in.`);
-    }
-    if (isFull) throw new AppError('conflict', 'There is no room for anyone else.');
-    setLeadingUsers([user, ...omitUser(leadingUsers, user)]);
-    onChange([...omitUser(selectedUsers, user), user]);
-    form.reset();
-  }
-
-  const form = useSchemaForm({
-    schema: handleFormSchema,
-    defaultValues: { handle: '' },
-    onSubmit: addByHandle,
-  });
-  const typedHandle = useWatch({ control: form.control, name: 'handle' });
-  const choices = listChoices(leadingUsers, contactsQuery.data?.items ?? [], typedHandle).filter(
-    ({ user }) => !excludedIds.includes(user.id),
-  );
-
-  function toggleUser(user) {
-    onChange(isSelected(user) ? omitUser(selectedUsers, user) : [...selectedUsers, user]);
-  }
+  const choices = listChoices(contactsQuery.data?.items ?? [], picker);
+  const isSelected = (user) => selectedIds.includes(user.id);
 
   return (
     <>
@@ -102,7 +77,6 @@ export default function PeoplePicker({ selectedUsers, onChange, limit, excludedI
           data={choices}
           keyExtractor={({ user }) => user.id}
           keyboardShouldPersistTaps="handled"
-
           style={styles.list}
           contentContainerStyle={styles.listContent}
           renderItem={({ item }) => (
@@ -116,16 +90,6 @@ export default function PeoplePicker({ selectedUsers, onChange, limit, excludedI
         />
       )}
     </>
-  );
-}
-
-function listChoices(leadingUsers, contacts, typedHandle) {
-  const searchText = typedHandle.trim().replace(/^@/, '').toLowerCase();
-  const entries = [...leadingUsers.map((user) => ({ user })), ...contacts];
-  // A Map keeps a repeated key's first position and its last value, which has the relation.
-  const choicesById = new Map(entries.map((entry) => [entry.user.id, entry]));
-  return [...choicesById.values()].filter(({ user }) =>
-    user.handle.toLowerCase().includes(searchText),
   );
 }
 

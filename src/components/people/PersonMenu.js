@@ -49,7 +49,6 @@ export default function PersonMenu({ user, onBlocked }) {
             : `${BLOCK_EFFECT} You can undo this in Settings.`
         }
         confirmLabel="Block"
-        isLoading={block.isPending}
         onConfirm={() => block.mutate(user.id)}
         onClose={() => setOpenDialog(null)}
       />

@@ -1,13 +1,14 @@
 import Button from '../ui/Button';
 
-/** Calls `onSend` with the ids of the users in `invitees`. */
-export default function SendInvitationsButton({ invitees, isLoading, onSend }) {
+/** Calls `onSend` with the ids of the users chosen in `picker`, from usePeoplePicker(). */
+export default function SendInvitationsButton({ picker, isLoading, onSend }) {
+  const { form, userCount, submitSelection } = picker;
   return (
     <Button
-      label={invitees.length > 1 ? `Send ${invitees.length} invitations` : 'Send invitation'}
-      disabled={invitees.length === 0}
-      isLoading={isLoading}
-      onPress={() => onSend(invitees.map(({ id }) => id))}
+      label={userCount > 1 ? `Send ${userCount} invitations` : 'Send invitation'}
+      disabled={userCount === 0}
+      isLoading={isLoading || form.isSubmitting}
+      onPress={() => submitSelection(onSend)}
     />
   );
 }

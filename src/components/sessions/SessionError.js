@@ -1,12 +1,14 @@
+import { useCurrentError } from '../../hooks/useCurrentError';
 import InlineError from '../ui/InlineError';
 import UnlimitedSessionsButton from './UnlimitedSessionsButton';
 
 /** A refused session request. At the free limit, it also offers the plan that has none. */
 export default function SessionError({ error }) {
+  const currentError = useCurrentError(error);
   return (
     <>
-      <InlineError message={error?.message} />
-      {error?.code === 'limit_reached' && <UnlimitedSessionsButton />}
+      <InlineError message={currentError?.message} />
+      {currentError?.code === 'limit_reached' && <UnlimitedSessionsButton />}
     </>
   );
 }

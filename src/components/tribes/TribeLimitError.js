@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../context/AccountContext';
+import { useJoinedTribes } from '../../hooks/tribes/useTribes';
+import { useCurrentError } from '../../hooks/useCurrentError';
 import { PRODUCTS } from '../../theme/products';
 import Button from '../ui/Button';
 import InlineError from '../ui/InlineError';
@@ -8,10 +10,11 @@ import InlineError from '../ui/InlineError';
 export default function TribeLimitError({ error }) {
   const navigation = useNavigation();
   const { tier } = useAccount().user;
+  const currentError = useCurrentError(error, useJoinedTribes().data?.items.length);
   return (
     <>
-      <InlineError message={error?.message} />
-      {error?.code === 'limit_reached' && tier === 'free' && (
+      <InlineError message={currentError?.message} />
+      {currentError?.code === 'limit_reached' && tier === 'free' && (
         <Button
           label="See Premium"
           icon={PRODUCTS.premium.icon}

@@ -14,13 +14,17 @@ import { useAccount } from '../../context/AccountContext';
 import { useCreateSession } from '../../hooks/sessions/useSession';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePerson } from '../../hooks/usePeople';
+import { usePeoplePicker } from '../../hooks/usePeoplePicker';
 
 function SessionSetup({ isCouple, inviteeQuery }) {
   const navigation = useNavigation();
   const { user } = useAccount();
   const isOnline = useIsOnline();
   const creation = useCreateSession(({ id }) => navigation.popTo('Session', { sessionId: id }));
-  const [invitees, setInvitees] = useState(inviteeQuery.data ? [inviteeQuery.data] : []);
+  const picker = usePeoplePicker({
+    limit: MAX_PARTICIPANTS - 1,
+    initialUsers: inviteeQuery.data ? [inviteeQuery.data] : [],
+  });
   const [setup, setSetup] = useState({
     kind: isCouple ? 'couple' : 'friends',
     source: isCouple ? 'watchlists' : 'feed',
@@ -33,10 +37,12 @@ function SessionSetup({ isCouple, inviteeQuery }) {
     <>
       <SessionError error={creation.error} />
       <Button
-        label={invitees.length > 0 ? `Create and invite ${invitees.length}` : 'Create session'}
+        label={picker.userCount > 0 ? `Create and invite ${picker.userCount}` : 'Create session'}
         disabled={!isOnline}
-        isLoading={creation.isPending}
-        onPress={() => creation.mutate({ ...setup, inviteeIds: invitees.map(({ id }) => id) })}
+        isLoading={creation.isPending || picker.form.isSubmitting}
+        onPress={() =>
+          picker.submitSelection((inviteeIds) => creation.mutate({ ...setup, inviteeIds }))
+        }
       />
     </>
   );
@@ -45,11 +51,7 @@ function SessionSetup({ isCouple, inviteeQuery }) {
     <Screen title={isCouple ? 'Couple session' : 'New session'} footer={footer} scrolls>
       {!isCouple && (
         <Section title="Who’s watching?">
-          <PeoplePicker
-            selectedUsers={invitees}
-            onChange={setInvitees}
-            limit={MAX_PARTICIPANTS - 1}
-          />
+          <PeoplePicker picker={picker} />
           <InlineError message={inviteeQuery.error?.message} />
           <Text variant="small" color="muted">
             Anyone else can join with a code or a link.

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
 import Screen from '../../components/layout/Screen';
 import PeoplePicker from '../../components/people/PeoplePicker';
@@ -7,12 +7,14 @@ import SessionError from '../../components/sessions/SessionError';
 import QueryView from '../../components/states/QueryView';
 import Section from '../../components/ui/Section';
 import { useInviteToSession, useSession } from '../../hooks/sessions/useSession';
+import { usePeoplePicker } from '../../hooks/usePeoplePicker';
 
 export default function SessionInviteScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const query = useSession(sessionId);
   const invitation = useInviteToSession(() => navigation.popTo('Session', { sessionId }));
-  const [invitees, setInvitees] = useState([]);
+  const excludedIds = query.data?.participants.map(({ id }) => id) ?? [];
+  const picker = usePeoplePicker({ limit: MAX_PARTICIPANTS - excludedIds.length, excludedIds });
   const hasStarted = query.data?.state === 'active';
 
   // The host can start while this screen covers the room.
@@ -24,7 +26,7 @@ export default function SessionInviteScreen({ navigation, route }) {
     <>
       <SessionError error={invitation.error} />
       <SendInvitationsButton
-        invitees={invitees}
+        picker={picker}
         isLoading={invitation.isPending}
         onSend={(inviteeIds) => invitation.mutate({ sessionId, inviteeIds })}
       />
@@ -34,14 +36,9 @@ export default function SessionInviteScreen({ navigation, route }) {
   return (
     <Screen title="Invite" footer={query.data && footer} scrolls>
       <QueryView query={query} subject="the session">
-        {({ participants }) => (
+        {() => (
           <Section title="Who else is watching?">
-            <PeoplePicker
-              selectedUsers={invitees}
-              onChange={setInvitees}
-              limit={MAX_PARTICIPANTS - participants.length}
-              excludedIds={participants.map(({ id }) => id)}
-            />
+            <PeoplePicker picker={picker} />
           </Section>
         )}
       </QueryView>

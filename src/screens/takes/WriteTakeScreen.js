@@ -10,6 +10,7 @@ import Button from '../../components/ui/Button';
 import InlineError from '../../components/ui/InlineError';
 import { useFilm } from '../../hooks/films/useFilm';
 import { usePostTake } from '../../hooks/takes/useTakes';
+import { useCurrentError } from '../../hooks/useCurrentError';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../services/toasts';
 
@@ -17,6 +18,7 @@ export default function WriteTakeScreen({ navigation, route }) {
   const { filmId } = route.params;
   const { data: film, error } = useFilm(filmId);
   const post = usePostTake(filmId);
+  const postError = useCurrentError(post.error);
   const form = useSchemaForm({
     schema: takeSchema,
     defaultValues: { verdict: film?.myVerdict ?? null, text: '', spoiler: false },
@@ -40,7 +42,7 @@ export default function WriteTakeScreen({ navigation, route }) {
 
   const footer = (
     <>
-      <InlineError message={form.formError} />
+      <InlineError message={postError?.message} />
       <Button label="Post take" isLoading={form.isSubmitting} onPress={form.submit} />
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { MAX_TRIBE_MEMBERS } from '../../../rules/tribes.js';
 import Screen from '../../components/layout/Screen';
 import PeoplePicker from '../../components/people/PeoplePicker';
@@ -8,16 +7,18 @@ import InlineError from '../../components/ui/InlineError';
 import Section from '../../components/ui/Section';
 import { useInviteToTribe } from '../../hooks/tribes/useTribeMutations';
 import { useTribe } from '../../hooks/tribes/useTribes';
+import { usePeoplePicker } from '../../hooks/usePeoplePicker';
 import { showToast } from '../../services/toasts';
 import { formatCount } from '../../utils/format';
 
 export default function TribeInviteScreen({ navigation, route }) {
   const { tribeId } = route.params;
   const query = useTribe(tribeId);
-  const [invitees, setInvitees] = useState([]);
+  const excludedIds = query.data?.memberIds ?? [];
+  const picker = usePeoplePicker({ limit: MAX_TRIBE_MEMBERS - excludedIds.length, excludedIds });
   const invitation = useInviteToTribe({
     onInvited() {
-      showToast(`${formatCount(invitees.length, 'invitation')} sent`);
+      showToast(`${formatCount(picker.userCount, 'invitation')} sent`);
       navigation.popTo('Tribe', { tribeId });
     },
   });
@@ -26,7 +27,7 @@ export default function TribeInviteScreen({ navigation, route }) {
     <>
       <InlineError message={invitation.error?.message} />
       <SendInvitationsButton
-        invitees={invitees}
+        picker={picker}
         isLoading={invitation.isPending}
         onSend={(inviteeIds) => invitation.mutate({ tribeId, inviteeIds })}
       />
@@ -38,12 +39,7 @@ export default function TribeInviteScreen({ navigation, route }) {
       <QueryView query={query} subject="this Tribe">
         {(tribe) => (
           <Section title={`Who should join ${tribe.name}?`}>
-            <PeoplePicker
-              selectedUsers={invitees}
-              onChange={setInvitees}
-              limit={MAX_TRIBE_MEMBERS - tribe.memberCount}
-              excludedIds={tribe.memberIds}
-            />
+            <PeoplePicker picker={picker} />
           </Section>
         )}
       </QueryView>
