@@ -19,7 +19,7 @@ function ActionToggle({ action, isActive, onPress }) {
       onPress={onPress}
       style={[styles.toggle, isActive && { backgroundColor: colors[color] }]}
     >
-      <Icon icon={icon} color={isActive ? 'background' : color} isFilled={isActive} />
+      <Icon icon={icon} color={isActive ? 'background' : color} />
       <Text variant="button" color={isActive ? 'background' : 'text'} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
