@@ -13,6 +13,7 @@ import {
   getHeading,
   getVisibleText,
 } from './support/locators.js';
+import { getCenter, playTouchEvents } from './support/touch.js';
 
 const FLICK_DURATION_MS = 64;
 
@@ -52,6 +53,38 @@ for (const [inputName, giveVerdict] of Object.entries(RAPID_INPUTS)) {
     await expect.poll(() => listStoredSwipes(server, user)).toEqual(expected);
   });
 }
+
+test('a slow 160 px drag that arrives as one move counts', async ({ server, openApp }) => {
+  const { page, films } = await openFeed({ server, openApp });
+  await dragCard(page, { x: 160, durationMs: 1000, eventCount: 1 });
+  await expectTopCard(page, films[1].title);
+});
+
+test('a drag that arrives without a move counts, and is not a tap', async ({ server, openApp }) => {
+  const { page, films } = await openFeed({ server, openApp });
+  await page.evaluate(() =>
+    window.addEventListener('pointermove', (event) => event.stopPropagation(), true),
+  );
+  await dragCard(page, { x: 160 });
+  await expectTopCard(page, films[1].title);
+  await expect(page).not.toHaveURL(/\/film\//);
+});
+
+test('a short flick counts when the main thread stalls during it', async ({ server, openApp }) => {
+  const { page, films } = await openFeed({ server, openApp });
+  await page.evaluate(() =>
+    window.addEventListener('pointerdown', ({ timeStamp }) => {
+      while (performance.now() < timeStamp + 600);
+    }),
+  );
+  const { x, y } = await getCenter(getCardStack(page));
+  await playTouchEvents(page, [
+    { type: 'touchStart', point: { x, y }, timeMs: 0 },
+    { type: 'touchMove', point: { x: x + 80, y }, timeMs: FLICK_DURATION_MS },
+    { type: 'touchEnd', timeMs: FLICK_DURATION_MS },
+  ]);
+  await expectTopCard(page, films[1].title);
+});
 
 test('the mouse swipes in all four directions', async ({ server, openApp }) => {
   const { page, user } = await openFeed({ server, openApp }, { hasTouch: false });

@@ -17,9 +17,6 @@ export const DIRECTION_VECTORS = {
 };
 
 export const COMMIT_DISTANCE = 110;
-const FLICK_DISTANCE = 40;
-// In points per second.
-const FLICK_SPEED = 500;
 const TILT_DEGREES_PER_POINT = 0.05;
 
 /** Returns the one of `actions` that lies in `direction`, or undefined. */
@@ -38,14 +35,4 @@ export function readDrag(x, y) {
   'worklet';
   if (Math.abs(x) < Math.abs(y)) return { direction: y > 0 ? 'down' : 'up', distance: Math.abs(y) };
   return { direction: x > 0 ? 'right' : 'left', distance: Math.abs(x) };
-}
-
-/**
- * Returns the direction that releasing the drag commits, or null. Speed only lowers the threshold,
- * because browsers can report a release velocity with the wrong sign.
- */
-export function getCommittedDirection(x, y, speed) {
-  'worklet';
-  const { direction, distance } = readDrag(x, y);
-  return distance >= (speed >= FLICK_SPEED ? FLICK_DISTANCE : COMMIT_DISTANCE) ? direction : null;
 }

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DeviceEventEmitter } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const FRAME_DURATION_MS = 20;
+// Gesture Handler's own `fireGestureHandler` cannot send touch events.
+const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
 
 /** Waits until the card whose description starts with `title` is on top. */
 export function findTopCard(title) {
@@ -15,23 +17,26 @@ export async function layOutCardStack() {
   fireEvent(await screen.findByTestId('card-stack'), 'layout', { nativeEvent: { layout } });
 }
 
-/** Drags the top card and releases it. `release` has the pan event's fields. */
-export async function dragCard(release) {
+function emitTouch(eventType, absoluteX, absoluteY) {
+  const touches = [{ id: 0, absoluteX, absoluteY }];
+  DeviceEventEmitter.emit('onGestureHandlerEvent', {
+    handlerTag: getByGestureTestId('card-pan').handlerTag,
+    eventType,
+    numberOfTouches: 1,
+    allTouches: touches,
+    changedTouches: touches,
+  });
+}
+
+/** Drags the top card in one move and releases it. */
+export async function dragCard({ translationX = 0, translationY = 0, durationMs = 300 }) {
   await act(async () => {
     // A re-rendered gesture gets its new callbacks on the next tick.
     await jest.advanceTimersByTimeAsync(FRAME_DURATION_MS);
-    fireGestureHandler(getByGestureTestId('card-pan'), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
-      {
-        state: State.END,
-        translationX: 0,
-        translationY: 0,
-        velocityX: 0,
-        velocityY: 0,
-        ...release,
-      },
-    ]);
+    emitTouch(TOUCH_EVENT_TYPES.down, 0, 0);
+    await jest.advanceTimersByTimeAsync(durationMs);
+    emitTouch(TOUCH_EVENT_TYPES.move, translationX, translationY);
+    emitTouch(TOUCH_EVENT_TYPES.up, translationX, translationY);
     await jest.advanceTimersByTimeAsync(FRAME_DURATION_MS);
   });
 }

@@ -1,3 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
+
+const TAP_DURATION_MS = 30;
+
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -37,4 +41,31 @@ export async function startTouch(page, start) {
       await devtools.detach();
     },
   };
+}
+
+/**
+ * Sends each of `events` (`{ type, point, timeMs }`) at its time. Like a real finger, it does not
+ * wait for the page to handle the one before.
+ */
+export async function playTouchEvents(page, events) {
+  const devtools = await page.context().newCDPSession(page);
+  const startTime = Date.now();
+  const deliveries = [];
+  for (const { type, point, timeMs } of events) {
+    await setTimeout(Math.max(0, startTime + timeMs - Date.now()));
+    const timestamp = (startTime + timeMs) / 1000;
+    const touchPoints = type === 'touchEnd' ? [] : [point];
+    deliveries.push(devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp }));
+  }
+  await Promise.all(deliveries);
+  await devtools.detach();
+}
+
+/** Taps `points` in turn, `intervalMs` apart, whatever is there by then. */
+export function tapPoints(page, points, intervalMs) {
+  const events = points.flatMap((point, index) => [
+    { type: 'touchStart', point, timeMs: index * intervalMs },
+    { type: 'touchEnd', timeMs: index * intervalMs + TAP_DURATION_MS },
+  ]);
+  return playTouchEvents(page, events);
 }
