@@ -1,9 +1,11 @@
 import { useRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
+import { acceptTap } from '../../services/tapGuard';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import KeyboardAvoider from '../layout/KeyboardAvoider';
+import TapGuard from '../layout/TapGuard';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
@@ -57,13 +59,14 @@ export default function Dialog({
         // A Pressable would take the focus when the dialog opens in a browser.
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={({ nativeEvent }) => acceptTap(nativeEvent) && onClose()}
           style={styles.scrim}
         />
       }
       onBackButtonPress={onClose}
       {...{ [HIDDEN_EVENT]: handleHidden }}
       statusBarTranslucent
+      style={styles.modal}
     >
       <KeyboardAvoider style={styles.container}>
         <View tabIndex={-1} style={styles.dialog} onAccessibilityEscape={onClose}>
@@ -85,13 +88,20 @@ export default function Dialog({
           </ScrollView>
         </View>
       </KeyboardAvoider>
+      <TapGuard />
     </Modal>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  modal: { margin: 0 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: spacing.lg,
+    pointerEvents: 'box-none',
+  },
   dialog: {
     width: '100%',
     maxWidth: sizes.column - 2 * spacing.xxl,

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppearance } from '../../context/AppearanceContext';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { DISPLAY_FONT, sizes } from '../../theme/tokens';
+import TapGuard from './TapGuard';
 import Toast from './Toast';
 
 SplashScreen.preventAutoHideAsync();
@@ -25,12 +26,13 @@ export default function AppFrame({ children }) {
         {children}
         <Toast />
       </View>
+      <TapGuard />
     </GestureHandlerRootView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.raised },
+  window: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: colors.raised },
   column: {
     flex: 1,
     width: '100%',

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { createStore, useStore } from 'zustand';
+import { acceptTap } from '../../services/tapGuard';
 import { playSwipeFeedback } from '../../utils/feedback';
 import AnimatedCard from './AnimatedCard';
 import CardOverlay from './CardOverlay';
@@ -87,7 +88,7 @@ export default function CardStack({
     actions,
     isEnabled,
     onSwipe: reportSwipe,
-    onTap: (index) => onPress(cards[index]),
+    onTap: (index, tap) => acceptTap(tap) && onPress(cards[index]),
   });
 
   useImperativeHandle(ref, () => ({ swipe }));

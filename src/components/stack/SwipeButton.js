@@ -19,6 +19,7 @@ export default function SwipeButton({ label, color, isLarge, hasCaption, ...prop
         label={label}
         color={color}
         size={size}
+        isRepeatable
         style={[
           { marginVertical: (largeSize - size) / 2 },
           isLarge && { borderColor: colors[color], borderWidth: 1.5 },

@@ -1,8 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { isLoveOrHate } from '../../../rules/swipes.js';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useKeyBindings } from '../../hooks/useKeyBindings';
+import { guardFullScreen } from '../../services/tapGuard';
 import { ACTION_STYLES } from '../../theme/swipeActions';
 import { sizes } from '../../theme/tokens';
 import Row from '../ui/Row';
@@ -18,6 +20,9 @@ const BUTTON_DIRECTIONS = ['left', 'down', 'right', 'up'];
 export default function SwipeControls({ labels, hasCaptions, canSwipe, canUndo, onSwipe, onUndo }) {
   const isCompact = useIsCompact();
   const getAction = (direction) => findAction(Object.keys(labels), direction);
+
+  // Whatever replaces these controls must not take the taps that were meant for them.
+  useLayoutEffect(() => guardFullScreen, []);
 
   useKeyBindings({
     ArrowRight: () => onSwipe(getAction('right')),
