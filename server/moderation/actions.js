@@ -1,17 +1,11 @@
 import { AppError } from '../../rules/errors.js';
-import { REPORTS_TO_HIDE_TAKE } from '../../rules/takes.js';
 import { revokeTokens } from '../accounts/tokens.js';
 import { unlinkCouple } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
 import { setTakeStatus } from '../takes/queries.js';
+import { hideTakeIfReported } from '../takes/reports.js';
 import { leaveAllTribes } from '../tribes/membership.js';
-import {
-  closeReports,
-  countOpenReports,
-  insertReport,
-  lockTarget,
-  markUserSuspended,
-} from './queries.js';
+import { closeReports, insertReport, lockTarget, markUserSuspended } from './queries.js';
 import { TARGET_TYPES } from './targets.js';
 
 export function createReport(context, reporterId, { reason, ...target }) {
@@ -25,8 +19,8 @@ export function createReport(context, reporterId, { reason, ...target }) {
       throw new AppError('forbidden', "You can't report yourself.");
     }
     await insertReport(db, { ...target, reporterId, reportedUserId, reason, createdAt });
-    if (targetType === 'take' && (await countOpenReports(db, target)) >= REPORTS_TO_HIDE_TAKE) {
-      await setTakeStatus(db, targetId, 'hidden');
+    if (targetType === 'take') {
+      await hideTakeIfReported(db, { id: targetId, userId: reportedUserId });
     }
   });
 }

@@ -10,23 +10,18 @@ export async function lockTarget(db, { targetType, targetId }) {
   ]);
 }
 
-/** Does nothing if the reporter has already reported the target. */
+/** Does nothing if the reporter already has an open report on the target. */
 export async function insertReport(db, report) {
   const { reporterId, targetType, targetId, reportedUserId, reason, createdAt } = report;
   await db.query(
-    `INSERT INTO reports (reporter_id, target_type, target_id, reported_user_id, reason, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
+    `INSERT INTO reports (
+       reporter_id, target_type, target_id, reported_user_id, reason, created_at, take_snapshot
+     ) VALUES (
+       $1, $2, $3, $4, $5, $6,
+       (SELECT snapshot FROM take_snapshots WHERE $2 = 'take' AND take_id = $3)
+     ) ON CONFLICT DO NOTHING`,
     [reporterId, targetType, targetId, reportedUserId, reason, createdAt],
   );
-}
-
-export async function countOpenReports(db, { targetType, targetId }) {
-  const { rows } = await db.query(
-    `SELECT count(*)::integer FROM reports
-     WHERE target_type = $1 AND target_id = $2 AND state = 'open'`,
-    [targetType, targetId],
-  );
-  return rows[0].count;
 }
 
 /** Moves a target's open reports to `state`. Returns the reported user's id, if there were any. */

@@ -6,6 +6,7 @@ import { buildSinglePage } from '../http/pagination.js';
 import { runIdempotentTransaction } from '../idempotency/actions.js';
 import { getPlanLimits, requirePremium } from '../people/plans.js';
 import { lockUser } from '../people/queries.js';
+import { notifyUsers } from '../realtime/userEvents.js';
 import {
   clearPinnedTake,
   deleteTake,
@@ -17,6 +18,7 @@ import {
   lockTake,
   setPinnedTake,
 } from './queries.js';
+import { inheritReports } from './reports.js';
 
 const MAX_LISTED_OWN_TAKES = 20;
 
@@ -65,6 +67,7 @@ export function postTake(context, userId, { filmId, ...fields }, idempotencyKey)
       );
     }
     const takeId = await insertTake(db, { ...fields, userId, filmId, createdAt: now });
+    await inheritReports(db, { id: takeId, userId, filmId, text: fields.text });
     return getTake(db, userId, takeId);
   });
 }
@@ -75,6 +78,8 @@ function changeOwnTake(context, userId, takeId, change) {
     const take = await lockAndGetTake(db, userId, takeId);
     if (take.userId !== userId) throw new AppError('forbidden', "That isn't your take.");
     await change(db, take);
+    // Each change can move the pin, which the user's other devices show on the profile.
+    await notifyUsers(db, [userId], { type: 'resync' });
   });
 }
 

@@ -30,12 +30,14 @@ export async function rankTakes(db, list, { viewerId, genre, since, cursor = [],
   return rows;
 }
 
+/** The top take of the period or, if it has none with this verdict, of all time. */
 function buildTopTakeIdSql(verdict) {
-  return `(
+  const buildSelectSql = (filterSql) => `(
     SELECT id FROM takes
-    WHERE takes.film_id = films.id AND verdict = '${verdict}' AND ${TAKE_FILTER_SQL}
+    WHERE takes.film_id = films.id AND verdict = '${verdict}' AND ${filterSql}
     ORDER BY score DESC, id DESC LIMIT 1
   )`;
+  return `coalesce(${buildSelectSql(TAKE_FILTER_SQL)}, ${buildSelectSql(buildListedTakeSql('$1'))})`;
 }
 
 /** Ranks films by controversy. With `since`, it keeps those that have a take from that period. */

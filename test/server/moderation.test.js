@@ -59,6 +59,53 @@ describe('a reported take', () => {
   });
 });
 
+describe('a take that replaces a deleted one', () => {
+  async function replaceTake(fields) {
+    await author.delete(`/takes/${take.id}`);
+    take = await postTake(author, fields);
+  }
+
+  it('is hidden if the deleted one had three reports', async () => {
+    await reportTakeTogether(3);
+    await replaceTake();
+    assert.equal(take.status, 'hidden');
+  });
+
+  it('counts the earlier reports towards the three', async () => {
+    await reportTakeTogether(2);
+    await replaceTake();
+    await sendReport(reporter, 'take', take);
+    assert.equal(await fetchTakeStatus(), 'hidden');
+  });
+
+  it('is shown when those reports are dismissed', async () => {
+    await reportTakeTogether(3);
+    await replaceTake();
+    await sendDecision('dismiss', 'take', take);
+    assert.equal(await fetchTakeStatus(), 'visible');
+  });
+
+  it('is queued with the text that was reported', async () => {
+    const reportedText = take.text;
+    await sendReport(reporter, 'take', take);
+    await replaceTake({ text: 'Something much kinder.' });
+    const [{ content }] = await listQueue();
+    assert.deepEqual([content.text, content.earlierTexts], [take.text, [reportedText]]);
+  });
+
+  it('is refused if a moderator hid the same text', async () => {
+    await sendReport(reporter, 'take', take);
+    await sendDecision('hide', 'take', take);
+    await assert.rejects(replaceTake(), { code: 'forbidden' });
+  });
+
+  it('inherits nothing if it is about another film', async () => {
+    await reportTakeTogether(3);
+    await replaceTake({ filmId: 'the-blair-witch-project-1999' });
+    assert.equal(take.status, 'visible');
+  });
+});
+
 describe('a report is refused', () => {
   it('without a token', async () => {
     await assert.rejects(sendReport(server.guest, 'take', take), { status: 401 });
@@ -130,11 +177,17 @@ describe('the queue', () => {
     assert.deepEqual(targetTypes, ['user', 'take']);
   });
 
-  it('keeps the report of a take that its author has deleted', async () => {
+  it('shows the text of a take that its author has deleted', async () => {
     await sendReport(reporter, 'take', take);
     await author.delete(`/takes/${take.id}`);
-    const [{ user, content }] = await listQueue();
-    assert.deepEqual([user.id, content], [author.id, null]);
+    const [{ content }] = await listQueue();
+    assert.deepEqual(content, {
+      text: take.text,
+      photoUrls: [],
+      filmTitle: 'Titanic',
+      spoiler: false,
+      isDeleted: true,
+    });
   });
 
   it('shows the take of someone who has blocked the moderator', async () => {
@@ -193,6 +246,13 @@ describe('dismissing', () => {
     await sendDecision('dismiss', 'take', take);
     await Promise.all(reporters.map((user) => sendReport(user, 'take', take)));
     assert.equal(await fetchTakeStatus(), 'visible');
+  });
+
+  it('lets the same person report the take again', async () => {
+    await sendReport(reporter, 'take', take);
+    await sendDecision('dismiss', 'take', take);
+    await sendReport(reporter, 'take', take, 'Spam');
+    assert.deepEqual((await listQueue())[0].reasons, ['Spam']);
   });
 
   it('lets the same person report a user again', async () => {

@@ -63,6 +63,15 @@ describe('Controversial', () => {
     assert.deepEqual([loves, hates, controversy], [16, 4, 0.25]);
   });
 
+  it('shows an older take for a side that has none in the period', async () => {
+    await insertFilmTotals(server, { [DEFAULT_FILM_ID]: [10, 10] });
+    const olderTake = await postTake(author);
+    await server.advanceTime(8 * DAY_MS);
+    await postTake(author, { verdict: 'hate' });
+    const [{ takeFor }] = (await member.get('/vault/controversial?period=week')).items;
+    assert.equal(takeFor.id, olderTake.id);
+  });
+
   it('shows the top take for and against each film', async () => {
     await insertFilmTotals(server, { [DEFAULT_FILM_ID]: [10, 10] });
     const bestFor = await postVotedTake([1, 1]);
