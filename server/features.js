@@ -1,5 +1,5 @@
 import { createAccountsFeature } from './accounts/index.js';
-import { createBillingRoutes } from './billing/routes.js';
+import { createBillingFeature } from './billing/index.js';
 import { createBlockRoutes } from './blocks/routes.js';
 import { createCatalogueFeature } from './catalogue/index.js';
 import { createChatFeature } from './chat/index.js';
@@ -7,6 +7,7 @@ import { createCoupleRoutes } from './couples/routes.js';
 import { createDeletionFeature } from './deletion/index.js';
 import { createFeedRoutes } from './feed/routes.js';
 import { createFilmRoutes } from './films/routes.js';
+import { createIdempotencyFeature } from './idempotency/index.js';
 import { createMatchesFeature } from './matches/index.js';
 import { createModerationRoutes } from './moderation/routes.js';
 import { createPeopleRoutes } from './people/routes.js';
@@ -16,7 +17,7 @@ import { createSessionsFeature } from './sessions/index.js';
 import { createSwipesFeature } from './swipes/index.js';
 import { createTakesFeature } from './takes/index.js';
 import { createTasteFeature } from './taste/index.js';
-import { createTribeRoutes } from './tribes/routes.js';
+import { createTribesFeature } from './tribes/index.js';
 import { createVaultRoutes } from './vault/routes.js';
 
 /**
@@ -40,8 +41,9 @@ import { createVaultRoutes } from './vault/routes.js';
  * it, so features cannot form a cycle.
  */
 export const FEATURE_FACTORIES = {
+  idempotency: createIdempotencyFeature,
   people: (context) => ({ routes: createPeopleRoutes(context) }),
-  billing: (context) => ({ routes: createBillingRoutes(context) }),
+  billing: createBillingFeature,
   photos: createPhotosFeature,
   posters: createPostersFeature,
   catalogue: createCatalogueFeature,
@@ -59,7 +61,7 @@ export const FEATURE_FACTORIES = {
   takes: createTakesFeature,
   vault: (context) => ({ routes: createVaultRoutes(context) }),
   chat: createChatFeature,
-  tribes: (context) => ({ routes: createTribeRoutes(context) }),
+  tribes: createTribesFeature,
   moderation: (context) => ({ routes: createModerationRoutes(context) }),
   deletion: createDeletionFeature,
 };

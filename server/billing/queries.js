@@ -12,3 +12,14 @@ export async function saveEntitlement(db, userId, { productId, transactionId, ex
   );
   return rowCount === 1;
 }
+
+/** Returns the ids of those whom an entitlement covered that expired in the given interval. */
+export async function listUserIdsWithExpiredPlan(db, { after, until }) {
+  const { rows } = await db.query(
+    `WITH expired AS (SELECT * FROM entitlements WHERE expires_at > $1 AND expires_at <= $2)
+     SELECT user_id FROM expired
+     UNION SELECT partner_id FROM expired JOIN partners USING (user_id) WHERE product_id = 'couple'`,
+    [after, until],
+  );
+  return rows.map((row) => row.user_id);
+}

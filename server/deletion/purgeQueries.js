@@ -19,7 +19,8 @@ const PURGE_STATEMENTS = [
   'DELETE FROM partners WHERE $1 IN (user_id, partner_id)',
   'DELETE FROM session_invitations WHERE $1 IN (user_id, inviter_id)',
   'DELETE FROM invitation_counts WHERE $1 IN (inviter_id, invitee_id)',
-  'DELETE FROM tribe_invitations WHERE user_id = $1',
+  'DELETE FROM tribe_invitations WHERE $1 IN (user_id, inviter_id)',
+  'DELETE FROM tribe_declines WHERE user_id = $1',
   'DELETE FROM tribe_removals WHERE user_id = $1',
 
   'DELETE FROM takes WHERE user_id = $1',

@@ -56,21 +56,10 @@ export async function insertRemoval(db, tribeId, userId) {
   ]);
 }
 
-/** Leaves out those who are already members or already invited. */
-export async function insertInvitations(db, tribeId, userIds, now) {
-  await db.query(
-    `INSERT INTO tribe_invitations (tribe_id, user_id, created_at)
-     SELECT $1, invitees.id, $3 FROM unnest($2::bigint[]) invitees (id)
-     WHERE NOT EXISTS (SELECT FROM tribe_members WHERE tribe_id = $1 AND user_id = invitees.id)
-     ON CONFLICT DO NOTHING`,
-    [tribeId, userIds, now],
+export async function hasRemoval(db, tribeId, userId) {
+  const { rowCount } = await db.query(
+    'SELECT FROM tribe_removals WHERE tribe_id = $1 AND user_id = $2',
+    [tribeId, userId],
   );
-}
-
-/** Deletes a user's invitation to one Tribe, or all of them if `tribeId` is null. */
-export async function deleteInvitations(db, userId, tribeId) {
-  await db.query(
-    'DELETE FROM tribe_invitations WHERE user_id = $1 AND ($2::bigint IS NULL OR tribe_id = $2)',
-    [userId, tribeId],
-  );
+  return rowCount === 1;
 }

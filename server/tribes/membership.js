@@ -13,13 +13,9 @@ import { lockUser } from '../people/queries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeTribe, changeTribeInTransaction } from './changeTribe.js';
 import { requireMember, requireOwner } from './guards.js';
-import {
-  deleteInvitations,
-  deleteMember,
-  insertMember,
-  insertRemoval,
-  listMemberIds,
-} from './memberQueries.js';
+import { deleteInvitations } from './invitationQueries.js';
+import { deleteMember, insertMember, insertRemoval, listMemberIds } from './memberQueries.js';
+import { buildSearchText } from './search.js';
 import {
   deleteTribe,
   insertTribe,
@@ -67,7 +63,8 @@ export function createTribe(context, ownerId, details, idempotencyKey) {
     await lockUser(db, ownerId);
     await requireBelowTribeLimit(db, ownerId, now);
     const threadId = await insertGroupThread(db);
-    const tribe = await insertTribe(db, { ...details, ownerId, threadId }, now);
+    const searchText = buildSearchText(details);
+    const tribe = await insertTribe(db, { ...details, searchText, ownerId, threadId }, now);
     await startMembership(db, tribe, ownerId);
     await notifyUsers(db, [ownerId], { type: 'tribeChanged', tribeId: tribe.id });
     return getTribe(db, ownerId, tribe.id);

@@ -7,14 +7,19 @@ import {
   tribeSchema,
   tribeSearchSchema,
 } from '../../rules/schemas/tribes.js';
-import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
+import { MINUTE_MS } from '../../rules/time.js';
+import { buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
 import { readIdempotencyKey } from '../idempotency/actions.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
+import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { declineTribeInvitation, inviteToTribe } from './invitations.js';
 import { createTribe, joinTribe, leaveTribe, removeMember } from './membership.js';
 import { cancelParty, getParties, scheduleParty, setRsvp } from './parties.js';
-import { listInvitingTribes, listJoinedTribes, searchPublicTribes } from './tribeQueries.js';
+import { searchPublicTribes } from './search.js';
+import { listInvitingTribes, listJoinedTribes } from './tribeQueries.js';
 import { getTribe } from './view.js';
+
+const INVITATION_REQUEST_LIMIT = { limit: 30, windowMs: 10 * MINUTE_MS };
 
 const searchQuerySchema = createPageQuerySchema(idSchema).extend({ search: tribeSearchSchema });
 
@@ -27,6 +32,7 @@ function parsePartyKey(request) {
 
 export function createTribeRoutes(context) {
   const { db } = context;
+  const invitationLimit = createLocalRateLimit(INVITATION_REQUEST_LIMIT);
   const router = Router();
 
   router.get('/tribes', async (request, response) => {
@@ -40,10 +46,8 @@ export function createTribeRoutes(context) {
   });
 
   router.get('/tribes/public', async (request, response) => {
-    const { search, cursor, limit } = parseInput(searchQuerySchema, request.query);
-    const filter = { search, beforeId: cursor, limit: limit + 1 };
-    const tribes = await searchPublicTribes(db, request.user.id, filter);
-    response.json(buildPage(tribes, limit, (tribe) => tribe.id));
+    const query = parseInput(searchQuerySchema, request.query);
+    response.json(await searchPublicTribes(db, request.user.id, query));
   });
 
   router.get('/tribes/invitations', async (request, response) => {
@@ -65,6 +69,7 @@ export function createTribeRoutes(context) {
 
   router.post('/tribes/:tribeId/invitations', async (request, response) => {
     const { inviteeIds } = parseInput(tribeInvitationSchema, request.body);
+    await invitationLimit.consume(request.user.id);
     await inviteToTribe(context, request.user.id, parseTribeId(request), inviteeIds);
     response.status(204).end();
   });

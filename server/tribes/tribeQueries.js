@@ -1,4 +1,4 @@
-import { buildVisibleSql } from '../people/visibility.js';
+import { buildUserSummarySql, buildVisibleSql } from '../people/visibility.js';
 
 const MAX_LISTED_INVITATIONS = 50;
 
@@ -8,12 +8,14 @@ const VISIBLE_TRIBES_SQL = `
     tribes.owner_id AS "ownerId", tribes.thread_id AS "threadId", tribes.created_at AS "createdAt",
     (SELECT count(*)::integer FROM tribe_members WHERE tribe_id = tribes.id) AS "memberCount",
     membership.user_id IS NOT NULL AS "isMember",
-    invitation.user_id IS NOT NULL AS "isInvited"
+    invitation.user_id IS NOT NULL AS "isInvited",
+    CASE WHEN inviters.id IS NOT NULL THEN ${buildUserSummarySql('inviters')} END AS inviter
   FROM tribes
   JOIN users owners ON owners.id = tribes.owner_id
   LEFT JOIN tribe_members membership ON membership.tribe_id = tribes.id AND membership.user_id = $1
-  LEFT JOIN tribe_invitations invitation
+  LEFT JOIN (tribe_invitations invitation JOIN users inviters ON inviters.id = inviter_id)
     ON invitation.tribe_id = tribes.id AND invitation.user_id = $1
+      AND ${buildVisibleSql('inviters', '$1')}
   LEFT JOIN tribe_removals removal ON removal.tribe_id = tribes.id AND removal.user_id = $1
   WHERE (
     membership.user_id IS NOT NULL
@@ -45,16 +47,27 @@ export async function listInvitingTribes(db, userId) {
   return rows;
 }
 
-/** Returns public Tribes with `search` in their name or description, newest first. */
-export async function searchPublicTribes(db, viewerId, { search, beforeId, limit }) {
+/** Returns public Tribes with `term` in their name or description, newest first. */
+export async function listPublicTribes(db, viewerId, { term, beforeId, limit }) {
   const { rows } = await db.query(
     `${VISIBLE_TRIBES_SQL} AND visibility = 'public'
-       AND strpos(lower(tribes.name || ' ' || tribes.description), lower($2)) > 0
+       AND strpos(concat_ws(' ', search_text, tribes.name, tribes.description), $2) > 0
        AND ($3::bigint IS NULL OR tribes.id < $3)
      ORDER BY tribes.id DESC LIMIT $4`,
-    [viewerId, search, beforeId, limit],
+    [viewerId, term, beforeId, limit],
   );
   return rows;
+}
+
+export async function listTribesWithoutSearchText(db) {
+  const { rows } = await db.query(
+    'SELECT id, name, description FROM tribes WHERE search_text IS NULL',
+  );
+  return rows;
+}
+
+export async function updateSearchText(db, tribeId, searchText) {
+  await db.query('UPDATE tribes SET search_text = $2 WHERE id = $1', [tribeId, searchText]);
 }
 
 export async function lockTribe(db, tribeId) {
@@ -70,11 +83,12 @@ export async function lockJoinedTribes(db, userId) {
   );
 }
 
-export async function insertTribe(db, { name, description, visibility, ownerId, threadId }, now) {
+export async function insertTribe(db, tribe, now) {
+  const { name, description, searchText, visibility, ownerId, threadId } = tribe;
   const { rows } = await db.query(
-    `INSERT INTO tribes (name, description, visibility, owner_id, thread_id, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id, thread_id AS "threadId"`,
-    [name, description, visibility, ownerId, threadId, now],
+    `INSERT INTO tribes (name, description, search_text, visibility, owner_id, thread_id, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id, thread_id AS "threadId"`,
+    [name, description, searchText, visibility, ownerId, threadId, now],
   );
   return rows[0];
 }

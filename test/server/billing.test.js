@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { DAY_MS } from '../../rules/time.js';
+import { linkPartners } from '../support/sessions.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -39,5 +40,29 @@ describe('entitlements', () => {
     await server.grantProduct(user, 'premium', 2);
     server.clock.advance(2 * DAY_MS);
     assert.equal(await getTier(user), 'free');
+  });
+});
+
+describe('an expiry', () => {
+  /** Opens a socket after the events of earlier changes have been delivered. */
+  async function openIdleSocket(user, applyChange) {
+    const firstSocket = await user.openSocket();
+    await applyChange();
+    await firstSocket.waitForEvent('resync');
+    return user.openSocket();
+  }
+
+  it("tells the user's open app", async () => {
+    const user = await server.signUp();
+    const socket = await openIdleSocket(user, () => server.grantProduct(user, 'premium', 2));
+    await server.advanceTime(2 * DAY_MS);
+    assert.deepEqual(await socket.waitForEvent('resync'), { type: 'resync' });
+  });
+
+  it("of a Couple Pass tells the partner's open app", async () => {
+    const [buyer, partner] = [await server.signUp(), await server.signUp()];
+    const socket = await openIdleSocket(partner, () => linkPartners(server, buyer, partner));
+    await server.advanceTime(30 * DAY_MS);
+    assert.deepEqual(await socket.waitForEvent('resync'), { type: 'resync' });
   });
 });

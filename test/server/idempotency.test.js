@@ -73,6 +73,12 @@ describe('an Idempotency-Key', () => {
     assert.equal((await user.post('/tribes', TRIBE, headers)).ownerId, user.id);
   });
 
+  it('expires after 24 hours', async () => {
+    const { id } = await user.post('/tribes', TRIBE, headers);
+    await server.advanceTime(DAY_MS);
+    assert.notEqual((await user.post('/tribes', TRIBE, headers)).id, id);
+  });
+
   it('must be a UUID', async () => {
     await assert.rejects(user.post('/tribes', TRIBE, { 'Idempotency-Key': 'one' }), {
       code: 'invalid_input',

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
-import { HOUR_MS } from '../../rules/time.js';
+import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import { linkPartners } from '../support/sessions.js';
 import { insertSharedSession } from '../support/sharedSession.js';
 import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
+import { createTribe, inviteToTribe } from '../support/tribes.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -72,5 +73,56 @@ describe("a stranger's session invitations", () => {
   it('stop at three, also when they are concurrent', async () => {
     await Promise.all(Array.from({ length: 5 }, inviteToNewSession));
     assert.equal(await countSessionInvitations(), 3);
+  });
+});
+
+describe('after a declined Tribe invitation', () => {
+  let tribe;
+
+  beforeEach(async () => {
+    tribe = await createTribe(inviter);
+    await inviteToTribe(inviter, tribe, [invitee]);
+    await invitee.post(`/tribes/${tribe.id}/decline`);
+  });
+
+  it('the same Tribe cannot invite again within a week', async () => {
+    server.clock.advance(6 * DAY_MS);
+    await assert.rejects(inviteToTribe(inviter, tribe, [invitee]), { message: /has declined/ });
+  });
+
+  it('the same Tribe can invite again after a week', async () => {
+    server.clock.advance(7 * DAY_MS);
+    await inviteToTribe(inviter, tribe, [invitee]);
+    assert.equal((await invitee.get(`/tribes/${tribe.id}`)).isInvited, true);
+  });
+
+  it('a stranger cannot invite to another Tribe', async () => {
+    const otherTribe = await createTribe(inviter);
+    await assert.rejects(inviteToTribe(inviter, otherTribe, [invitee]), { status: 429 });
+  });
+
+  it('a stranger cannot invite to a session', async () => {
+    await inviteToNewSession();
+    assert.equal(await countSessionInvitations(), 0);
+  });
+});
+
+describe("a stranger's Tribe invitations", () => {
+  async function inviteToTemporaryTribe() {
+    const tribe = await createTribe(inviter);
+    await inviteToTribe(inviter, tribe, [invitee]);
+    await inviter.post(`/tribes/${tribe.id}/leave`);
+  }
+
+  it('stop at three, also when each Tribe is deleted', async () => {
+    for (let count = 0; count < 3; count += 1) await inviteToTemporaryTribe();
+    await assert.rejects(inviteToTemporaryTribe(), { status: 429 });
+  });
+
+  it('count a repeated request once', async () => {
+    const tribe = await createTribe(inviter);
+    for (let count = 0; count < 4; count += 1) await inviteToTribe(inviter, tribe, [invitee]);
+    await inviteToNewSession();
+    assert.equal(await countSessionInvitations(), 1);
   });
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { runTransaction } from '../../server/database/pool.js';
 import { leaveAllTribes } from '../../server/tribes/membership.js';
+import { fillMissingSearchTexts } from '../../server/tribes/search.js';
 import { sendMessage } from '../support/chat.js';
 import { setUserStatus } from '../support/people.js';
 import { getIds } from '../support/tasteFixtures.js';
@@ -44,6 +45,26 @@ describe('finding a Tribe', () => {
     await createTribe(ana, { name: ana.handle, visibility: 'private' });
     const foundIds = await listIds(ben, `/tribes/public?search=${ana.handle.toUpperCase()}`);
     assert.deepEqual(foundIds, [byDescription.id, byName.id]);
+  });
+
+  for (const [search, name] of [
+    ["So Bad It's", 'So Bad It’s Good'],
+    ['cine', 'Ciné Club'],
+    ['\u200BCAFÉ', 'The Cafe Crowd'],
+    ['🦖', 'Monster Mash 🦖'],
+  ]) {
+    it(`finds "${name}" by "${search}"`, async () => {
+      const { id } = await createTribe(ana, { name });
+      const path = `/tribes/public?search=${encodeURIComponent(search)}`;
+      assert.deepEqual(await listIds(ben, path), [id]);
+    });
+  }
+
+  it('finds a Tribe that was stored without a search text', async () => {
+    const { id } = await createTribe(ana, { name: 'Matinée' });
+    await server.db.query('UPDATE tribes SET search_text = NULL');
+    await fillMissingSearchTexts(server.db);
+    assert.deepEqual(await listIds(ben, '/tribes/public?search=matinee'), [id]);
   });
 
   it('pages from the newest', async () => {
@@ -105,6 +126,19 @@ describe('an invitation', () => {
   it('is listed for the invitee alone', async () => {
     assert.deepEqual(await listIds(ben, '/tribes/invitations'), [tribe.id]);
     assert.deepEqual(await listIds(cat, '/tribes/invitations'), []);
+  });
+
+  it('names its sender', async () => {
+    const [{ inviter }] = (await ben.get('/tribes/invitations')).items;
+    assert.deepEqual(inviter, { id: ana.id, handle: ana.handle, photoUrl: null });
+  });
+
+  it('ends when its sender is blocked, also after the Tribe has passed on', async () => {
+    await inviteToTribe(ana, tribe, [cat]);
+    await joinTribe(cat, tribe);
+    await leaveTribe(ana, tribe);
+    await ben.put(`/blocks/${ana.id}`);
+    assert.deepEqual(await listIds(ben, '/tribes/invitations'), []);
   });
 
   it('opens a private Tribe once', async () => {
@@ -201,5 +235,13 @@ describe('leaveAllTribes', () => {
     );
     assert.equal(rowCount, 0);
     assert.equal((await ben.get(`/tribes/${sharedTribe.id}`)).ownerId, ben.id);
+  });
+});
+
+describe('a removed member', () => {
+  it('is told of the removal when they ask for the Tribe', async () => {
+    const { id } = await createTribe(ana, { members: [ben] });
+    await ana.delete(`/tribes/${id}/members/${ben.id}`);
+    await assert.rejects(ben.get(`/tribes/${id}`), { status: 404, details: { isRemoved: true } });
   });
 });
