@@ -5,6 +5,7 @@ import { runTransaction } from '../database/pool.js';
 import { requirePremium } from '../people/plans.js';
 import { requireOwnPhoto } from '../photos/actions.js';
 import { parseInput } from '../platform/parseInput.js';
+import { notifyUsers } from '../realtime/userEvents.js';
 import { getAccount } from './account.js';
 import { updateUser } from './queries.js';
 
@@ -31,6 +32,7 @@ export function updateProfile({ db: pool, clock }, userId, changes) {
     const account = await getAccount(db, userId, now);
     // A handle marks the profile as finished, so the first one needs the genres too.
     if (changes.handle) parseInput(profileSchema, account);
+    await notifyUsers(db, [userId], { type: 'resync' });
     return account;
   });
 }

@@ -21,7 +21,8 @@ export async function getMessagePage(db, viewerId, threadId, { cursor, limit }) 
 }
 
 async function storeMessage(db, senderId, thread, draft, now) {
-  if (thread.user) await requireContact(db, senderId, thread.user.id);
+  const isFirstDirectMessage = thread.user !== null && thread.lastMessageId === '0';
+  if (isFirstDirectMessage) await requireContact(db, senderId, thread.user.id);
   if (draft.photoUrl) await requireOwnPhoto(db, senderId, draft.photoUrl);
   const messageId = await insertMessage(db, senderId, draft, now);
   await advanceReadMark(db, senderId, thread.id, messageId);

@@ -61,14 +61,21 @@ describe('a direct thread', () => {
     assert.equal(anaThread.id, benThread.id);
   });
 
-  it('becomes read-only when its users stop being contacts', async () => {
+  it('takes replies after its users have stopped being contacts', async () => {
     const tribe = await createTribe(ana, { members: [ben] });
     const { id } = await ana.put(`/threads/direct/${ben.id}`);
     await sendMessage(ana, id, 'Before');
     await ben.post(`/tribes/${tribe.id}/leave`);
-    await assert.rejects(sendMessage(ana, id, 'After'), { code: 'forbidden' });
+    await sendMessage(ben, id, 'After');
     const reopened = await ben.put(`/threads/direct/${ana.id}`);
-    assert.deepEqual(await listMessageTexts(ben, reopened.id), ['Before']);
+    assert.deepEqual(await listMessageTexts(ben, reopened.id), ['After', 'Before']);
+  });
+
+  it('takes no first message after its users have stopped being contacts', async () => {
+    const tribe = await createTribe(ana, { members: [ben] });
+    const { id } = await ana.put(`/threads/direct/${ben.id}`);
+    await ben.post(`/tribes/${tribe.id}/leave`);
+    await assert.rejects(sendMessage(ana, id, 'Hello'), { code: 'forbidden' });
   });
 
   it('is hidden from both users during a block', async () => {

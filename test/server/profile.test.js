@@ -181,3 +181,12 @@ describe('avatars and banners', () => {
     assert.equal((await user.get('/me')).bannerUrl, user.bannerUrl);
   });
 });
+
+describe('a profile change', () => {
+  it("tells the user's other devices", async () => {
+    const user = await server.signUp();
+    const socket = await user.openSocket();
+    await user.patch('/me', { genres: GENRES.slice(0, 3) });
+    assert.deepEqual(await socket.waitForEvent('resync'), { type: 'resync' });
+  });
+});
