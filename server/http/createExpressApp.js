@@ -4,6 +4,7 @@ import express from 'express';
 import { AppError } from '../../rules/errors.js';
 import { createAuthenticator, requireProfile } from '../accounts/middleware.js';
 import { toAppError } from '../platform/toAppError.js';
+import { createAccountLimits } from './accountLimits.js';
 import { createSecurityHeaders } from './securityHeaders.js';
 import { createWebAppRoutes } from './webApp.js';
 
@@ -56,7 +57,7 @@ export function createExpressApp(context, features, webDirectory) {
     response.json({ status: 'ok' });
   });
   mountRouters('publicRoutes');
-  app.use(createAuthenticator(context));
+  app.use(createAuthenticator(context), createAccountLimits());
   mountRouters('accountRoutes');
   app.use(requireProfile);
   mountRouters('routes');

@@ -1,14 +1,24 @@
 import { Router } from 'express';
 import { AppError } from '../../rules/errors.js';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES } from '../../rules/photos.js';
 import { photoUrlSchema } from '../../rules/schemas/photos.js';
 import { HOUR_MS } from '../../rules/time.js';
+import { createUploadReader } from '../http/uploads.js';
 import { parsePathParameter } from '../platform/parseInput.js';
 import { createSharedRateLimit } from '../platform/rateLimits.js';
+import { createWorkQueue } from '../platform/workQueue.js';
 import { storePhoto } from './actions.js';
 import { findVisibleImage } from './queries.js';
-import { readUpload } from './readUpload.js';
 
 const UPLOAD_LIMIT = { name: 'uploads', limit: 60, windowMs: HOUR_MS };
+// sharp shares libuv's four threads with response compression and file reads.
+const MAX_CONCURRENT_ENCODINGS = 2;
+
+const readUpload = createUploadReader({
+  fieldName: 'photo',
+  maxBytes: MAX_PHOTO_BYTES,
+  tooLargeMessage: `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`,
+});
 
 export function createPhotoRoutes({ db }) {
   const router = Router();
@@ -26,11 +36,14 @@ export function createPhotoRoutes({ db }) {
 export function createUploadRoutes(context) {
   const router = Router();
   const uploadLimit = createSharedRateLimit(context.db, UPLOAD_LIMIT);
+  const encodingQueue = createWorkQueue({ concurrency: MAX_CONCURRENT_ENCODINGS });
 
   router.post('/uploads', async (request, response) => {
-    await uploadLimit.consume(request.user.id);
-    const file = await readUpload(request, response);
-    response.json({ url: await storePhoto(context, request.user.id, file) });
+    const userId = request.user.id;
+    await uploadLimit.consume(userId);
+    const { bytes } = await readUpload(request, response);
+    const url = await encodingQueue.runTask(userId, () => storePhoto(context, userId, bytes));
+    response.json({ url });
   });
 
   return router;

@@ -1,20 +1,25 @@
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { AppError } from '../../rules/errors.js';
-import { MINUTE_MS, SECOND_MS } from '../../rules/time.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/time.js';
+
+function formatWait(waitMs) {
+  if (waitMs > HOUR_MS) return `${Math.ceil(waitMs / HOUR_MS)} hours`;
+  return `${Math.ceil(waitMs / MINUTE_MS)} minutes`;
+}
 
 function createRateLimitError(waitMs) {
-  const minutes = Math.ceil(waitMs / MINUTE_MS);
-  const message = minutes > 1 ? `Too many tries. Try again in ${minutes} minutes.` : undefined;
+  const message =
+    waitMs > MINUTE_MS ? `Too many tries. Try again in ${formatWait(waitMs)}.` : undefined;
   const retryAfterSeconds = Math.ceil(waitMs / SECOND_MS);
   return new AppError('rate_limited', message, { retryAfterSeconds });
 }
 
 function wrapLimiter(limiter) {
   return {
-    /** Counts one use by `key`, and throws `rate_limited` past the limit. */
-    async consume(key) {
+    /** Counts `useCount` uses by `key`, and throws `rate_limited` past the limit. */
+    async consume(key, useCount = 1) {
       try {
-        await limiter.consume(key);
+        await limiter.consume(key, useCount);
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         throw createRateLimitError(rejection.msBeforeNext);

@@ -3,11 +3,17 @@ import { z } from 'zod';
 import { FILM_LIST_FILTERS } from '../../rules/filmState.js';
 import { filmIdSchema, idSchema, instantSchema } from '../../rules/schemas/common.js';
 import { swipeBatchSchema } from '../../rules/schemas/swipes.js';
-import { MAX_SWIPES_PER_REQUEST } from '../../rules/swipes.js';
+import { MAX_SWIPES_PER_DAY, MAX_SWIPES_PER_REQUEST } from '../../rules/swipes.js';
+import { DAY_MS } from '../../rules/time.js';
 import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
+import { createLocalRateLimit } from '../platform/rateLimits.js';
+import { createWorkQueue } from '../platform/workQueue.js';
 import { applyFilmActions, applySwipeBatch } from './actions.js';
 import { countUserFilms, listFilmStates, listUserFilms } from './listQueries.js';
+
+// Half of the database pool.
+const MAX_CONCURRENT_WRITES = 8;
 
 const lookupSchema = z.object({ filmIds: z.array(filmIdSchema).max(MAX_SWIPES_PER_REQUEST) });
 const listNameSchema = z.enum(Object.keys(FILM_LIST_FILTERS));
@@ -16,6 +22,14 @@ const listQuerySchema = createPageQuerySchema(z.tuple([instantSchema, idSchema])
 export function createSwipeRoutes(context) {
   const { db } = context;
   const router = Router();
+  const swipeLimit = createLocalRateLimit({ limit: MAX_SWIPES_PER_DAY, windowMs: DAY_MS });
+  // One user's writes lock each other out, so they wait here, without a database connection.
+  const writeQueue = createWorkQueue({ concurrency: MAX_CONCURRENT_WRITES });
+
+  async function writeSwipes(userId, swipeCount, write) {
+    await swipeLimit.consume(userId, swipeCount);
+    return writeQueue.runTask(userId, write);
+  }
 
   async function getListPage(request, listName) {
     const { cursor, limit } = parseInput(listQuerySchema, request.query);
@@ -24,16 +38,21 @@ export function createSwipeRoutes(context) {
   }
 
   function createActionHandler(actions) {
-    return async (request, response) => {
-      const filmId = parsePathParameter(filmIdSchema, request.params.filmId);
-      await applyFilmActions(context, request.user.id, filmId, actions);
+    return async ({ user, params }, response) => {
+      const filmId = parsePathParameter(filmIdSchema, params.filmId);
+      await writeSwipes(user.id, actions.length, () =>
+        applyFilmActions(context, user.id, filmId, actions),
+      );
       response.status(204).end();
     };
   }
 
-  router.post('/swipes', async (request, response) => {
-    const batch = parseInput(swipeBatchSchema, request.body);
-    response.json({ refused: await applySwipeBatch(context, request.user.id, batch) });
+  router.post('/swipes', async ({ user, body }, response) => {
+    const batch = parseInput(swipeBatchSchema, body);
+    const refused = await writeSwipes(user.id, batch.swipes.length, () =>
+      applySwipeBatch(context, user.id, batch),
+    );
+    response.json({ refused });
   });
 
   router.post('/swipes/lookup', async (request, response) => {

@@ -97,6 +97,20 @@ describe('POST /uploads', () => {
     await assert.rejects(uploadPhoto(server.guest), { status: 401 });
   });
 
+  it("encodes one account's concurrent uploads one at a time", async (t) => {
+    const uploader = await server.signUp();
+    const file = await createPicture({ width: 1600, height: 1200 }).jpeg().toBuffer();
+    const taskCounts = [];
+    const recordTaskCount = () => {
+      const counters = sharp.counters();
+      taskCounts.push(counters.queue + counters.process);
+    };
+    sharp.queue.on('change', recordTaskCount);
+    t.after(() => sharp.queue.off('change', recordTaskCount));
+    await Promise.all(Array.from({ length: 8 }, () => uploadPhoto(uploader, file)));
+    assert.equal(Math.max(...taskCounts), 1);
+  });
+
   it('allows an account 60 uploads an hour, also when they race', async () => {
     const uploader = await server.signUp();
     const uploads = Array.from({ length: 61 }, () => uploadPhoto(uploader));
