@@ -46,7 +46,7 @@ async function runWhileSwipesBlock(user, sendRequests, inspect) {
 describe("one account's concurrent swipe batches", () => {
   it('are all stored', async () => {
     const user = await server.signUp();
-    await sendConcurrentBatches(user);
+    await sendConcurrentBatches(user, filmIds);
     const { rowCount } = await server.db.query('SELECT FROM swipe_events WHERE user_id = $1', [
       user.id,
     ]);
