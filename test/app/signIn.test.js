@@ -23,6 +23,7 @@ function renderWelcome(routes, options) {
         nonce: 'nonce',
         nonceHash: 'hash',
         clientId: 'client',
+        prompt: 'select_account',
         authorizationEndpoint: AUTHORIZATION_ENDPOINT,
       },
       'POST /auth/login': { token: 'token', user: buildUser({ handle: null }) },
@@ -100,12 +101,23 @@ describe('social sign-in', () => {
     expect(Object.fromEntries(new URL(url).searchParams)).toEqual({
       client_id: 'client',
       nonce: 'hash',
+      prompt: 'select_account',
       redirect_uri: 'http://server.test/auth/callback/native',
       response_mode: 'form_post',
       response_type: 'code id_token',
       scope: 'openid email',
       state: expect.any(String),
     });
+  });
+
+  it('percent-encodes the spaces in its request', async () => {
+    await renderWelcome();
+    await continueWithProvider({ id_token: 'id-token' });
+    await screen.findByText('Your profile');
+
+    const [url] = openAuthSessionAsync.mock.lastCall;
+    expect(url).toContain('scope=openid%20email');
+    expect(url).toContain('response_type=code%20id_token');
   });
 
   it('sends the ID token with its nonce', async () => {

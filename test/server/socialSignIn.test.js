@@ -44,6 +44,15 @@ describe('the providers', () => {
     await assert.rejects(submitLogin(credentials), { status: 400 });
   });
 
+  for (const [issuer, expected] of [
+    ['https://accounts.google.com', 'select_account'],
+    ['https://appleid.apple.com', null],
+  ]) {
+    it(`has the prompt ${expected} for ${issuer}`, () => {
+      assert.equal(createProvider({ issuer }).prompt, expected);
+    });
+  }
+
   it('reports an outage, and recovers from it', async (t) => {
     const client = createProvider(
       server.context.settings.OIDC_PROVIDERS[0],

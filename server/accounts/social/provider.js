@@ -1,6 +1,8 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { AppError } from '../../../rules/errors.js';
 
+export const GOOGLE_ISSUER = 'https://accounts.google.com';
+
 const DISCOVERY_TIMEOUT_MS = 5000;
 const CLOCK_TOLERANCE_SECONDS = 60;
 const INVALID_TOKEN_ERRORS = [
@@ -31,6 +33,8 @@ async function fetchMetadata(issuer) {
 
 /** A client of one entry of OIDC_PROVIDERS. It first contacts the provider when it is used. */
 export function createProvider({ id, name, issuer, clientId }, logger) {
+  // Google otherwise reuses the browser's account without asking. Apple has no such parameter.
+  const prompt = issuer === GOOGLE_ISSUER ? 'select_account' : null;
   let metadata;
 
   function reportOutage(error) {
@@ -67,5 +71,5 @@ export function createProvider({ id, name, issuer, clientId }, logger) {
     }
   }
 
-  return { id, name, issuer, clientId, getMetadata, verifyIdToken };
+  return { id, name, issuer, clientId, prompt, getMetadata, verifyIdToken };
 }

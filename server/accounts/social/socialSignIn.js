@@ -52,12 +52,12 @@ export function createSocialSignIn({ db: pool, clock, settings, logger }) {
 
   /** Returns a new nonce, with what else the app needs for its authorization request. */
   async function issueNonce(providerId) {
-    const provider = getProvider(providerId);
-    const { authorizationEndpoint } = await provider.getMetadata();
+    const { clientId, prompt, getMetadata } = getProvider(providerId);
+    const { authorizationEndpoint } = await getMetadata();
     const nonce = generateSecret();
     const nonceHash = hashNonce(nonce);
     await insertNonce(pool, nonceHash, addMilliseconds(clock.now(), NONCE_LIFETIME_MS));
-    return { nonce, nonceHash, authorizationEndpoint, clientId: provider.clientId };
+    return { nonce, nonceHash, authorizationEndpoint, clientId, prompt };
   }
 
   async function signInWithIdToken({ provider: providerId, idToken, nonce }) {

@@ -1,6 +1,5 @@
 import { emailSchema } from '../../../rules/schemas/accounts.js';
-
-const GOOGLE_ISSUER = 'https://accounts.google.com';
+import { GOOGLE_ISSUER } from './provider.js';
 
 /** Returns the address in an ID token's `claims` if `issuer` vouches for it, and otherwise null. */
 export function getVerifiedEmail(issuer, claims) {
