@@ -1,4 +1,5 @@
 import dotenv from 'dotenv';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { linkTemplatesSchema } from './films/filmLinks.js';
 
@@ -27,13 +28,22 @@ function parseJson(text, parseContext) {
   }
 }
 
+const parseAddress = (mailbox) => parseAddresses(mailbox)[0]?.address;
+
+/** An address, with or without a display name. */
+const mailboxSchema = z
+  .string('is required, such as "Thumbwar <hello@example.com>"')
+  .refine((mailbox) => parseAddress(mailbox)?.includes('@'), 'must contain an email address');
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+
 /** The settings that have defaults. */
 export const optionalSettingsSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
-    .transform((url) => new URL(url).origin)
-    .optional(),
+  PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).origin).optional(),
+  CONTACT_EMAIL: mailboxSchema.optional(),
+  PRIVACY_URL: httpUrlSchema.optional(),
+  TERMS_URL: httpUrlSchema.optional(),
   TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   FILM_LINKS: z.string().transform(parseJson).pipe(linkTemplatesSchema).default([]),
@@ -47,10 +57,13 @@ const serverSettingsSchema = z.object({
   SMTP_URL: z
     .string('is required, such as smtp://127.0.0.1:2525')
     .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
-  MAIL_FROM: z
-    .string('is required, such as "Thumbwar <hello@example.com>"')
-    .includes('@', 'must contain an email address'),
+  MAIL_FROM: mailboxSchema,
 });
+
+/** Returns the address at which users reach the operator. */
+export function getContactEmail({ CONTACT_EMAIL, MAIL_FROM }) {
+  return parseAddress(CONTACT_EMAIL ?? MAIL_FROM) ?? null;
+}
 
 /** Reads the environment and .env through `schema`. An empty variable counts as unset. */
 export function loadSettings(schema) {

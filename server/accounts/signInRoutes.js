@@ -7,6 +7,7 @@ import {
 import { MINUTE_MS } from '../../rules/time.js';
 import { parseInput } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
+import { getContactEmail } from '../settings.js';
 import { createEmailSignIn } from './emailSignIn.js';
 import { createSocialSignInRoutes } from './social/routes.js';
 import { createSocialSignIn } from './social/socialSignIn.js';
@@ -21,8 +22,12 @@ export function createSignInRoutes(context) {
   const addressLimit = createLocalRateLimit(NETWORK_ADDRESS_LIMIT);
 
   router.get('/config', (_request, response) => {
+    const { settings } = context;
     response.json({
-      publicUrl: context.settings.PUBLIC_URL ?? null,
+      publicUrl: settings.PUBLIC_URL ?? null,
+      contactEmail: getContactEmail(settings),
+      privacyUrl: settings.PRIVACY_URL ?? null,
+      termsUrl: settings.TERMS_URL ?? null,
       providers: socialSignIn.listProviders(),
     });
   });

@@ -1,13 +1,9 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFilm } from '../../hooks/films/useFilm';
-import { showToast } from '../../services/toasts';
+import { openLink } from '../../utils/openLink';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
-
-function openLink(url) {
-  Linking.openURL(url).catch(() => showToast('Couldn’t open that link.'));
-}
 
 /** The operator's links for `film`, such as its trailer. Without any, it renders nothing. */
 export default function FilmLinks({ film }) {

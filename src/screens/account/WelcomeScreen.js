@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import CodeForm from '../../components/account/CodeForm';
 import EmailForm from '../../components/account/EmailForm';
 import Greeting from '../../components/account/Greeting';
+import OperatorLinks from '../../components/account/OperatorLinks';
 import ProviderButtons from '../../components/account/ProviderButtons';
 import PosterFan from '../../components/films/PosterFan';
 import Logo from '../../components/layout/Logo';
@@ -50,6 +51,7 @@ export default function WelcomeScreen() {
           <CodeForm email={email} onCredentials={signIn.mutateAsync} onChangeEmail={resetSignIn} />
         )}
         {SignInFooter && <SignInFooter email={email} />}
+        <OperatorLinks />
       </View>
     </Screen>
   );

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
+import OperatorLinks from '../../components/account/OperatorLinks';
 import Screen from '../../components/layout/Screen';
 import SettingsLink from '../../components/profile/SettingsLink';
 import Button from '../../components/ui/Button';
@@ -46,6 +47,7 @@ export default function PreferencesScreen() {
         <SettingsLink icon={Trash} title="Delete my data" screen="DeleteAccount" />
         <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut} />
       </Section>
+      <OperatorLinks />
     </Screen>
   );
 }
