@@ -4,12 +4,14 @@ import CrashBoundary from './src/components/layout/CrashBoundary';
 import { AccountProvider, useAccount } from './src/context/AccountContext';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesProvider } from './src/context/ServicesContext';
+import { useNetworkRefresh } from './src/hooks/useNetworkRefresh';
 import { usePendingLink } from './src/navigation/pendingLink';
 import SignedInApp from './src/navigation/SignedInApp';
 import WelcomeScreen from './src/screens/account/WelcomeScreen';
 
 function AccountGate() {
   const { user } = useAccount();
+  useNetworkRefresh();
   usePendingLink({ isBlocked: !user?.handle });
   return user ? <SignedInApp /> : <WelcomeScreen />;
 }

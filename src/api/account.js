@@ -1,5 +1,11 @@
 export const fetchConfig = (api) => api.get('/config');
 
+export const isServerReachable = (api) =>
+  api.get('/health').then(
+    () => true,
+    () => false,
+  );
+
 export const requestSignInCode = (api, email) => api.post('/auth/code', { email });
 
 export const submitLogin = (api, credentials) => api.post('/auth/login', credentials);
