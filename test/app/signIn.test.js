@@ -4,6 +4,7 @@ import { AppError } from '../../rules/errors.js';
 import { formatDate } from '../../src/utils/format';
 import { renderApp } from './support/renderApp';
 import { buildUser } from './support/samples';
+import { enterCode } from './support/signIn';
 
 jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession: jest.fn(),
@@ -30,12 +31,6 @@ function renderWelcome(routes, options) {
       ...routes,
     },
   });
-}
-
-async function enterCode(code) {
-  await fireEventAsync.changeText(await screen.findByLabelText('Email'), 'sam@example.com');
-  await fireEventAsync.press(screen.getByLabelText('Email me a code'));
-  await fireEventAsync.changeText(await screen.findByLabelText('Six-digit code'), code);
 }
 
 /** Presses the provider's button. The browser returns with the request's state and `fields`. */

@@ -42,14 +42,16 @@ function renderTribes(path, routes) {
   });
 }
 
-/** Answers the platform's date picker with `date`. */
-async function pickDate(date) {
+/** Selects `date` in the platform's picker for `label`, and returns that picker's mode. */
+async function pickDate(label, date) {
   if (Platform.OS === 'android') {
     DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    await pressButton(/^Date/);
-  } else {
-    fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, date);
+    await pressButton(new RegExp(`^${label}`));
+    return DateTimePickerAndroid.open.mock.lastCall[0].mode;
   }
+  const picker = screen.getByLabelText(label);
+  fireEvent(picker, 'valueChange', {}, date);
+  return picker.props.mode;
 }
 
 describe('the Tribes tab', () => {
@@ -99,15 +101,30 @@ describe("a Tribe's page", () => {
     await renderTribes('/3/invite', { 'GET /contacts': buildList(contacts) });
     expect(await screen.findByRole('checkbox')).toHaveAccessibleName('@theo');
   });
+});
 
-  it("plans a watch party for the date from the platform's picker", async () => {
-    const { rest } = await renderTribes('/3/parties/new', {
+describe.each([
+  ['Date', 'date'],
+  ['Time', 'time'],
+])('the %s field of a new watch party', (label, expectedMode) => {
+  async function renderPartyForm() {
+    const app = await renderTribes('/3/parties/new', {
       'GET /search': buildList([FILM]),
       'POST /tribes/3/parties': PARTY,
     });
     fireEvent.changeText(await screen.findByLabelText('Film title'), 'Film');
     await pressButton(/^Film 1/);
-    await pickDate(new Date(PARTY.startsAt));
+    return app;
+  }
+
+  it(`uses the platform's picker in ${expectedMode} mode`, async () => {
+    await renderPartyForm();
+    expect(await pickDate(label, new Date(PARTY.startsAt))).toBe(expectedMode);
+  });
+
+  it('sends the selected value', async () => {
+    const { rest } = await renderPartyForm();
+    await pickDate(label, new Date(PARTY.startsAt));
     await pressButton('Plan watch party');
     const expected = [{ filmId: FILM.id, startsAt: PARTY.startsAt }];
     await waitFor(() => expect(rest.listBodies('POST /tribes/3/parties')).toEqual(expected));
