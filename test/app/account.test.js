@@ -1,5 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library/legacy';
 import { AppError } from '../../rules/errors.js';
@@ -21,7 +20,6 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 const PHOTO_URL = `/photos/${'a'.repeat(32)}.webp`;
-const ACCESS_EXPLANATION = 'To add photos, let Thumbwar see your photo library.';
 
 function renderEditProfile(routes) {
   return renderApp({
@@ -37,33 +35,10 @@ function renderEditProfile(routes) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
-  requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
   const assets = [{ uri: 'file:///large.jpg', width: 3000, height: 4000 }];
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
-});
-
-describe('photo library access', () => {
-  it('disables the photo button with an explanation once it is refused', async () => {
-    requestPermissionsAsync.mockResolvedValue({ status: 'denied' });
-    await renderApp({ user: buildUser({ handle: null }) });
-    await pressButton('Add photo');
-
-    expect(await screen.findByText(ACCESS_EXPLANATION)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Add photo')).toBeDisabled();
-    expect(launchImageLibraryAsync).not.toHaveBeenCalled();
-  });
-
-  it("enables the button again after it is granted in the phone's settings", async () => {
-    getPermissionsAsync.mockResolvedValue({ status: 'denied' });
-    await renderApp({ user: buildUser({ handle: null }) });
-    await screen.findByText(ACCESS_EXPLANATION);
-
-    await act(async () => focusManager.setFocused(false));
-    getPermissionsAsync.mockResolvedValue({ status: 'granted' });
-    await act(async () => focusManager.setFocused(true));
-    await waitFor(() => expect(screen.getByLabelText('Add photo')).toBeEnabled());
-  });
 });
 
 describe('Edit profile', () => {

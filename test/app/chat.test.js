@@ -8,7 +8,7 @@ import { buildList } from './support/samples';
 jest.mock('expo-media-library/legacy', () => ({ getPermissionsAsync: jest.fn() }));
 
 beforeEach(() => {
-  getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  getPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
 const SAM = { id: '1', handle: 'sam' };
@@ -97,7 +97,7 @@ describe('a chat', () => {
   });
 
   it('disables its photo button, with an explanation, without library access', async () => {
-    getPermissionsAsync.mockResolvedValue({ status: 'denied' });
+    getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
     await renderChat();
     expect(await screen.findByText(/let Thumbwar see your photo library/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add a photo' })).toBeDisabled();

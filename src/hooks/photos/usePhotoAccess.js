@@ -6,14 +6,20 @@ const QUERY_KEY = ['photoAccess'];
 /** The photo library permission. It is read again when the user returns from the phone's settings. */
 export function usePhotoAccess() {
   const queryClient = useQueryClient();
-  const { data } = useQuery({ queryKey: QUERY_KEY, queryFn: getLibraryAccess, staleTime: 0 });
+  const { data: access } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: getLibraryAccess,
+    staleTime: 0,
+  });
 
   /** Resolves to false if the user refuses. */
   async function requestAccess() {
-    const status = await requestLibraryAccess();
-    queryClient.setQueryData(QUERY_KEY, status);
-    return status !== 'denied';
+    const newAccess = await requestLibraryAccess();
+    queryClient.setQueryData(QUERY_KEY, newAccess);
+    return newAccess.granted;
   }
 
-  return { isAccessRefused: data === 'denied', requestAccess };
+  // Android asks again after the first "Don't allow", so only a final refusal disables the buttons.
+  const isAccessRefused = Boolean(access) && !access.granted && !access.canAskAgain;
+  return { isAccessRefused, requestAccess };
 }
