@@ -1,6 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library/legacy';
 import { AppError } from '../../rules/errors.js';
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
@@ -8,10 +7,6 @@ import { buildUser } from './support/samples';
 
 const mockResize = jest.fn();
 
-jest.mock('expo-media-library/legacy', () => ({
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => {
   const image = { saveAsync: async () => ({ uri: 'file:///small.jpg' }), release() {} };
@@ -35,8 +30,6 @@ function renderEditProfile(routes) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  requestPermissionsAsync.mockResolvedValue({ granted: true });
   const assets = [{ uri: 'file:///large.jpg', width: 3000, height: 4000 }];
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
 });

@@ -5,8 +5,6 @@ import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildList } from './support/samples';
 
-jest.mock('expo-media-library/legacy', () => ({ getPermissionsAsync: jest.fn() }));
-
 beforeEach(() => {
   getPermissionsAsync.mockResolvedValue({ granted: true });
 });

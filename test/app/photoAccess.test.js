@@ -6,10 +6,6 @@ import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildUser } from './support/samples';
 
-jest.mock('expo-media-library/legacy', () => ({
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const EXPLANATION = 'To add photos, let Thumbwar see your photo library.';

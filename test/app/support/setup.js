@@ -30,6 +30,10 @@ jest.mock('expo-linking', () => {
     useLinkingURL: () => useState(getLinkingURL)[0],
   };
 });
+jest.mock('expo-media-library/legacy', () => ({
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./mockModal'));
 
 configure({ asyncUtilTimeout: 20_000 });
