@@ -3,7 +3,6 @@ import {
   buildTitleKey,
   getCanonicalWord,
   PART_WORDS,
-  removeArticle,
   splitWords,
 } from '../titleWords.js';
 import { rankResults } from './ranking.js';
@@ -22,13 +21,18 @@ function isSignificant(word) {
   return !STOP_WORDS.includes(word) && !/^[a-z]$/.test(getCanonicalWord(word));
 }
 
-/** `shortKey` is `key` without a leading article. */
+/** Returns a title key without any article, unless `words` has nothing else. */
+function buildShortKey(words) {
+  const otherWords = words.filter((word) => !ARTICLES.includes(word));
+  return buildTitleKey(otherWords.length > 0 ? otherWords : words);
+}
+
 function buildSearch(words) {
   const significantWords = words.filter(isSignificant);
   return {
     words: (significantWords.length > 0 ? significantWords : words).slice(0, MAX_WORD_COUNT),
     key: buildTitleKey(words),
-    shortKey: buildTitleKey(removeArticle(words)),
+    shortKey: buildShortKey(words),
   };
 }
 
@@ -41,7 +45,7 @@ export function createSearchIndex() {
   function addFilm(film) {
     const titles = [film.title, ...film.otherTitles].map(splitWords);
     const keys = titles.map(buildTitleKey);
-    const shortKeys = titles.map(removeArticle).map(buildTitleKey);
+    const shortKeys = titles.map(buildShortKey);
     filmsById.set(film.id, { keys, shortKeys, year: film.year, fame: film.fame ?? 0 });
     for (const key of new Set([...keys, ...shortKeys])) titleIndex.addKey(key, film.id);
     wordIndex.addFilm(film);
