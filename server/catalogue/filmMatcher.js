@@ -1,31 +1,18 @@
-import { buildTitleKey, removeArticle, splitWords } from './titleWords.js';
+import { buildTitleKey, moveArticleToStart, removeArticle, splitWords } from './titleWords.js';
 
 /**
  * @typedef {object} FilmName
  * @property {string} title
  * @property {number} [year]
  * @property {string[]} [otherTitles]
+ * @property {string} [director] With `cast`, confirms a match that title and year leave doubtful.
+ * @property {string[]} [cast]
  *
  * @typedef {object} FilmMatch
  * @property {object} [film] The film that is named. It is set only if it is the one candidate.
  * @property {object[]} candidates The films that fit equally well.
- * @property {boolean} isExact Whether the year is the same, and the title but for its letter case.
+ * @property {boolean} isExact Whether year and title are the same, but for case and typography.
  */
-
-function foldCase(title) {
-  return title.normalize('NFKC').toLowerCase();
-}
-
-function buildKeys({ title, otherTitles = [] }) {
-  const wordLists = [title, ...otherTitles].map(splitWords);
-  const keys = wordLists.map(buildTitleKey);
-  return {
-    exactTitle: [foldCase(title)],
-    mainTitle: keys.slice(0, 1),
-    anyTitle: keys,
-    withoutArticle: wordLists.map(removeArticle).map(buildTitleKey),
-  };
-}
 
 // From strict to lenient. The first rule that any film satisfies decides. A year is often one off,
 // because one source dates a film by its festival premiere and another by its release.
@@ -35,11 +22,41 @@ const RULES = [
   { keyType: 'anyTitle', yearOffsets: [0] },
   { keyType: 'anyTitle', yearOffsets: [-1, 1] },
   { keyType: 'withoutArticle', yearOffsets: [0] },
+  { keyType: 'withoutArticle', yearOffsets: [-2, -1, 1, 2], needsSharedPerson: true },
 ];
+
+function foldTypography(title) {
+  return title
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/["‘’“”]/g, "'")
+    .replace(/\p{Dash}/gu, '-');
+}
+
+function buildKeys({ title, otherTitles = [] }) {
+  const wordLists = [title, ...otherTitles].map(moveArticleToStart).map(splitWords);
+  const keys = wordLists.map(buildTitleKey);
+  return {
+    exactTitle: [foldTypography(title)],
+    mainTitle: keys.slice(0, 1),
+    anyTitle: keys,
+    withoutArticle: wordLists.map(removeArticle).map(buildTitleKey),
+  };
+}
+
+function listPersonKeys({ cast = [], director }) {
+  const names = [...cast, ...(director?.split(/,| and | & /) ?? [])];
+  return names.map((name) => splitWords(name).join(''));
+}
+
+export function hasSharedPerson(film, otherFilm) {
+  const otherKeys = listPersonKeys(otherFilm);
+  return listPersonKeys(film).some((key) => otherKeys.includes(key));
+}
 
 function listIndexKeys(film) {
   return Object.entries(buildKeys(film)).flatMap(([keyType, keys]) =>
-    keys.filter(Boolean).map((key) => `${keyType} ${key}`),
+    keys.filter(Boolean).map((key) => `${keyType} ${film.year} ${key}`),
   );
 }
 
@@ -49,17 +66,19 @@ function listIndexKeys(film) {
  */
 export function createFilmMatcher(films = []) {
   const filmsByKey = new Map();
-  const listFilms = (key) => filmsByKey.get(key) ?? [];
 
   function addFilm(film) {
-    for (const key of listIndexKeys(film)) filmsByKey.set(key, [...listFilms(key), film]);
+    for (const key of listIndexKeys(film)) {
+      filmsByKey.set(key, (filmsByKey.get(key) ?? new Set()).add(film));
+    }
   }
 
   function removeFilm(film) {
-    for (const key of listIndexKeys(film)) {
-      const remainingFilms = listFilms(key).filter((other) => other !== film);
-      filmsByKey.set(key, remainingFilms);
-    }
+    for (const key of listIndexKeys(film)) filmsByKey.get(key).delete(film);
+  }
+
+  function listFilms(keyType, year, keys) {
+    return keys.flatMap((key) => [...(filmsByKey.get(`${keyType} ${year} ${key}`) ?? [])]);
   }
 
   /**
@@ -69,11 +88,13 @@ export function createFilmMatcher(films = []) {
    */
   function matchFilm(name) {
     const keys = buildKeys(name);
-    for (const { keyType, yearOffsets } of RULES) {
-      const matchingFilms = keys[keyType]
-        .flatMap((key) => listFilms(`${keyType} ${key}`))
-        .filter((film) => yearOffsets.includes(film.year - name.year));
-      const candidates = [...new Set(matchingFilms)];
+    for (const { keyType, yearOffsets, needsSharedPerson } of RULES) {
+      const matchingFilms = yearOffsets.flatMap((offset) =>
+        listFilms(keyType, name.year + offset, keys[keyType]),
+      );
+      const candidates = [...new Set(matchingFilms)].filter(
+        (film) => !needsSharedPerson || hasSharedPerson(film, name),
+      );
       if (candidates.length > 0) {
         const film = candidates.length === 1 ? candidates[0] : undefined;
         return { film, candidates, isExact: keyType === 'exactTitle' };

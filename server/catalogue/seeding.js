@@ -23,8 +23,11 @@ function findStoredCopies(starterFilms, storedFilms) {
   if (copies.size === starterIds.size) return copies;
 
   const { matchFilm } = createFilmMatcher(starterFilms);
-  for (const importedFilm of storedFilms.filter((film) => !starterIds.has(film.id))) {
-    const { film } = matchFilm(importedFilm);
+  const matches = storedFilms
+    .filter((film) => !starterIds.has(film.id))
+    .map((importedFilm) => ({ importedFilm, ...matchFilm(importedFilm) }))
+    .sort((a, b) => b.isExact - a.isExact);
+  for (const { film, importedFilm } of matches) {
     if (film && !copies.has(film.id)) copies.set(film.id, importedFilm);
   }
   return copies;

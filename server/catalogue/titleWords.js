@@ -16,6 +16,7 @@ const CANONICAL_WORDS = new Map([
 ]);
 
 export const ARTICLES = ['the', 'a', 'an'];
+const TRAILING_ARTICLE_PATTERN = /^(.+?), (The|An?|L[ae]s?|Los|El|Il|Der|Die|Das|L')(?=$|:)/;
 export const PART_WORDS = ['part', 'pt', 'chapter', 'episode', 'volume', 'vol'];
 
 /**
@@ -38,15 +39,22 @@ export function getCanonicalWord(word) {
   return CANONICAL_WORDS.get(word) ?? word;
 }
 
+/** Turns "Matrix, The" into "The Matrix". */
+export function moveArticleToStart(title) {
+  return title.replace(TRAILING_ARTICLE_PATTERN, '$2 $1').replace(/^L' /, "L'");
+}
+
 export function removeArticle(words) {
   return words.length > 1 && ARTICLES.includes(words[0]) ? words.slice(1) : words;
 }
 
 /** Joins `words` into a key that "Dune: Part Two", "Dune II" and "dune 2" share. */
 export function buildTitleKey(words) {
+  // "Nine" and "9" are different films of one year.
+  if (words.length === 1) return words[0];
   return (
     words
-      // A single letter that starts a title is no numeral: "X", "V/H/S".
+      // A single letter that starts a title is no numeral: "V/H/S".
       .map((word, index) => (index === 0 && word.length === 1 ? word : getCanonicalWord(word)))
       .filter((word, index, all) => !(PART_WORDS.includes(word) && /^\d/.test(all[index + 1])))
       .join('')

@@ -16,6 +16,7 @@ const EQUIVALENT_TITLES = [
   ['A.I. Artificial Intelligence', 'AI: Artificial Intelligence'],
   ['Once Upon a Time in Hollywood', 'Once Upon a Time… in Hollywood'],
   ['The Evil Dead', 'Evil Dead'],
+  ['The Goonies', 'Goonies, The'],
   ['$', '$'],
 ];
 
@@ -23,7 +24,7 @@ const DIFFERENT_TITLES = [
   ['Scream', 'Scream 2'],
   ['Alien', 'Aliens'],
   ['Kill Bill: Vol. 1', 'Kill Bill: Vol. 2'],
-  ['X', 'Ten'],
+  ['9', 'Nine'],
   ['かぎ', 'かき'],
   ['$', '?'],
 ];
@@ -69,6 +70,11 @@ describe('matchFilm', () => {
 
   it('refuses a year that is two off', () => {
     assert.equal(findFilm([zootopia], { title: 'Zootopia', year: 2018 }), undefined);
+  });
+
+  it('allows a year that is two off if a lead is the same', () => {
+    const film = { title: 'The Fall', year: 2006, cast: ['Lee Pace'] };
+    assert.equal(findFilm([film], { ...film, year: 2008 }), film);
   });
 
   it('refuses a name without a year', () => {

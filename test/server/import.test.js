@@ -32,6 +32,9 @@ describe('a row for a new film', () => {
       rating: 'PG',
       runtime: 101,
       director: 'Ines Marlow',
+      cast: ['Ada Brook', 'Tomas Reyl'],
+      language: 'Welsh',
+      otherTitles: ['Y Berllan Halen'],
     };
     await importFilms([film]);
     const storedFilm = await getFilm(film.id);
@@ -110,6 +113,58 @@ describe('a row for a stored film', () => {
     const { id, posterUrl } = unusedStarterFilms.pop();
     await importFilms([{ id, genre: 'Biography' }]);
     assert.equal((await getFilm(id)).posterUrl, posterUrl);
+  });
+});
+
+describe('a row that spells a stored film differently', () => {
+  it('updates that film, and keeps its title and year', async () => {
+    const film = await getFilm('wall-e-2008');
+    await importFilms([{ title: 'Wall E', year: 2009, runtime: 999 }]);
+    assert.deepEqual(await getFilm(film.id), { ...film, runtime: 999 });
+  });
+
+  it('adds to the other titles of that film', async () => {
+    const { id, otherTitles } = await getFilm('zootopia-2016');
+    await importFilms([{ title: 'Zootropolis', year: 2016, otherTitles: 'ZOOTOPIA|Zoomania!' }]);
+    assert.deepEqual((await getFilm(id)).otherTitles, [...otherTitles, 'Zoomania!']);
+  });
+
+  it('adds a film if a later row names the stored one exactly', async () => {
+    const results = await importFilms([1996, 1997].map((year) => ({ title: 'Titanic', year })));
+    assert.deepEqual(
+      results.map((result) => result.status),
+      ['added', 'unchanged'],
+    );
+  });
+
+  it('is skipped if it repeats an earlier row', async () => {
+    const film = { title: 'Alien!', year: 1980 };
+    assert.equal((await importFilms([film, film]))[1].reason, 'same title and year as row 1');
+  });
+
+  it('is skipped if it names other people', async () => {
+    const [{ reason }] = await importFilms([{ title: 'Jaws', year: 1976, cast: 'Ada Brook' }]);
+    assert.match(reason, /resembles Jaws \(1975\).* jaws-1975/);
+  });
+});
+
+describe('the film that a row follows', () => {
+  it('can be the id of a stored film', async () => {
+    await importFilms([{ id: 'sequel-1', title: 'Up Again', year: 2030, follows: 'up-2009' }]);
+    assert.equal((await getFilm('sequel-1')).follows.id, 'up-2009');
+  });
+
+  it('can be the title and year of a later row', async () => {
+    await importFilms([
+      { id: 'sequel-2', title: 'Kelp 2', year: 2031, follows: 'Kelp (2030)' },
+      { title: 'Kelp', year: 2030 },
+    ]);
+    assert.equal((await getFilm('sequel-2')).follows.id, 'kelp-2030');
+  });
+
+  it('is ignored with a warning if it is unknown', async () => {
+    const [{ warnings }] = await importFilms([{ title: 'Reed 2', year: 2031, follows: 'reed' }]);
+    assert.match(warnings[0], /follows "reed" .* ignored/);
   });
 });
 

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { parseField } from '../../server/catalogue/import/parseField.js';
 
+const TONE_VALUES = { arthouse: 1, dark: 2, funny: 3, romantic: 0, spectacle: 9, cerebral: 5 };
+
 const ACCEPTED_VALUES = [
   ['id', 603, '603'],
   ['id', '603.0', '603'],
@@ -32,6 +34,19 @@ const ACCEPTED_VALUES = [
   ['genres', "['Drama', 'Biography']", ['Drama', 'Biography']],
   ['genres', [], undefined],
   ['director', ['Joel Coen', 'Ethan Coen'], 'Joel Coen, Ethan Coen'],
+  ['genres', '(no genres listed)', undefined],
+  ['otherTitles', 'I, Tonya | Moi, Tonya', ['I, Tonya', 'Moi, Tonya']],
+  ['otherTitles', ['I, Tonya', 'Moi, Tonya'], ['I, Tonya', 'Moi, Tonya']],
+  ['cast', 'Robert Downey, Jr., Jude Law', ['Robert Downey, Jr.', 'Jude Law']],
+  ['cast', `["Lupita Nyong'o", 'Winston Duke']`, ["Lupita Nyong'o", 'Winston Duke']],
+  ['cast', ['Ann', '.', 'Bo', 'Cy', 'Di'], ['Ann', 'Bo', 'Cy']],
+  ['language', 'KOREAN, English', 'Korean'],
+  ['language', 'pt-BR', 'Portuguese'],
+  ['language', 'Ｋｏ.', 'Korean'],
+  ['language', 'en', undefined],
+  ['acclaim', '62%', 62],
+  ['dark', '0.0', 0],
+  ['tones', TONE_VALUES, TONE_VALUES],
 ];
 
 const REFUSED_VALUES = [
@@ -47,6 +62,11 @@ const REFUSED_VALUES = [
   ['rating', 7.8, /review score/],
   ['rating', 8, /review score/],
   ['posterUrl', 'posters/jaws.jpg', /http or https/],
+  ['cast', "[{'id': 14, 'name': 'Tom Hanks'}]", /list of names/],
+  ['language', 'xx', /not a language/],
+  ['acclaim', 7.8, /from 1 to 99/],
+  ['dark', 10, /from 0 to 9/],
+  ['tones', { ...TONE_VALUES, dark: 10 }, /from 0 to 9/],
 ];
 
 describe('parseField', () => {

@@ -84,6 +84,60 @@ describe('a JSON file', () => {
   });
 });
 
+describe('a title that ends in a year', () => {
+  const expectedFields = {
+    'Toy Story (1995)': { title: 'Toy Story', year: 1995, otherTitles: [] },
+    '(500) Days of Summer (2009)': { title: '(500) Days of Summer', year: 2009, otherTitles: [] },
+    'Seven (a.k.a. Se7en) (1995)': { title: 'Seven', year: 1995, otherTitles: ['Se7en'] },
+    'Postman, The (Postino, Il) (1994)': {
+      title: 'The Postman',
+      year: 1994,
+      otherTitles: ['Il Postino'],
+    },
+  };
+  for (const [text, expected] of Object.entries(expectedFields)) {
+    it(`is split for "${text}"`, async () => {
+      assert.deepEqual(listFields(await readCsv(`movieId,title\n1,"${text}"`)), [expected]);
+    });
+  }
+
+  it('stays whole if the year column has another year', async () => {
+    const film = { title: 'Class of (1984)', year: 2001 };
+    assert.deepEqual(listFields(await readJson([film])), [film]);
+  });
+});
+
+describe('a title type', () => {
+  const readRow = async (type) =>
+    (await readCsv(`Title,Title Type,Year\nDuel,${type},1971`)).rows[0];
+
+  for (const type of ['Movie', 'Film', 'Spielfilm', 'tvMovie', 'short', 'video', '']) {
+    it(`"${type}" is a film`, async () => {
+      assert.equal((await readRow(type)).error, undefined);
+    });
+  }
+
+  for (const type of ['tvSeries', 'TV Mini Series', 'TV Episode', 'videoGame', 'Série télévisée']) {
+    it(`"${type}" is not a film`, async () => {
+      assert.equal((await readRow(type)).error, `"${type}" is not a film`);
+    });
+  }
+});
+
+describe('a column for each tone', () => {
+  const header = 'id,art-house,dark,funny,romantic,spectacle,cerebral';
+
+  it('fills tones', async () => {
+    const tones = { arthouse: 1, dark: 2, funny: 3, romantic: 4, spectacle: 5, cerebral: 0 };
+    assert.deepEqual(listFields(await readCsv(`${header}\na,1,2,3,4,5,0`)), [{ id: 'a', tones }]);
+  });
+
+  it('gives a warning if one is empty', async () => {
+    const { rows } = await readCsv(`${header}\na,1,2,3,4,5,`);
+    assert.match(rows[0].warnings[0], /tones need all of/);
+  });
+});
+
 describe('columns', () => {
   const content = 'title,year,synopsis,Extract\nJaws,1975,Short,Long';
 

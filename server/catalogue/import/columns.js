@@ -1,21 +1,30 @@
+import { TONES } from '../../../rules/films.js';
 import { ImportError } from './errors.js';
 
 // The normalised column names that fill each field, in order of precedence.
 const COLUMN_NAMES_BY_FIELD = {
   id: ['id'],
-  title: ['title'],
-  year: ['year', 'releaseyear'],
+  title: ['title', 'primarytitle'],
+  year: ['year', 'releaseyear', 'startyear'],
   genres: ['genres', 'genre'],
   synopsis: ['synopsis'],
   posterUrl: ['posterurl'],
   rating: ['certificate', 'rating'],
   runtime: ['runtime', 'runtimemin', 'runtimemins', 'runtimeminutes', 'runningtime'],
   director: ['director', 'directors'],
+  otherTitles: ['othertitles', 'originaltitle'],
+  cast: ['cast', 'actors', 'leads'],
+  language: ['language', 'originallanguage'],
+  follows: ['follows'],
+  acclaim: ['acclaim'],
+  tones: ['tones'],
+  ...Object.fromEntries(TONES.map((tone) => [tone, [tone]])),
+  titleType: ['titletype'],
 };
 
 export const FIELDS = Object.keys(COLUMN_NAMES_BY_FIELD);
 
-function normalizeColumnName(name) {
+export function normalizeColumnName(name) {
   return name
     .normalize('NFC')
     .toLowerCase()
@@ -56,7 +65,7 @@ export function assertUniqueColumns(header, mapping) {
 }
 
 /** Throws an ImportError unless `header` has every mapped column and can identify a film. */
-export function assertRequiredColumns(header, mapping) {
+export function assertRequiredColumns(header, mapping, hasDatedTitles) {
   const fields = new Set(matchColumns(header, mapping).map(({ field }) => field));
   const columnList = `The columns are: ${header.filter(Boolean).join(', ').slice(0, 300)}.`;
 
@@ -67,7 +76,8 @@ export function assertRequiredColumns(header, mapping) {
   }
 
   const isUpdateById = fields.has('id') && fields.size > 1;
-  const missingField = ['title', 'year'].find((field) => !fields.has(field));
+  const requiredFields = hasDatedTitles ? ['title'] : ['title', 'year'];
+  const missingField = requiredFields.find((field) => !fields.has(field));
   if (missingField && !isUpdateById) {
     throw new ImportError(
       `The file has no "${missingField}" column. ${columnList} ` +

@@ -1,5 +1,4 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { assertUniqueColumns, matchColumns } from './columns.js';
 import { ImportError } from './errors.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -12,8 +11,8 @@ const PARSER_OPTIONS = {
   trim: true,
 };
 
-/** The header is the row, under any delimiter, that names the most fields. */
-function findHeader(text, mapping) {
+/** The header is the row, under any delimiter, with the most known column names. */
+function findHeader(text, countKnownColumns) {
   const candidates = DELIMITERS.flatMap((delimiter) =>
     parse(text, {
       ...PARSER_OPTIONS,
@@ -24,7 +23,7 @@ function findHeader(text, mapping) {
     }).map((cells, index) => ({
       delimiter,
       headerIndex: index,
-      fieldCount: matchColumns(cells, mapping).length,
+      fieldCount: countKnownColumns(cells),
     })),
   );
   const defaultHeader = { delimiter: DELIMITERS[0], headerIndex: 0, fieldCount: 0 };
@@ -57,13 +56,13 @@ function parseRecords(text, delimiter) {
 
 /**
  * Parses CSV text. Row numbers count empty rows and the header, as a spreadsheet does.
+ * @param {(cells: string[]) => number} countKnownColumns Identifies the header row.
  * @returns {import('./readImportFile.js').Table}
  */
-export function parseCsvTable(text, mapping) {
-  const { delimiter, headerIndex } = findHeader(text, mapping);
+export function parseCsvTable(text, countKnownColumns) {
+  const { delimiter, headerIndex } = findHeader(text, countKnownColumns);
   const records = parseRecords(text, delimiter);
-  const header = records[headerIndex];
-  assertUniqueColumns(header, mapping);
+  const header = records[headerIndex] ?? [];
 
   function createRow(cells, index) {
     const rowNumber = index + 1;

@@ -1,15 +1,13 @@
-import { getTitleYearKey } from '../titleYearKey.js';
+import { createFilmMatcher } from '../filmMatcher.js';
 
 /** Finds films by id, or by title and year, while an import is planned. */
 export function createFilmIndex(films) {
   const filmsById = new Map();
-  const idsByKey = new Map();
+  const matcher = createFilmMatcher();
 
   function setFilm(film) {
-    const previousFilm = filmsById.get(film.id);
-    if (previousFilm) idsByKey.get(getTitleYearKey(previousFilm)).delete(film.id);
-    const key = getTitleYearKey(film);
-    idsByKey.set(key, (idsByKey.get(key) ?? new Set()).add(film.id));
+    if (filmsById.has(film.id)) matcher.removeFilm(filmsById.get(film.id));
+    matcher.addFilm(film);
     filmsById.set(film.id, film);
   }
 
@@ -18,6 +16,6 @@ export function createFilmIndex(films) {
     setFilm,
     hasFilm: (id) => filmsById.has(id),
     getFilm: (id) => filmsById.get(id),
-    listIdsByTitleAndYear: (film) => [...(idsByKey.get(getTitleYearKey(film)) ?? [])],
+    matchFilm: matcher.matchFilm,
   };
 }

@@ -11,6 +11,7 @@ const SYNONYMS = {
   Documentaries: ['Documentary'],
   Dramas: ['Drama'],
   Historical: ['History'],
+  IMAX: [],
   Kids: ['Family'],
   Musicals: ['Musical'],
   Romantic: ['Romance'],

@@ -1,5 +1,7 @@
+import { TONES } from '../../../rules/films.js';
 import { FieldError } from './errors.js';
-import { normalizeGenres } from './normalizeGenres.js';
+import { parseAcclaim, parseTone, parseTones } from './labelParsers.js';
+import { parseCast, parseGenres, parseLanguage, parseOtherTitles } from './listParsers.js';
 
 const MAX_LENGTHS = {
   id: 100,
@@ -9,12 +11,14 @@ const MAX_LENGTHS = {
   posterUrl: 2000,
   rating: 20,
   director: 300,
+  otherTitles: 1000,
+  follows: 210,
 };
 const MIN_YEAR = 1870;
 const MAX_YEAR = 2100;
 const MAX_RUNTIME_MINUTES = 1500;
 
-const NULL_MARKER = /^(?:#?n\/?a|nan|null|none|unknown|\\n|[-–—?]+)$/i;
+const NULL_MARKER = /^(?:#?n\/?a|nan|null|none|unknown|\(no genres listed\)|\[\]|\\n|[-–—?]+)$/i;
 
 const YEAR_PATTERNS = [
   /^(\d)[,.'’ ]?(\d{3})(?:[.,]0+)?$/, // 1999, 1999.0, 1,999
@@ -79,15 +83,6 @@ function parseRating(text) {
   return US_CERTIFICATES.get(compactName) ?? certificate;
 }
 
-function parseGenres(text) {
-  // Brackets and quotation marks surround a list that a script wrote into one cell.
-  const names = text
-    .split(/[|,/;&]/)
-    .map((name) => name.replace(/^[\s['"]+|[\s\]'"]+$/g, ''))
-    .filter(Boolean);
-  return names.length > 0 ? normalizeGenres(names) : undefined;
-}
-
 function parsePosterUrl(text) {
   if (/^https?:\/\//i.test(text) && URL.canParse(text)) return text;
   throw new FieldError('is not an http or https URL');
@@ -100,11 +95,22 @@ const PARSERS = {
   rating: parseRating,
   genres: parseGenres,
   posterUrl: parsePosterUrl,
+  otherTitles: parseOtherTitles,
+  cast: parseCast,
+  language: parseLanguage,
+  follows: parseId,
+  acclaim: parseAcclaim,
+  tones: parseTones,
+  ...Object.fromEntries(TONES.map((tone) => [tone, parseTone])),
 };
 
-function convertToText(value) {
+function convertToText(field, value) {
   if (value === undefined || value === null) return '';
-  if (Array.isArray(value)) return value.map(convertToText).filter(Boolean).join(', ');
+  if (field === 'tones' && typeof value === 'object') return JSON.stringify(value);
+  if (Array.isArray(value)) {
+    const texts = value.map((item) => convertToText(field, item)).filter(Boolean);
+    return texts.join(field === 'otherTitles' ? '|' : ', ');
+  }
   if (typeof value !== 'string' && typeof value !== 'number') {
     throw new FieldError('is neither text nor a number');
   }
@@ -118,11 +124,12 @@ function convertToText(value) {
 
 /** Returns the value to store in `field`, or undefined for a blank. Throws a FieldError. */
 export function parseField(field, value) {
-  const text = convertToText(value);
+  const text = convertToText(field, value);
   // "Unknown" and "?" are real titles.
   if (text === '' || (field !== 'title' && NULL_MARKER.test(text))) return undefined;
   if (field in MAX_LENGTHS && text.length > MAX_LENGTHS[field]) {
     throw new FieldError(`is longer than ${MAX_LENGTHS[field]} characters`);
   }
-  return field in PARSERS ? PARSERS[field](text) : text;
+  const parsedValue = field in PARSERS ? PARSERS[field](text) : text;
+  return parsedValue?.length === 0 ? undefined : parsedValue;
 }

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createFallbackDesign, hasFallbackDesign } from '../../posters/fallbackDesign.js';
+import { buildTitleKey, splitWords } from '../titleWords.js';
 import { createFilmIndex } from './filmIndex.js';
-import { generateFilmId } from './generateFilmId.js';
+import { identifyRows } from './identifyRows.js';
+import { parseDatedTitle } from './parseDatedTitle.js';
 
 /**
  * @typedef {object} RowResult
@@ -13,73 +15,65 @@ import { generateFilmId } from './generateFilmId.js';
  * @property {string} [reason] Why the row is skipped.
  */
 
-function planSkip(reason) {
-  return { status: 'skipped', reason, warnings: [] };
+/** Returns `row` with a film id in `follows`, which the file may give as "Alien (1979)". */
+function resolveFollows(row, filmId, index) {
+  const { follows, ...fields } = row.fields;
+  if (!follows) return row;
+  const name = parseDatedTitle(follows);
+  const film = index.getFilm(follows) ?? (name && index.matchFilm(name).film);
+  if (film && film.id !== filmId) return { ...row, fields: { ...fields, follows: film.id } };
+  const warning = `follows "${follows}" is neither the id nor the "Title (year)" of another film; the value is ignored`;
+  return { ...row, fields, warnings: [...row.warnings, warning] };
 }
 
-function planInsert({ fields, warnings }, index) {
-  const id = fields.id ?? generateFilmId(fields, index.hasFilm);
-  const film = { id, genres: [], synopsis: '', ...fields };
-  const duplicateWarnings = index
-    .listIdsByTitleAndYear(film)
-    .slice(0, 1)
-    .map((otherId) => `same title and year as the film with id "${otherId}"; both are kept`);
+/** Returns the film's other titles, and those of `newTitles` that differ by more than spelling. */
+function mergeOtherTitles({ title, otherTitles = [] }, newTitles = []) {
+  const getKey = (text) => buildTitleKey(splitWords(text));
+  const isKnown = (text) => [title, ...otherTitles].map(getKey).includes(getKey(text));
+  return [...otherTitles, ...newTitles.filter((text) => !isKnown(text))];
+}
+
+function planInsert({ fields, warnings }, { filmId, duplicateId }) {
+  const otherTitles = mergeOtherTitles({ title: fields.title }, fields.otherTitles);
+  const film = { id: filmId, genres: [], synopsis: '', ...fields, otherTitles };
+  const duplicateWarning = `same title and year as the film with id "${duplicateId}"; both are kept`;
   return {
     status: 'added',
     film: { ...film, poster: createFallbackDesign(film) },
-    warnings: [...warnings, ...duplicateWarnings],
+    warnings: duplicateId ? [...warnings, duplicateWarning] : warnings,
   };
 }
 
 function planUpdate({ fields, warnings }, storedFilm) {
-  const film = { ...storedFilm, ...fields };
+  // Without an id, the title and the year only identify the film.
+  const { title, year } = fields.id ? { ...storedFilm, ...fields } : storedFilm;
+  const otherTitles = mergeOtherTitles({ ...storedFilm, title }, fields.otherTitles);
+  const film = { ...storedFilm, ...fields, title, year, otherTitles };
   if (hasFallbackDesign(storedFilm)) film.poster = createFallbackDesign(film);
   const changedFields = Object.keys(fields).filter(
-    (field) => !isDeepStrictEqual(fields[field], storedFilm[field]),
+    (field) => !isDeepStrictEqual(film[field], storedFilm[field]),
   );
   const status = changedFields.length > 0 ? 'updated' : 'unchanged';
   return { status, film, changedFields, warnings };
 }
 
-function planRow(row, index, rowNumbersByFilmId) {
-  const { fields, error } = row;
-  if (error) return planSkip(error);
-
-  const missingField = ['title', 'year'].find((field) => !(field in fields));
-  if (missingField && !index.hasFilm(fields.id)) {
-    const unknownIdNote = fields.id ? `, and no film has the id "${fields.id}"` : '';
-    return planSkip(`${missingField} is missing${unknownIdNote}`);
-  }
-
-  const ids = fields.id ? [fields.id] : index.listIdsByTitleAndYear(fields);
-  if (ids.length > 1) {
-    return planSkip(`several films have this title and year; give one id of ${ids.join(', ')}`);
-  }
-  const [id] = ids;
-  if (rowNumbersByFilmId.has(id)) {
-    return planSkip(
-      `same ${fields.id ? 'id' : 'title and year'} as row ${rowNumbersByFilmId.get(id)}`,
-    );
-  }
-  return index.hasFilm(id) ? planUpdate(row, index.getFilm(id)) : planInsert(row, index);
-}
-
 /**
- * Decides what each of `rows` does to `storedFilms`. The first row that names a film wins.
+ * Decides what each of `rows` does to `storedFilms`.
  * @param {import('./parseRow.js').ImportRow[]} rows
  * @returns {RowResult[]}
  */
 export function planImport(rows, storedFilms) {
+  const storedFilmsById = new Map(storedFilms.map((film) => [film.id, film]));
   const index = createFilmIndex(storedFilms);
-  const rowNumbersByFilmId = new Map();
-  const results = [];
-  for (const row of rows) {
-    const result = planRow(row, index, rowNumbersByFilmId);
-    if (result.film) {
-      index.setFilm(result.film);
-      rowNumbersByFilmId.set(result.film.id, row.rowNumber);
-    }
-    results.push({ rowNumber: row.rowNumber, ...result });
+  const targets = identifyRows(rows, index);
+
+  function planRow(row) {
+    const target = targets.get(row);
+    if (target.reason) return { status: 'skipped', reason: target.reason, warnings: [] };
+    const resolvedRow = resolveFollows(row, target.filmId, index);
+    const storedFilm = storedFilmsById.get(target.filmId);
+    return storedFilm ? planUpdate(resolvedRow, storedFilm) : planInsert(resolvedRow, target);
   }
-  return results;
+
+  return rows.map((row) => ({ rowNumber: row.rowNumber, ...planRow(row) }));
 }

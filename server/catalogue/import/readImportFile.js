@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { assertRequiredColumns, matchColumns } from './columns.js';
+import { assertRequiredColumns, assertUniqueColumns, matchColumns } from './columns.js';
 import { parseCsvTable } from './csvTable.js';
 import { ImportError } from './errors.js';
 import { parseJsonTable } from './jsonTable.js';
@@ -37,7 +37,10 @@ function decodeText(bytes) {
 function parseTable(text, filePath, mapping) {
   if (text.trim() === '') throw new ImportError('The file is empty.');
   const isJson = path.extname(filePath).toLowerCase() === '.json' || /^\s*\[\s*\{/.test(text);
-  return isJson ? parseJsonTable(text) : parseCsvTable(text, mapping);
+  if (isJson) return parseJsonTable(text);
+  const table = parseCsvTable(text, (cells) => matchColumns(cells, mapping).length);
+  assertUniqueColumns(table.header, mapping);
+  return table;
 }
 
 /**
@@ -51,12 +54,15 @@ export async function readImportFile(filePath, mapping = {}) {
   if (rows.length > MAX_ROW_COUNT) {
     throw new ImportError(`The file has more than ${MAX_ROW_COUNT} rows. Split it.`);
   }
-  assertRequiredColumns(header, mapping);
 
   const columns = matchColumns(header, mapping);
+  const parsedRows = rows.map((row) => parseRow(row, columns));
+  const hasDatedTitles = parsedRows.some((row) => row.aliases);
+  assertRequiredColumns(header, mapping, hasDatedTitles);
+
   const usedNames = new Set(columns.map(({ name }) => name));
   return {
-    rows: rows.map((row) => parseRow(row, columns)),
+    rows: parsedRows,
     ignoredColumns: header.filter((name) => name !== '' && !usedNames.has(name)),
   };
 }
