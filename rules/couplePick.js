@@ -1,16 +1,9 @@
-// In order of preference. A missing vote counts as a skip.
-const PICK_GROUPS = [
-  { reason: 'loveAndLove', includes: ({ loves }) => loves === 2 },
-  { reason: 'loveAndSkip', includes: ({ loves, hates }) => loves === 1 && hates === 0 },
-  { reason: 'loveAndHate', includes: ({ loves, hates }) => loves === 1 && hates === 1 },
-];
-
-function choosePick(rankedFilmCounts) {
-  for (const { reason, includes } of PICK_GROUPS) {
-    const film = rankedFilmCounts.find(includes);
-    if (film) return { pick: film.filmId, pickReason: reason };
-  }
-  return { pick: null, pickReason: null };
+/** A missing vote counts as a skip. */
+function getPickReason(partners, pick) {
+  if (pick === null) return null;
+  const verdicts = partners.map(({ votes }) => votes[pick]);
+  if (verdicts.every((verdict) => verdict === 'love')) return 'loveAndLove';
+  return verdicts.includes('hate') ? 'loveAndHate' : 'loveAndSkip';
 }
 
 /** The percentage of `partner`'s loves that `other` also loved, or null without any loves. */
@@ -31,15 +24,18 @@ function chooseWinnerId(partners, pick, tasteScores) {
 }
 
 /**
- * Returns `{ pick, pickReason, tasteScores, winnerId }` for two partners. `winnerId` is null for a
- * draw and without a pick. `rankedFilmCounts` are the deck's verdict counts, best-ranked first.
+ * Returns `{ pickReason, tasteScores, winnerId }` for two partners and the film id `pick`.
+ * `winnerId` is null for a draw and without a pick.
  */
-export function computeCouplePick(partners, rankedFilmCounts) {
+export function assessCouplePick(partners, pick) {
   const [first, second] = partners;
-  const { pick, pickReason } = choosePick(rankedFilmCounts);
   const tasteScores = {
     [first.id]: computeTasteScore(first, second),
     [second.id]: computeTasteScore(second, first),
   };
-  return { pick, pickReason, tasteScores, winnerId: chooseWinnerId(partners, pick, tasteScores) };
+  return {
+    pickReason: getPickReason(partners, pick),
+    tasteScores,
+    winnerId: chooseWinnerId(partners, pick, tasteScores),
+  };
 }

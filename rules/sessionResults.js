@@ -1,8 +1,8 @@
-import { computeCouplePick } from './couplePick.js';
+import { assessCouplePick } from './couplePick.js';
 import { isLoveOrHate } from './swipes.js';
-import { countVerdictsByFilm, isClash } from './tally.js';
+import { countVerdictsByFilm, isClash, rankByVerdicts } from './tally.js';
 
-const CLOSEST_CALL_COUNT = 3;
+export const CLOSEST_CALL_COUNT = 3;
 
 /**
  * @typedef {object} FilmStanding
@@ -12,23 +12,15 @@ const CLOSEST_CALL_COUNT = 3;
 
 const getFilmId = (counts) => counts.filmId;
 
-// Array.prototype.sort is stable, so every sort here breaks its ties by the order before it.
+/** Returns the films that someone loved, best first. Sorting is stable, so deck order breaks ties. */
 function rankFilms(filmCounts, standings, preferredFilmId) {
-  return [...filmCounts].sort((a, b) => {
+  const byStanding = [...filmCounts].sort((a, b) => {
     const [first, second] = [standings.get(a.filmId), standings.get(b.filmId)];
-    return (
-      Number(b.filmId === preferredFilmId) - Number(a.filmId === preferredFilmId) ||
-      second.savedCount - first.savedCount ||
-      second.loveShare - first.loveShare
-    );
+    return second.savedCount - first.savedCount || second.loveShare - first.loveShare;
   });
-}
-
-function listClosestCalls(rankedFilmCounts) {
-  return rankedFilmCounts
-    .filter(({ loves }) => loves > 0)
-    .sort((a, b) => b.loves - a.loves || a.hates - b.hates)
-    .slice(0, CLOSEST_CALL_COUNT);
+  return rankByVerdicts(byStanding).sort(
+    (a, b) => Number(b.filmId === preferredFilmId) - Number(a.filmId === preferredFilmId),
+  );
 }
 
 /** The most evenly split first, then the one with more verdicts. */
@@ -59,6 +51,17 @@ function listPairs({ filmIds, participants }) {
   );
 }
 
+/** True if `filmId` can be the pick. */
+export function isLovedByAnyone({ participants }, filmId) {
+  return participants.some(({ votes }) => votes[filmId] === 'love');
+}
+
+/** Returns `results` with the film id `pick`, and with what follows from it for a couple. */
+export function applyPick(session, results, pick) {
+  const coupleFields = session.kind === 'couple' && assessCouplePick(session.participants, pick);
+  return { ...results, pick, ...coupleFields };
+}
+
 /**
  * Returns the `results` of a finished session.
  *
@@ -70,13 +73,9 @@ export function computeResults(session, standings, preferredFilmId) {
   const filmCounts = countVerdictsByFilm(session);
   const ranked = rankFilms(filmCounts, standings, preferredFilmId);
   const loved = ranked.filter((counts) => counts.isLovedByAll).map(getFilmId);
+  const closestCalls = loved.length > 0 ? [] : ranked.slice(0, CLOSEST_CALL_COUNT).map(getFilmId);
   const clashes = listClashes(filmCounts).map(getFilmId);
-  const results = { loved, closestCalls: [], clashes, pairs: listPairs(session) };
-
-  if (session.kind === 'couple') {
-    return { ...results, ...computeCouplePick(session.participants, ranked) };
-  }
-  if (loved.length > 0) return { ...results, pick: loved[0] };
-  const closestCalls = listClosestCalls(ranked).map(getFilmId);
-  return { ...results, closestCalls, pick: closestCalls[0] ?? null };
+  const bestFilmId = loved[0] ?? closestCalls[0] ?? null;
+  const pick = isLovedByAnyone(session, preferredFilmId) ? preferredFilmId : bestFilmId;
+  return applyPick(session, { loved, closestCalls, clashes, pairs: listPairs(session) }, pick);
 }

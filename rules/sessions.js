@@ -22,6 +22,11 @@ export function isSessionOpen({ state }) {
   return state === 'lobby' || state === 'active';
 }
 
+/** Returns the fields of a session that decide its deck. */
+export function getDeckSetup({ source, genre, maxRuntime, maxRating, rewatches }) {
+  return { source, genre, maxRuntime, maxRating, rewatches };
+}
+
 export function findParticipant({ participants }, userId) {
   return participants.find((participant) => participant.id === userId);
 }

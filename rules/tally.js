@@ -15,6 +15,13 @@ export function countVerdictsByFilm({ filmIds, participants }) {
   });
 }
 
+/** Returns the `filmCounts` with a love, by most loves and then fewest hates. Ties keep their order. */
+export function rankByVerdicts(filmCounts) {
+  return filmCounts
+    .filter(({ loves }) => loves > 0)
+    .sort((a, b) => b.loves - a.loves || a.hates - b.hates);
+}
+
 export function isClash({ loves, hates }) {
   return loves > 0 && hates > 0;
 }

@@ -11,28 +11,42 @@ const inviteeIdsSchema = z
   .overwrite((ids) => [...new Set(ids)])
   .max(MAX_PARTICIPANTS - 1, `A session has room for ${MAX_PARTICIPANTS} people.`);
 
-export const sessionSetupSchema = z
-  .object({
-    kind: z.enum(SESSION_KINDS).default('friends'),
-    source: z.enum(SESSION_SOURCES).optional(),
-    genre: z.enum(GENRES, 'Choose a genre.').nullish(),
-    maxRuntime: z.int().min(1).max(MAX_RUNTIME_MINUTES).nullish(),
-    maxRating: z.enum(RATING_LIMITS).nullish(),
-    inviteeIds: inviteeIdsSchema.default([]),
-  })
-  .refine(({ source, genre }) => source !== 'genre' || genre, {
-    path: ['genre'],
-    error: 'Choose a genre.',
-  })
-  .transform((setup) => ({
-    ...setup,
-    source: setup.source ?? (setup.kind === 'couple' ? 'watchlists' : 'feed'),
-    genre: setup.source === 'genre' ? setup.genre : null,
-  }));
+const deckFields = {
+  source: z.enum(SESSION_SOURCES),
+  genre: z.enum(GENRES, 'Choose a genre.').nullish(),
+  maxRuntime: z.int().min(1).max(MAX_RUNTIME_MINUTES).nullish(),
+  maxRating: z.enum(RATING_LIMITS).nullish(),
+  rewatches: z.boolean().default(false),
+};
+
+/** `genre` is required with the source 'genre', and null with any other. */
+function createSetupSchema(fields) {
+  return z
+    .object(fields)
+    .refine(({ source, genre }) => source !== 'genre' || genre, {
+      path: ['genre'],
+      error: 'Choose a genre.',
+    })
+    .transform((setup) => ({ ...setup, genre: setup.source === 'genre' ? setup.genre : null }));
+}
+
+export const deckSetupSchema = createSetupSchema(deckFields);
+
+export const sessionSetupSchema = createSetupSchema({
+  ...deckFields,
+  kind: z.enum(SESSION_KINDS).default('friends'),
+  source: deckFields.source.optional(),
+  inviteeIds: inviteeIdsSchema.default([]),
+}).transform((setup) => ({
+  ...setup,
+  source: setup.source ?? (setup.kind === 'couple' ? 'watchlists' : 'feed'),
+}));
 
 export const invitationSchema = z.object({ inviteeIds: inviteeIdsSchema.min(1) });
 
 export const sessionEndSchema = z.object({ filmId: filmIdSchema.optional() }).default({});
+
+export const pickSchema = z.object({ filmId: filmIdSchema });
 
 export const unvoteSchema = z.object({ sessionId: idSchema, filmId: filmIdSchema });
 

@@ -64,13 +64,14 @@ export async function findCodeOwnerId(db, viewerId, code, now) {
 
 export async function findLatestPick(db, userId, partnerId) {
   const { rows } = await db.query(
-    `SELECT sessions.id AS "sessionId", ended_at AS "pickedAt", ${buildFilmSql('films')} AS film
+    `SELECT sessions.id AS "sessionId", coalesce(chosen_at, ended_at) AS "pickedAt",
+       ${buildFilmSql('films')} AS film
      FROM session_participants mine
      JOIN session_participants theirs USING (session_id)
      JOIN sessions ON sessions.id = session_id
-     JOIN films ON films.id = results ->> 'pick'
+     JOIN films ON films.id = pick_film_id
      WHERE mine.user_id = $1 AND theirs.user_id = $2 AND kind = 'couple'
-     ORDER BY ended_at DESC LIMIT 1`,
+     ORDER BY "pickedAt" DESC LIMIT 1`,
     [userId, partnerId],
   );
   return rows[0] ?? null;

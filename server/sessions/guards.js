@@ -26,3 +26,7 @@ export function requireOpenSession(session, now) {
   if (isExpired(session, now)) throw createNotFoundError();
   if (session.state === 'finished') throw new AppError('session_finished');
 }
+
+export function requireFinishedSession({ state }) {
+  if (state !== 'finished') throw new AppError('conflict', 'Finish this round first.');
+}

@@ -12,6 +12,7 @@ export async function insertInvitations(db, sessionId, inviterId, inviteeIds) {
      WHERE id = ANY($3) AND ${buildVisibleSql('users', '$2')}
        AND NOT ${buildBlockedInSessionSql('$1', 'users.id')}
        AND id NOT IN (SELECT user_id FROM session_participants WHERE session_id = $1)
+       AND id NOT IN (SELECT unnest(removed_user_ids) FROM sessions WHERE sessions.id = $1)
      ON CONFLICT (session_id, user_id) DO NOTHING
      RETURNING user_id`,
     [sessionId, inviterId, inviteeIds],

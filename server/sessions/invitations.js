@@ -5,7 +5,7 @@ import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { createNotFoundError, requireOpenSession, requireParticipant } from './guards.js';
 import { insertInvitations, markInvitationDeclined } from './invitationQueries.js';
-import { touchSession } from './queries.js';
+import { touchSession, updateRemovedUsers } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
 /** Stores invitations from the participant `inviterId`, and tells the invitees at the commit. */
@@ -26,6 +26,10 @@ export function inviteToSession(context, sessionId, inviterId, inviteeIds) {
       throw new AppError('forbidden', 'A couple session is just for the two of you.');
     }
     if (session.participants.length >= MAX_PARTICIPANTS) throw new AppError('session_full');
+    if (inviterId === session.hostId) {
+      const removedIds = session.removedUserIds.filter((id) => !inviteeIds.includes(id));
+      await updateRemovedUsers(db, sessionId, removedIds);
+    }
     await sendInvitations(db, session, inviterId, inviteeIds, context.clock.now());
     await touchSession(db, sessionId, context.clock.now());
     return { events: [SESSION_CHANGED] };

@@ -12,6 +12,7 @@ import { findSessionByCode, touchSession } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
 async function isVisibleToNewcomer(db, session, userId) {
+  if (session.removedUserIds.includes(userId)) return false;
   if (await isBlockedInSession(db, session.id, userId)) return false;
   if (session.kind !== 'couple') return true;
   // Checking every participant keeps a later partner out of a former couple's session.

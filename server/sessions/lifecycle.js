@@ -1,5 +1,10 @@
 import { AppError } from '../../rules/errors.js';
-import { findParticipant, isSessionOpen, MIN_PARTICIPANTS } from '../../rules/sessions.js';
+import {
+  findParticipant,
+  getDeckSetup,
+  isSessionOpen,
+  MIN_PARTICIPANTS,
+} from '../../rules/sessions.js';
 import { requirePartnerId } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
 import { dealDeck } from '../decks/dealDeck.js';
@@ -8,10 +13,16 @@ import { insertWithUniqueCode } from '../platform/codes.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, finishSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
-import { requireHost, requireOpenSession, requireParticipant } from './guards.js';
+import {
+  requireFinishedSession,
+  requireHost,
+  requireOpenSession,
+  requireParticipant,
+} from './guards.js';
 import { sendInvitations } from './invitations.js';
 import { joinSession } from './joining.js';
 import { insertParticipant } from './participantQueries.js';
+import { storeChosenPick } from './pick.js';
 import {
   findOpenNextSessionId,
   findSession,
@@ -19,6 +30,8 @@ import {
   lockSession,
   markSessionActive,
   markSessionExpired,
+  touchSession,
+  updateDeckSetup,
 } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
@@ -49,7 +62,7 @@ export async function continueSession(context, sessionId, userId) {
   const nextSessionId = await runTransaction(context.db, async (db) => {
     const previous = await lockSession(db, sessionId);
     requireParticipant(previous, userId);
-    if (previous.state !== 'finished') throw new AppError('conflict', 'Finish this round first.');
+    requireFinishedSession(previous);
     const openSessionId = await findOpenNextSessionId(db, sessionId);
     if (openSessionId) return openSessionId;
 
@@ -58,6 +71,18 @@ export async function continueSession(context, sessionId, userId) {
     return openLobby(db, userId, setup, context.clock.now());
   });
   return joinSession(context, nextSessionId, { userId, isConnected: false });
+}
+
+export function changeDeckSetup(context, sessionId, userId, setup) {
+  return changeSession(context, sessionId, async (db, session) => {
+    const now = context.clock.now();
+    requireHost(session, userId);
+    requireOpenSession(session, now);
+    if (session.state !== 'lobby') throw new AppError('conflict', 'The films are already dealt.');
+    await updateDeckSetup(db, sessionId, setup);
+    await touchSession(db, sessionId, now);
+    return { events: [SESSION_CHANGED] };
+  });
 }
 
 async function requireStartingParticipants(db, session, now) {
@@ -73,21 +98,15 @@ async function requireStartingParticipants(db, session, now) {
 }
 
 async function dealSessionDeck(db, context, session) {
-  const { source, genre, maxRuntime, maxRating, previousSessionId } = session;
+  const { previousSessionId } = session;
   const previous = previousSessionId && (await findSession(db, previousSessionId));
   const deck = await dealDeck(db, context, {
     userIds: session.participants.map((participant) => participant.id),
-    source,
-    genre,
-    maxRuntime,
-    maxRating,
+    ...getDeckSetup(session),
     excludedFilmIds: previous?.filmIds ?? [],
   });
   if (deck.filmIds.length === 0) {
-    throw new AppError(
-      'conflict',
-      'No films are left that fit. Start a session with wider limits.',
-    );
+    throw new AppError('conflict', 'No films are left that fit. Change the setup to wider limits.');
   }
   return deck;
 }
@@ -110,7 +129,7 @@ export function startSession(context, sessionId, userId) {
   });
 }
 
-/** Finishes an active session, with `preferredFilmId` ranked first, or cancels a lobby. */
+/** Finishes an active session, with any `preferredFilmId` as its chosen pick, or cancels a lobby. */
 export function endSession(context, sessionId, userId, preferredFilmId) {
   return changeSession(context, sessionId, async (db, session) => {
     const now = context.clock.now();
@@ -120,7 +139,12 @@ export function endSession(context, sessionId, userId, preferredFilmId) {
       await markSessionExpired(db, sessionId, now);
       return { events: [SESSION_CHANGED] };
     }
+    const finished = await finishSession(db, session, now, preferredFilmId);
+    const isChosen = finished.results.pick === preferredFilmId;
     // Rooms add sessionFinished to the events of whichever change finishes a session.
-    return { events: [], session: await finishSession(db, session, now, preferredFilmId) };
+    return {
+      events: [],
+      session: isChosen ? await storeChosenPick(db, finished, preferredFilmId, now) : finished,
+    };
   });
 }

@@ -4,14 +4,14 @@ import { buildUserSummarySql } from '../people/visibility.js';
 /** Returns summaries of the user's sessions in the given `states`, the latest first. */
 export async function listSessionSummaries(db, userId, { states, beforeId = null, limit }) {
   const { rows } = await db.query(
-    `SELECT sessions.id, code, kind, state, ended_at AS "endedAt",
+    `SELECT sessions.id, code, kind, state, ended_at AS "endedAt", chosen_at AS "chosenAt",
        cardinality(film_ids) AS "filmCount",
        (SELECT count(*)::integer FROM session_votes
         WHERE session_id = sessions.id AND user_id = $1) AS "votedCount",
        (SELECT json_agg(${buildUserSummarySql('users')} ORDER BY other.join_order)
         FROM session_participants other JOIN users ON users.id = other.user_id
         WHERE other.session_id = sessions.id) AS participants,
-       (SELECT ${buildFilmSql('films')} FROM films WHERE films.id = results ->> 'pick') AS pick
+       (SELECT ${buildFilmSql('films')} FROM films WHERE films.id = pick_film_id) AS pick
      FROM session_participants mine JOIN sessions ON sessions.id = mine.session_id
      WHERE mine.user_id = $1 AND state = ANY($2) AND ($3::bigint IS NULL OR mine.session_id < $3)
      ORDER BY mine.session_id DESC LIMIT $4`,

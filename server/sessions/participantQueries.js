@@ -24,11 +24,13 @@ export async function insertParticipant(db, sessionId, userId, { isConnected, no
   );
 }
 
+/** Deletes the participant with their votes. */
 export async function deleteParticipant(db, sessionId, userId) {
-  await db.query('DELETE FROM session_participants WHERE session_id = $1 AND user_id = $2', [
-    sessionId,
-    userId,
-  ]);
+  await db.query(
+    `WITH votes AS (DELETE FROM session_votes WHERE session_id = $1 AND user_id = $2)
+     DELETE FROM session_participants WHERE session_id = $1 AND user_id = $2`,
+    [sessionId, userId],
+  );
 }
 
 export async function updatePresence(db, sessionId, userId, { dropped, isConnected, seenAt }) {

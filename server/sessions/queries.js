@@ -29,7 +29,8 @@ export async function findSession(db, sessionId) {
     name: 'find-session',
     text: `
       SELECT id, code, host_id AS "hostId", kind, state, version, source, genre,
-        max_runtime AS "maxRuntime", max_rating AS "maxRating",
+        max_runtime AS "maxRuntime", max_rating AS "maxRating", rewatches,
+        removed_user_ids AS "removedUserIds", chosen_at AS "chosenAt",
         previous_session_id AS "previousSessionId", to_json(film_ids) AS "filmIds",
         topped_up_count AS "toppedUpCount", results, created_at AS "createdAt",
         touched_at AS "touchedAt", ended_at AS "endedAt",
@@ -77,13 +78,13 @@ export async function findOpenNextSessionId(db, previousSessionId) {
 
 /** Returns `{ id }`, or undefined if `code` is taken. */
 export async function insertSession(db, { code, hostId, setup, now }) {
-  const { kind, source, genre, maxRuntime, maxRating, previousSessionId } = setup;
+  const { kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId } = setup;
   const { rows } = await db.query(
     `INSERT INTO sessions (code, host_id, kind, source, genre, max_runtime, max_rating,
-       previous_session_id, created_at, touched_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9)
+       rewatches, previous_session_id, created_at, touched_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10)
      ON CONFLICT (code) DO NOTHING RETURNING id`,
-    [code, hostId, kind, source, genre, maxRuntime, maxRating, previousSessionId, now],
+    [code, hostId, kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId, now],
   );
   return rows[0];
 }
@@ -116,6 +117,18 @@ export async function updateHost(db, sessionId, hostId) {
   await db.query('UPDATE sessions SET host_id = $2 WHERE id = $1', [sessionId, hostId]);
 }
 
+export async function updateDeckSetup(db, sessionId, setup) {
+  await db.query(
+    `UPDATE sessions SET source = $2, genre = $3, max_runtime = $4, max_rating = $5, rewatches = $6
+     WHERE id = $1`,
+    [sessionId, setup.source, setup.genre, setup.maxRuntime, setup.maxRating, setup.rewatches],
+  );
+}
+
+export async function updateRemovedUsers(db, sessionId, userIds) {
+  await db.query('UPDATE sessions SET removed_user_ids = $2 WHERE id = $1', [sessionId, userIds]);
+}
+
 export async function markSessionActive(db, sessionId, { filmIds, toppedUpCount }, now) {
   await db.query(
     `UPDATE sessions SET state = 'active', film_ids = $2, topped_up_count = $3, started_at = $4
@@ -130,6 +143,14 @@ export async function markSessionFinished(db, sessionId, results, now) {
     text: `UPDATE sessions SET state = 'finished', results = $2, ended_at = $3 WHERE id = $1`,
     values: [sessionId, results, now],
   });
+}
+
+export async function markPickChosen(db, sessionId, results, now) {
+  await db.query('UPDATE sessions SET results = $2, chosen_at = $3 WHERE id = $1', [
+    sessionId,
+    results,
+    now,
+  ]);
 }
 
 export async function markSessionExpired(db, sessionId, now) {

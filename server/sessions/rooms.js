@@ -24,6 +24,7 @@ export function createRooms({ db: pool, notifications, settings }) {
     if (!room) return;
     roomsByConnection.delete(connection);
     room.connections.delete(connection);
+    room.connectionsAwaitingFinish.delete(connection);
     if (room.connections.size === 0) roomsBySessionId.delete(room.sessionId);
   }
 
@@ -32,6 +33,7 @@ export function createRooms({ db: pool, notifications, settings }) {
       roomsBySessionId.set(sessionId, {
         sessionId,
         connections: new Set(),
+        connectionsAwaitingFinish: new Set(),
         session: null,
         films: [],
         isStale: false,
@@ -49,19 +51,20 @@ export function createRooms({ db: pool, notifications, settings }) {
     if (!room.session || session.version > room.session.version) room.session = session;
   }
 
-  function sendEvents({ session, films }, connection, events) {
-    const allEvents = session.state === 'finished' ? [...events, SESSION_FINISHED] : events;
-    for (const event of allEvents) {
+  function sendEvents({ session, films, connectionsAwaitingFinish }, connection, events) {
+    const isParticipant = Boolean(findParticipant(session, connection.userId));
+    const announcesFinish =
+      isParticipant && session.state === 'finished' && connectionsAwaitingFinish.has(connection);
+    for (const event of announcesFinish ? [...events, SESSION_FINISHED] : events) {
       const view = buildSessionView(session, connection.userId, {
         films: event.type === 'tally' ? undefined : films,
         publicUrl: settings.PUBLIC_URL,
       });
       connection.send({ ...event, session: view });
     }
-    // Detaching here sends each socket sessionFinished once, and a former participant nothing more.
-    if (!isSessionOpen(session) || !findParticipant(session, connection.userId)) {
-      detachConnection(connection);
-    }
+    if (announcesFinish) connectionsAwaitingFinish.delete(connection);
+    // The room of a finished session stays, because its pick can still change.
+    if (!isParticipant || session.state === 'expired') detachConnection(connection);
   }
 
   /** Sends `events` to the room, with `session` or else with a fresh load of it. */
@@ -108,6 +111,7 @@ export function createRooms({ db: pool, notifications, settings }) {
       if (roomsByConnection.get(connection)?.sessionId !== session.id) detachConnection(connection);
       const room = getOrCreateRoom(session.id);
       room.connections.add(connection);
+      room.connectionsAwaitingFinish.add(connection);
       roomsByConnection.set(connection, room);
       await updateRoom(room, session);
       // Another server's notification may have arrived before this room existed.
@@ -150,9 +154,11 @@ export function createRooms({ db: pool, notifications, settings }) {
       return [...connections].some((connection) => connection.userId === userId);
     },
 
-    /** Returns `{ sessionId, userId }` for each attached socket. */
+    /** Returns `{ sessionId, userId }` for each socket in the room of an open session. */
     listParticipantKeys() {
-      return [...roomsByConnection].map(([{ userId }, { sessionId }]) => ({ sessionId, userId }));
+      return [...roomsByConnection]
+        .filter(([, { session }]) => !session || isSessionOpen(session))
+        .map(([{ userId }, { sessionId }]) => ({ sessionId, userId }));
     },
   };
 }

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { codeEntrySchema } from '../../rules/schemas/codes.js';
 import { idSchema } from '../../rules/schemas/common.js';
 import {
+  deckSetupSchema,
   invitationSchema,
+  pickSchema,
   sessionEndSchema,
   sessionSetupSchema,
 } from '../../rules/schemas/sessions.js';
@@ -17,9 +19,17 @@ import { requireParticipant } from './guards.js';
 import { listInvitations } from './invitationQueries.js';
 import { declineInvitation, inviteToSession } from './invitations.js';
 import { joinSessionByCode } from './joining.js';
-import { continueSession, createSession, endSession, startSession } from './lifecycle.js';
+import {
+  changeDeckSetup,
+  continueSession,
+  createSession,
+  endSession,
+  startSession,
+} from './lifecycle.js';
 import { listSessionSummaries } from './listQueries.js';
+import { choosePick } from './pick.js';
 import { findSession } from './queries.js';
+import { removeFromSession } from './removal.js';
 import { buildSessionView } from './view.js';
 
 const MAX_LISTED_INVITATIONS = 20;
@@ -78,6 +88,22 @@ export function createSessionRoutes(context) {
     respondWithSession((request) => findSession(db, parseSessionId(request))),
   );
 
+  router.put(
+    '/sessions/:sessionId/setup',
+    respondWithSession((request, userId) => {
+      const setup = parseInput(deckSetupSchema, request.body);
+      return changeDeckSetup(context, parseSessionId(request), userId, setup);
+    }),
+  );
+
+  router.delete(
+    '/sessions/:sessionId/participants/:userId',
+    respondWithSession((request, userId) => {
+      const removedId = parsePathParameter(idSchema, request.params.userId);
+      return removeFromSession(context, parseSessionId(request), userId, removedId);
+    }),
+  );
+
   router.post(
     '/sessions/:sessionId/start',
     respondWithSession((request, userId) => startSession(context, parseSessionId(request), userId)),
@@ -88,6 +114,14 @@ export function createSessionRoutes(context) {
     respondWithSession((request, userId) => {
       const { filmId } = parseInput(sessionEndSchema, request.body);
       return endSession(context, parseSessionId(request), userId, filmId);
+    }),
+  );
+
+  router.post(
+    '/sessions/:sessionId/pick',
+    respondWithSession((request, userId) => {
+      const { filmId } = parseInput(pickSchema, request.body);
+      return choosePick(context, parseSessionId(request), userId, filmId);
     }),
   );
 

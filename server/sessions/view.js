@@ -24,7 +24,8 @@ function getVotesByUser({ participants }) {
  * verdict on a film that the viewer has not voted on.
  */
 export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
-  const myVotes = findParticipant(session, viewerId)?.votes ?? {};
+  const viewer = findParticipant(session, viewerId);
+  const myVotes = viewer?.votes ?? {};
   const filmCounts = countVerdictsByFilm(session);
   return {
     id: session.id,
@@ -38,8 +39,10 @@ export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
     genre: session.genre,
     maxRuntime: session.maxRuntime,
     maxRating: session.maxRating,
+    rewatches: session.rewatches,
     createdAt: session.createdAt,
     endedAt: session.endedAt,
+    chosenAt: session.chosenAt,
     filmIds: session.filmIds,
     films,
     toppedUpCount: session.toppedUpCount,
@@ -47,14 +50,13 @@ export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
       buildParticipantView(session, participant),
     ),
     invitees: session.invitees,
+    isRemoved: session.removedUserIds.includes(viewerId),
     myVotes,
     tally: computeTally(filmCounts),
     everyoneLoves: filmCounts
       .filter(({ filmId, isLovedByAll }) => isLovedByAll && Object.hasOwn(myVotes, filmId))
       .map(({ filmId }) => filmId),
-    results: session.results && {
-      ...session.results,
-      votes: getVotesByUser(session),
-    },
+    results:
+      viewer && session.results ? { ...session.results, votes: getVotesByUser(session) } : null,
   };
 }

@@ -57,6 +57,11 @@ describe('"everyone loved"', () => {
     assert.deepEqual(getResults(['LL', 'L.'], { droppedIds: ['u1'] }).loved, ['f0']);
   });
 
+  it('ranks a film that a dropped participant also loved above a saved one', () => {
+    const options = { droppedIds: ['u3'], standings: { f0: { savedCount: 3, loveShare: 1 } } };
+    assert.deepEqual(getResults(['LL', 'LL', 'LL', '.L'], options).loved, ['f1', 'f0']);
+  });
+
   it('ranks by watchlists, then by share of love, then by deck order', () => {
     const standings = { f2: { loveShare: 0.9 }, f3: { savedCount: 1 } };
     assert.deepEqual(getResults(['LLLL', 'LLLL'], { standings }).loved, ['f3', 'f2', 'f0', 'f1']);
@@ -72,6 +77,11 @@ describe('without a film that everyone loved', () => {
   it('the three closest calls have the most loves, then the fewest hates', () => {
     const { closestCalls, pick } = getResults(['LLLL', 'HLLS', 'HHSS']);
     assert.deepEqual({ closestCalls, pick }, { closestCalls: ['f2', 'f1', 'f3'], pick: 'f2' });
+  });
+
+  it('the film on which the host ended is the first closest call', () => {
+    const { closestCalls } = getResults(['LL', 'LS', 'HH'], { preferredFilmId: 'f1' });
+    assert.deepEqual(closestCalls, ['f1', 'f0']);
   });
 
   it('a film that nobody loved is never the pick', () => {

@@ -14,6 +14,8 @@ export async function joinAsPlayer(user, code) {
     unvote: (filmId) => socket.request({ type: 'unvote', sessionId, filmId }),
     voteOnAll: (filmIds, verdict) => Promise.all(filmIds.map((filmId) => vote(filmId, verdict))),
     getSession: () => user.get(`/sessions/${sessionId}`),
+    startSession: () => user.post(`/sessions/${sessionId}/start`),
+    choosePick: (filmId) => user.post(`/sessions/${sessionId}/pick`, { filmId }),
     endSession: (body) => user.post(`/sessions/${sessionId}/end`, body),
   };
 }

@@ -35,6 +35,13 @@ export async function runSessionSteps({ call, user, friend, stranger }) {
   });
   await call(stranger, 'GET /session-invitations');
   await call(stranger, 'DELETE /session-invitations/:sessionId', { params });
+  await call(user, 'DELETE /sessions/:sessionId/participants/:userId', {
+    params: { sessionId, userId: stranger.id },
+  });
+  await call(user, 'PUT /sessions/:sessionId/setup', {
+    params,
+    body: { source: 'genre', genre: 'Comedy', rewatches: true, ...limits },
+  });
   await call(friend, 'POST /sessions/join', { body: { code } });
   await call(user, 'FRAME join', { body: { code } });
 
@@ -46,6 +53,7 @@ export async function runSessionSteps({ call, user, friend, stranger }) {
   await call(friend, 'FRAME leave');
   await call(user, 'FRAME away');
   await call(user, 'POST /sessions/:sessionId/end', { params, body: { filmId } });
+  await call(user, 'POST /sessions/:sessionId/pick', { params, body: { filmId } });
   await call(user, 'POST /sessions/:sessionId/next', { params });
   await call(user, 'GET /sessions', { query: { state: 'finished' } });
 }
