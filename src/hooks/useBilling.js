@@ -8,6 +8,10 @@ function useBillingService() {
   return useServices().createBilling?.({ api, userId: user.id });
 }
 
+export function useCanBuyPlans() {
+  return Boolean(useServices().createBilling);
+}
+
 /** The products that can be bought; none in a build without a billing vendor. */
 export function useProducts() {
   const billing = useBillingService();

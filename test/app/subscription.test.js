@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
-import { buildUser } from './support/samples';
+import { buildList, buildUser } from './support/samples';
 
 const PREMIUM_USER = buildUser({ tier: 'premium', premiumExpiresAt: '2030-01-01T12:00:00Z' });
 
@@ -34,5 +34,30 @@ describe('the Subscription screen', () => {
     rest.routes['GET /me'] = PREMIUM_USER;
     await pressButton('Restore purchases');
     expect(await screen.findByText(/^Premium is active until/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Couple screen without a billing vendor', () => {
+  const partner = { id: '2', handle: 'noor' };
+
+  function renderCouple(couple) {
+    const routes = {
+      'GET /couple': { couplePass: false, ...couple },
+      'GET /contacts': buildList([]),
+      'GET /people/2': partner,
+    };
+    return renderApp({ path: '/app/couple', routes });
+  }
+
+  it('offers a free session', async () => {
+    await renderCouple({ partner: null });
+    await pressButton('Start a free session');
+    expect(await screen.findByRole('button', { name: 'Create session' })).toBeOnTheScreen();
+  });
+
+  it('invites a partner who is still linked', async () => {
+    await renderCouple({ partner });
+    await pressButton('Start a free session');
+    expect(await screen.findByRole('button', { name: 'Create and invite 1' })).toBeOnTheScreen();
   });
 });

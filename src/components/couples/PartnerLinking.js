@@ -13,6 +13,7 @@ import InlineError from '../ui/InlineError';
 import Panel from '../ui/Panel';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
+import FreeSessionOffer from './FreeSessionOffer';
 import PartnerAvatars from './PartnerAvatars';
 
 function OwnCode({ linkCode }) {
@@ -64,6 +65,7 @@ export default function PartnerLinking({ couple: { couplePass, linkCode } }) {
           onSubmit={linking.mutateAsync}
         />
       </Section>
+      {!couplePass && <FreeSessionOffer />}
       {!couplePass && (
         <UpgradePrompt
           productId="couple"

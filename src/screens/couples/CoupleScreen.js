@@ -1,5 +1,6 @@
 import UpgradePrompt from '../../components/billing/UpgradePrompt';
 import CoupleSummary from '../../components/couples/CoupleSummary';
+import FreeSessionOffer from '../../components/couples/FreeSessionOffer';
 import PartnerLinking from '../../components/couples/PartnerLinking';
 import UnlinkButton from '../../components/couples/UnlinkButton';
 import WatchlistComparison from '../../components/couples/WatchlistComparison';
@@ -15,6 +16,7 @@ function renderCouple(couple) {
   return (
     <>
       <CoupleSummary couple={couple} message="You’re still linked." />
+      <FreeSessionOffer partner={couple.partner} />
       <UpgradePrompt
         productId="couple"
         title="Your Couple Pass has run out"
