@@ -11,6 +11,20 @@ import { attachSocketServer } from './realtime/socketServer.js';
 import { relayUserEvents } from './realtime/userEvents.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
+// Longer than load balancers keep an idle connection, or they reuse one that is closing: a 502.
+const KEEP_ALIVE_TIMEOUT_MS = 620_000;
+
+/** Migrations and seeding can take minutes, so they use a pool without a query timeout. */
+async function startFeatures({ settings, logger, notifications }, features) {
+  const startupPool = createPool(settings.DATABASE_URL, logger);
+  try {
+    await migrateDatabase(startupPool, logger);
+    await notifications.start();
+    for (const feature of features) await feature.start?.(startupPool);
+  } finally {
+    await startupPool.end();
+  }
+}
 
 /**
  * Migrates the database and assembles a server from the parts that an entry point hands in.
@@ -28,18 +42,18 @@ export async function createServer({ webDirectory, extraFeatures = [], ...parts 
   const { settings, logger } = parts;
   const context = {
     ...parts,
-    db: createPool(settings.DATABASE_URL, logger),
+    db: createPool(settings.DATABASE_URL, logger, { timeoutMs: settings.DATABASE_TIMEOUT_MS }),
     notifications: createNotificationListener(settings.DATABASE_URL, logger),
     connections: createConnectionRegistry(),
   };
-  await migrateDatabase(context.db, logger);
-
   const features = createFeatures(context, extraFeatures);
   relayUserEvents(context);
-  await context.notifications.start();
-  for (const feature of features) await feature.start?.();
+  await startFeatures(context, features);
 
-  const httpServer = http.createServer(createExpressApp(context, features, webDirectory));
+  const httpServer = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createExpressApp(context, features, webDirectory),
+  );
   const socketServer = attachSocketServer(httpServer, context, features);
   const jobs = createJobRunner(
     features.flatMap((feature) => feature.jobs ?? []),

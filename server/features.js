@@ -32,7 +32,8 @@ import { createVaultRoutes } from './vault/routes.js';
  * @property {(connection: object) => Promise<void>} [onDisconnect] Runs after its last frame.
  * @property {import('./platform/jobRunner.js').Job[]} [jobs]
  * @property {object} [services] Added to the context, for later features.
- * @property {() => Promise<void>} [start] Runs before the server listens.
+ * @property {(pool: import('pg').Pool) => Promise<void>} [start] Runs before the server listens.
+ *   `pool` has no query timeout, and is closed once all features have started.
  * @property {() => Promise<void>} [stop]
  */
 

@@ -45,6 +45,13 @@ export const optionalSettingsSchema = z.object({
   PRIVACY_URL: httpUrlSchema.optional(),
   TERMS_URL: httpUrlSchema.optional(),
   TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
+  // Under the app's own timeout of 12 seconds.
+  DATABASE_TIMEOUT_MS: z.coerce
+    .number('must be a number of milliseconds')
+    .int()
+    .min(100)
+    .max(3_600_000)
+    .default(8000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   FILM_LINKS: z.string().transform(parseJson).pipe(linkTemplatesSchema).default([]),
   PRERENDERED_POSTERS: z.coerce.number('must be a number of films').int().min(0).default(20_000),
@@ -56,7 +63,8 @@ const serverSettingsSchema = z.object({
   ...optionalSettingsSchema.shape,
   SMTP_URL: z
     .string('is required, such as smtp://127.0.0.1:2525')
-    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .refine(URL.canParse, 'must be a URL; percent-encode any /, ? or # in the password'),
   MAIL_FROM: mailboxSchema,
 });
 

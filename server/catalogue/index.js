@@ -6,7 +6,7 @@ export function createCatalogueFeature({ db }) {
   const filmSearch = createSearchIndexLoader(db);
   return {
     services: { filmSearch },
-    start: () => seedStarterFilms(db),
+    start: seedStarterFilms,
     // Keeps the first search after a start or an import from waiting for the index.
     jobs: [{ name: 'load search index', intervalMs: MINUTE_MS, run: filmSearch.getCurrentIndex }],
   };

@@ -8,11 +8,14 @@ export function isDeadlock(error) {
   return error.code === '40P01';
 }
 
-/** SQLSTATE classes 08 and 57P are lost connections. pg's own such errors have only a message. */
+/**
+ * True when the database is unreachable or has timed out. SQLSTATE class 08 is a lost connection,
+ * 57 a shutdown or a statement timeout, and 25P03 an idle timeout. pg's own errors have no code.
+ */
 export function isConnectionError(error) {
   return (
     SOCKET_ERROR_CODES.includes(error.code) ||
-    /^(08|57P)/.test(error.code) ||
-    /Connection terminated|not queryable|trying to connect/.test(error.message)
+    /^(08|57|25P03)/.test(error.code) ||
+    /Connection terminated|not queryable|trying to connect|Query read timeout/.test(error.message)
   );
 }

@@ -1,25 +1,50 @@
 import pg from 'pg';
-import { isDeadlock } from './errors.js';
+import { isConnectionError, isDeadlock } from './errors.js';
 
 const POOL_SIZE = 16;
-const CONNECTION_TIMEOUT_MS = 10_000;
+const DEFAULT_CONNECTION_TIMEOUT_MS = 10_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
-export function createPool(connectionString, logger) {
+// PgBouncer refuses these as start-up parameters, which is how pg's own options send them.
+function configureConnection(client, timeoutMs) {
+  // JIT compilation takes longer than any of this server's queries runs.
+  return client.query(
+    `SELECT set_config('jit', 'off', false),
+       set_config('statement_timeout', $1, false),
+       set_config('idle_in_transaction_session_timeout', $1, false)`,
+    [timeoutMs],
+  );
+}
+
+/**
+ * `timeoutMs` limits each query and each wait for a connection; 0 lets a query run for any time.
+ * Both ends enforce it, because either may be the one that has stalled.
+ */
+export function createPool(connectionString, logger, { timeoutMs = 0 } = {}) {
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs || DEFAULT_CONNECTION_TIMEOUT_MS,
+    query_timeout: timeoutMs,
     keepAlive: true,
-    // JIT compilation takes longer than any of these queries runs.
-    options: '-c jit=off',
-  });
-  // The pool listens for errors only on idle clients, and an unhandled 'error' ends the process.
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+    onConnect(client) {
+      // The pool listens for errors only on idle clients, and an unhandled 'error' ends the process.
+      client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+      return configureConnection(client, timeoutMs);
+    },
   });
   pool.on('error', () => logger.debug('Removed a broken idle connection from the pool'));
   return pool;
+}
+
+/** Rolls back after `error`, and returns whether the client can be used again. */
+async function rollBack(client, error) {
+  // A stalled connection would let ROLLBACK time out too. Closing it has the same effect.
+  if (isConnectionError(error)) return false;
+  return client.query('ROLLBACK').then(
+    () => true,
+    () => false,
+  );
 }
 
 async function attemptTransaction(pool, work) {
@@ -31,11 +56,8 @@ async function attemptTransaction(pool, work) {
     client.release();
     return result;
   } catch (error) {
-    // Releasing with an error destroys a client that cannot roll back.
-    await client.query('ROLLBACK').then(
-      () => client.release(),
-      (rollbackError) => client.release(rollbackError),
-    );
+    const shouldDestroy = !(await rollBack(client, error));
+    client.release(shouldDestroy);
     throw error;
   }
 }

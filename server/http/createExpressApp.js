@@ -3,13 +3,16 @@ import cors from 'cors';
 import express from 'express';
 import { AppError } from '../../rules/errors.js';
 import { createAuthenticator, requireProfile } from '../accounts/middleware.js';
+import { raceTimeout, TIMED_OUT } from '../platform/timeouts.js';
 import { toAppError } from '../platform/toAppError.js';
 import { createAccountLimits } from './accountLimits.js';
+import { createProxyWarning } from './proxyWarning.js';
 import { createSecurityHeaders } from './securityHeaders.js';
 import { createWebAppRoutes } from './webApp.js';
 
 const MAX_BODY_SIZE = '256kb';
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const HEALTH_TIMEOUT_MS = 2000;
 
 // Logs the route's pattern, not the URL, which can hold a photo's key or a session's code.
 function createRequestLogger(logger) {
@@ -46,14 +49,16 @@ export function createExpressApp(context, features, webDirectory) {
 
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), createSecurityHeaders(), compression());
+  app.use(createRequestLogger(context.logger), createProxyWarning(context));
+  app.use(createSecurityHeaders(), compression());
   // Any origin may call the API, because it authenticates by bearer token and sets no cookies.
   app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   if (webDirectory) app.use(createWebAppRoutes(webDirectory));
 
   app.use(disableCaching, express.json({ limit: MAX_BODY_SIZE }));
   app.get('/health', async (_request, response) => {
-    await context.db.query('SELECT 1');
+    const result = await raceTimeout(context.db.query('SELECT 1'), HEALTH_TIMEOUT_MS);
+    if (result === TIMED_OUT) throw new AppError('unavailable');
     response.json({ status: 'ok' });
   });
   mountRouters('publicRoutes');

@@ -60,8 +60,8 @@ export async function startServerProcess({ databaseUrl, port = 0, environment = 
 }
 
 /** Runs `npm run admin -- ...commandArguments`. Resolves to `{ stdout, stderr }` on exit code 0. */
-export function runAdminCommand(databaseUrl, commandArguments) {
+export function runAdminCommand(databaseUrl, commandArguments, environment) {
   return promisify(execFile)(process.execPath, [ADMIN_PATH, ...commandArguments], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
+    env: { ...process.env, ...environment, DATABASE_URL: databaseUrl },
   });
 }
