@@ -3,7 +3,7 @@ import { registerGrantCommand } from './billing/command.js';
 import { registerImportCommand } from './catalogue/command.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
-import { registerModeratorCommand } from './moderation/command.js';
+import { registerModerationCommands } from './moderation/command.js';
 import { systemClock } from './platform/clock.js';
 import { createLogger } from './platform/logger.js';
 import { exitWithError } from './platform/process.js';
@@ -25,6 +25,6 @@ async function runWithContext(work) {
 const program = new Command('npm run admin --').description("Thumbwar's operator commands");
 registerImportCommand(program, runWithContext);
 registerGrantCommand(program, runWithContext);
-registerModeratorCommand(program, runWithContext);
+registerModerationCommands(program, runWithContext);
 
 await program.parseAsync().catch(exitWithError);

@@ -1,12 +1,12 @@
 export async function upsertSignInCode(db, { email, codeHash, expiresAt }) {
   await db.query(
     `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
-     ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
+     ON CONFLICT (email, code_hash) DO UPDATE SET expires_at = $3, attempt_count = 0`,
     [email, codeHash, expiresAt],
   );
 }
 
-/** Counts one attempt on the address's live code, and returns whether `codeHash` matches it. */
+/** Counts one attempt on each of the address's live codes, and returns whether one matches. */
 export async function attemptSignInCode(db, { email, codeHash, maxAttempts, now }) {
   const { rows } = await db.query(
     `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
@@ -14,11 +14,19 @@ export async function attemptSignInCode(db, { email, codeHash, maxAttempts, now 
      RETURNING code_hash = $2 AS "isCorrect", attempt_count < $3 AS "canRetry"`,
     [email, codeHash, maxAttempts, now],
   );
-  return rows[0] ?? { isCorrect: false, canRetry: false };
+  return {
+    isCorrect: rows.some((row) => row.isCorrect),
+    canRetry: rows.some((row) => row.canRetry),
+  };
 }
 
-export async function deleteSignInCode(db, email) {
-  await db.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+/** Returns the number of attempts that were made on the code. */
+export async function deleteSignInCode(db, email, codeHash) {
+  const { rows } = await db.query(
+    'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2 RETURNING attempt_count',
+    [email, codeHash],
+  );
+  return rows[0]?.attempt_count;
 }
 
 /** Returns the id of the user with `email`. Creates one if there is none, or `email` is null. */

@@ -96,3 +96,13 @@ export async function markMessageHidden(db, messageId) {
   );
   return rows[0];
 }
+
+/** Returns the message's `{ threadId, photoUrl }`, or undefined if it was not hidden. */
+export async function markMessageVisible(db, messageId) {
+  const { rows } = await db.query(
+    `UPDATE messages SET is_hidden = false WHERE id = $1 AND is_hidden
+     RETURNING thread_id AS "threadId", photo_url AS "photoUrl"`,
+    [messageId],
+  );
+  return rows[0];
+}

@@ -1,7 +1,7 @@
 import { AppError } from '../../rules/errors.js';
 import { runTransaction } from '../database/pool.js';
 import { buildPage } from '../http/pagination.js';
-import { hidePhotos, requireOwnPhoto } from '../photos/actions.js';
+import { hidePhotos, requireOwnPhoto, restorePhoto } from '../photos/actions.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { publishMessage } from './delivery.js';
 import {
@@ -10,6 +10,7 @@ import {
   insertMessage,
   listMessages,
   markMessageHidden,
+  markMessageVisible,
 } from './messageQueries.js';
 import { advanceReadMark, listThreadMemberIds, lockThread } from './threadQueries.js';
 import { requireContact, requireReadableThread } from './threads.js';
@@ -52,4 +53,13 @@ export async function hideMessage(db, messageId) {
   if (photoUrl) await hidePhotos(db, [photoUrl]);
   const memberIds = await listThreadMemberIds(db, threadId);
   await notifyUsers(db, memberIds, { type: 'messageHidden', threadId, messageId });
+}
+
+/** Reverses hideMessage(). Returns false if the message was not hidden. */
+export async function restoreMessage(db, messageId) {
+  const message = await markMessageVisible(db, messageId);
+  if (!message) return false;
+  if (message.photoUrl) await restorePhoto(db, message.photoUrl);
+  await notifyUsers(db, await listThreadMemberIds(db, message.threadId), { type: 'resync' });
+  return true;
 }

@@ -1,17 +1,25 @@
 import { PURGE_DELAY_DAYS } from '../../rules/accounts.js';
 import { AppError } from '../../rules/errors.js';
 import { addMilliseconds, DAY_MS } from '../../rules/time.js';
-import { revokeTokens } from '../accounts/tokens.js';
+import { hashSecret, revokeTokens } from '../accounts/tokens.js';
 import { unlinkCouple } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
 import { leaveAllTribes } from '../tribes/membership.js';
 import { purgeUserRows } from './purgeQueries.js';
 import {
+  findSuspendedUserByToken,
   insertDeletionRequest,
   listDueUserIds,
   markDeletionPending,
   markRequestDone,
 } from './queries.js';
+
+/** Returns the `{ id, handle }` of the user whose refused sign-in carried `deletionToken`. */
+export async function authenticateDeletionToken({ db, clock }, deletionToken) {
+  const user = await findSuspendedUserByToken(db, hashSecret(deletionToken), clock.now());
+  if (!user) throw new AppError('unauthorized');
+  return user;
+}
 
 /** The new status hides the account's content, and other features' jobs end its matches and rooms. */
 export function requestDeletion({ db: pool, clock }, userId) {

@@ -1,7 +1,17 @@
-/** Returns false if the account was not active, as after a request from another device. */
+export async function findSuspendedUserByToken(db, tokenHash, now) {
+  const { rows } = await db.query(
+    `SELECT users.id, users.handle FROM tokens JOIN users ON users.id = tokens.user_id
+     WHERE token_hash = $1 AND expires_at > $2 AND users.status = 'suspended'`,
+    [tokenHash, now],
+  );
+  return rows[0];
+}
+
+/** Returns false if deletion was already requested, as from another device. */
 export async function markDeletionPending(db, userId) {
   const { rowCount } = await db.query(
-    `UPDATE users SET status = 'deletionPending' WHERE id = $1 AND status = 'active'`,
+    `UPDATE users SET status = 'deletionPending'
+     WHERE id = $1 AND status IN ('active', 'suspended')`,
     [userId],
   );
   return rowCount > 0;

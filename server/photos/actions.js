@@ -3,7 +3,13 @@ import { AppError } from '../../rules/errors.js';
 import { UNKNOWN_PHOTO_MESSAGE } from '../../rules/schemas/photos.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { encodePhoto } from './encodePhoto.js';
-import { clearProfilePhotos, insertPhoto, lockOwnPhoto, markPhotosHidden } from './queries.js';
+import {
+  clearProfilePhotos,
+  insertPhoto,
+  lockOwnPhoto,
+  markPhotosHidden,
+  markPhotoVisible,
+} from './queries.js';
 
 const KEY_BYTES = 16;
 
@@ -25,4 +31,11 @@ export async function requireOwnPhoto(db, userId, url) {
 export async function hidePhotos(db, urls) {
   await markPhotosHidden(db, urls);
   await notifyUsers(db, await clearProfilePhotos(db, urls), { type: 'resync' });
+}
+
+/** Reverses hidePhotos() for one photo. Returns false if it was not hidden. */
+export async function restorePhoto(db, url) {
+  const ownerId = await markPhotoVisible(db, url);
+  if (ownerId) await notifyUsers(db, [ownerId], { type: 'resync' });
+  return Boolean(ownerId);
 }

@@ -19,3 +19,5 @@ export const updateProfile = (api, changes) => api.patch('/me', changes);
 export const requestNonce = (api, provider) => api.post('/auth/nonce', { provider });
 
 export const requestDeletion = (api, confirmation) => api.post('/me/deletion', confirmation);
+
+export const requestSuspendedDeletion = (api, body) => api.post('/auth/deletion', body);

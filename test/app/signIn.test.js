@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppError } from '../../rules/errors.js';
 import { formatDate } from '../../src/utils/format';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildUser } from './support/samples';
 import { enterCode } from './support/signIn';
@@ -66,6 +67,21 @@ describe('the Welcome screen', () => {
     });
     await enterCode('123456');
     expect(await screen.findByText(formatDate(purgeAt), { exact: false })).toBeOnTheScreen();
+  });
+
+  it('lets a suspended user ask for deletion', async () => {
+    const details = { handle: 'sam', deletionToken: 'deletion-token' };
+    const { rest } = await renderWelcome({
+      'POST /auth/login': () =>
+        Promise.reject(new AppError('account_suspended', undefined, details)),
+      'POST /auth/deletion': { purgeAt: '2030-03-14T12:00:00Z' },
+    });
+    await enterCode('123456');
+    await pressButton('Delete my data');
+    await fireEventAsync.changeText(await screen.findByLabelText('Your handle'), 'sam');
+    await pressButton('Delete for good');
+    await screen.findByText(/^Your data will be deleted on/);
+    expect(rest.listBodies('POST /auth/deletion')).toEqual([details]);
   });
 
   it('names the session whose link opened the app', async () => {

@@ -72,6 +72,22 @@ describe('sign-in by email code', () => {
     await assert.rejects(submitCode(email, code), SPENT_CODE);
   });
 
+  it('accepts the earlier code after a resend', async () => {
+    const earlierCode = await requestCode('resend@example.com');
+    await requestCode('resend@example.com');
+    assert.ok((await submitCode('resend@example.com', earlierCode)).token);
+  });
+
+  it('gives an earlier code no more tries through a resend', async () => {
+    const email = 'retry@example.com';
+    const earlierCode = await requestCode(email);
+    for (let attempt = 0; attempt < 5; attempt += 1) {
+      if (attempt === 3) await requestCode(email);
+      await assert.rejects(submitCode(email, getWrongCode(earlierCode)), { code: 'invalid_code' });
+    }
+    await assert.rejects(submitCode(email, earlierCode), { code: 'invalid_code' });
+  });
+
   it('refuses a sixth code for one address in 10 minutes', async () => {
     for (let count = 0; count < 5; count += 1) await requestCode('flood@example.com');
     await assert.rejects(requestCode('flood@example.com'), { status: 429 });

@@ -21,3 +21,9 @@ export async function signUp(server, profile = {}) {
 export function signUpUsers(server, userCount) {
   return Promise.all(Array.from({ length: userCount }, () => server.signUp()));
 }
+
+/** Returns the token that comes with the refusal of a suspended user's sign-in. */
+export async function fetchDeletionToken(server, user) {
+  const refusal = await signIn(server, user.email).catch((error) => error);
+  return refusal.details.deletionToken;
+}

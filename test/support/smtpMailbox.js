@@ -3,16 +3,22 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { createMailbox } from '../../dev/server/mailbox.js';
 
-/** Starts a real SMTP server on loopback that delivers into a mailbox. */
-export async function startSmtpMailbox() {
+/**
+ * Starts a real SMTP server on loopback that delivers into a mailbox. It acknowledges a mail once
+ * `onDelivered(code)` has resolved. Other options go to SMTPServer.
+ */
+export async function startSmtpMailbox({ onDelivered, ...serverOptions } = {}) {
   const mailbox = createMailbox();
   const smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    ...serverOptions,
     async onData(stream, { envelope }, acknowledge) {
       const [, subject] = (await text(stream)).match(/^Subject: (.*)$/m);
-      await mailbox.sendMail({ to: envelope.rcptTo[0].address, subject });
+      const to = envelope.rcptTo[0].address;
+      await mailbox.sendMail({ to, subject });
+      await onDelivered?.(mailbox.readCode(to));
       acknowledge();
     },
   });

@@ -68,10 +68,11 @@ export function createSocialSignIn({ db: pool, clock, settings, logger }) {
 
     const { issuer } = provider;
     const identity = { issuer, subject: claims.sub, email: getVerifiedEmail(issuer, claims) };
-    return runTransaction(pool, async (db) => {
+    const userId = await runTransaction(pool, async (db) => {
       if (!(await consumeNonce(db, claims.nonce, now))) throw createRefusal(provider);
-      return completeSignIn(db, await findOrCreateUser(db, identity, now), now);
+      return findOrCreateUser(db, identity, now);
     });
+    return completeSignIn(pool, userId, now);
   }
 
   return { listProviders, issueNonce, signInWithIdToken };

@@ -1,17 +1,13 @@
 import { createDeletionSchema } from '../../../rules/schemas/accounts.js';
-import { useAccount } from '../../context/AccountContext';
-import { useRequestDeletion } from '../../hooks/account/useRequestDeletion';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import FormDialog from '../dialogs/FormDialog';
 import FormField from '../ui/FormField';
 
-export default function DeletionDialog({ isVisible, onClose }) {
-  const { handle } = useAccount().user;
-  const deletion = useRequestDeletion();
+export default function DeletionDialog({ handle, isVisible, onSubmit, onClose }) {
   const form = useSchemaForm({
     schema: createDeletionSchema(handle),
     defaultValues: { handle: '' },
-    onSubmit: deletion.mutateAsync,
+    onSubmit,
   });
 
   return (

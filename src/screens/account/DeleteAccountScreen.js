@@ -11,6 +11,8 @@ import Panel from '../../components/ui/Panel';
 import Row from '../../components/ui/Row';
 import Section from '../../components/ui/Section';
 import Text from '../../components/ui/Text';
+import { useAccount } from '../../context/AccountContext';
+import { useRequestDeletion } from '../../hooks/account/useRequestDeletion';
 
 const CONSEQUENCES = [
   {
@@ -31,6 +33,8 @@ const CONSEQUENCES = [
 ];
 
 export default function DeleteAccountScreen() {
+  const { handle } = useAccount().user;
+  const deletion = useRequestDeletion();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -53,7 +57,12 @@ export default function DeleteAccountScreen() {
           </Panel>
         ))}
       </Section>
-      <DeletionDialog isVisible={isConfirming} onClose={() => setIsConfirming(false)} />
+      <DeletionDialog
+        handle={handle}
+        isVisible={isConfirming}
+        onSubmit={deletion.mutateAsync}
+        onClose={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { usePendingEmail, useSignIn } from '../../hooks/account/useSignIn';
 import { SAMPLE_POSTERS } from '../../theme/samplePosters';
 import { spacing } from '../../theme/tokens';
 import DeletionPendingScreen from './DeletionPendingScreen';
+import SuspendedScreen from './SuspendedScreen';
 
 const POSTERS = [SAMPLE_POSTERS.alien, SAMPLE_POSTERS.jaws, SAMPLE_POSTERS.barbie];
 
@@ -31,6 +32,9 @@ export default function WelcomeScreen() {
 
   if (signIn.error?.code === 'deletion_pending') {
     return <DeletionPendingScreen purgeAt={signIn.error.details.purgeAt} onDismiss={resetSignIn} />;
+  }
+  if (signIn.error?.code === 'account_suspended') {
+    return <SuspendedScreen {...signIn.error.details} onDismiss={resetSignIn} />;
   }
   return (
     <Screen title={<Logo />} scrolls>

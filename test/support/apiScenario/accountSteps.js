@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../apiClient.js';
+import { setUserStatus } from '../people.js';
 import { createPicture } from '../photos.js';
+import { fetchDeletionToken } from '../signUp.js';
 
 /** An account's life, from its first sign-in to its deletion request. */
 export async function runAccountSteps({ call, server }) {
@@ -26,6 +28,13 @@ export async function runAccountSteps({ call, server }) {
   const user = await signIn();
   await call(user, 'PATCH /me', { body: { handle, genres: ['Drama', 'Comedy', 'War'] } });
   await call(user, 'POST /me/deletion', { body: { handle: (await user.get('/me')).handle } });
+}
+
+export async function runSuspensionSteps({ call, server }) {
+  const user = await server.signUp();
+  await setUserStatus(server.db, user, 'suspended');
+  const body = { deletionToken: await fetchDeletionToken(server, user), handle: user.handle };
+  await call(server.guest, 'POST /auth/deletion', { body });
 }
 
 export async function runProfileSteps({ call, user, friend, stranger }) {

@@ -1,11 +1,12 @@
 import { makeModerator } from '../../../server/moderation/queries.js';
-import { runAccountSteps, runProfileSteps } from './accountSteps.js';
+import { runAccountSteps, runProfileSteps, runSuspensionSteps } from './accountSteps.js';
 import { runCoupleSteps, runFeedSteps, runMatchSteps, runSessionSteps } from './coreSteps.js';
 import { runChatSteps, runTakeSteps, runTribeSteps } from './socialSteps.js';
 
 // The session comes early, because it makes the users contacts.
 const STEP_GROUPS = [
   runAccountSteps,
+  runSuspensionSteps,
   runFeedSteps,
   runSessionSteps,
   runMatchSteps,
