@@ -7,6 +7,8 @@ export const MIN_PARTICIPANTS = 2;
 export const MAX_PARTICIPANTS = 8;
 export const DROP_TIMEOUT_MS = 60 * SECOND_MS;
 export const LOBBY_TIMEOUT_MS = 2 * HOUR_MS;
+/** How long an active session waits when all of its participants are dropped. */
+export const ABANDONED_TIMEOUT_MS = 2 * HOUR_MS;
 export const SESSION_LIMIT_WINDOW_MS = DAY_MS;
 
 /**
@@ -14,8 +16,13 @@ export const SESSION_LIMIT_WINDOW_MS = DAY_MS;
  *
  * @typedef {object} VotedSession
  * @property {string[]} filmIds The deck, in order.
- * @property {{ id: string, dropped: boolean, votes: Record<string, string> }[]} participants
- *   In order of joining. `votes` holds verdicts by film id.
+ * @property {Participant[]} participants In order of joining.
+ *
+ * @typedef {object} Participant
+ * @property {string} id
+ * @property {boolean} dropped
+ * @property {boolean} hasTimedOut Away for longer than DROP_TIMEOUT_MS.
+ * @property {Record<string, string>} votes Verdicts by film id.
  */
 
 export function isSessionOpen({ state }) {
@@ -43,10 +50,11 @@ export function hasVotesLeft(session, participant) {
   return countVotes(participant) < session.filmIds.length;
 }
 
-/** True when everyone still in has voted on the whole deck, or nobody is left. */
+/** True when everyone still in has voted on the whole deck, or everyone has chosen to leave. */
 export function isVotingComplete(session) {
-  const participants = listRemainingParticipants(session);
-  return !participants.some((participant) => hasVotesLeft(session, participant));
+  const remaining = listRemainingParticipants(session);
+  if (remaining.length === 0) return !session.participants.some(({ hasTimedOut }) => hasTimedOut);
+  return !remaining.some((participant) => hasVotesLeft(session, participant));
 }
 
 /** Returns 'dropped', 'done', 'here' or 'away'. */

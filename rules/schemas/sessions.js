@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { RATING_LIMITS } from '../certificates.js';
 import { GENRES } from '../genres.js';
 import { MAX_PARTICIPANTS, SESSION_KINDS, SESSION_SOURCES, VOTE_VERDICTS } from '../sessions.js';
-import { filmIdSchema, idSchema } from './common.js';
+import { filmIdSchema, idSchema, instantSchema } from './common.js';
 
 const MAX_RUNTIME_MINUTES = 1000;
 
@@ -48,6 +48,15 @@ export const sessionEndSchema = z.object({ filmId: filmIdSchema.optional() }).de
 
 export const pickSchema = z.object({ filmId: filmIdSchema });
 
-export const unvoteSchema = z.object({ sessionId: idSchema, filmId: filmIdSchema });
+export const unvoteSchema = z.object({
+  sessionId: idSchema,
+  filmId: filmIdSchema,
+  queue: z.object({ id: z.guid().toLowerCase(), sequence: z.int32().min(0) }).optional(),
+});
 
-export const voteSchema = unvoteSchema.extend({ verdict: z.enum(VOTE_VERDICTS) });
+export const voteSchema = unvoteSchema.extend({
+  verdict: z.enum(VOTE_VERDICTS),
+  isSeen: z.boolean().default(false),
+  at: instantSchema.optional(),
+  sentAt: instantSchema.optional(),
+});

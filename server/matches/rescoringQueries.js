@@ -12,8 +12,11 @@ export async function requestRescoring(db, userIds) {
   await db.query('INSERT INTO rescoring_requests (user_id) SELECT unnest($1::bigint[])', [userIds]);
 }
 
-export async function findNextQueuedUserId(db) {
-  const { rows } = await db.query('SELECT user_id FROM rescoring_requests ORDER BY id LIMIT 1');
+export async function findNextQueuedUserId(db, excludedIds) {
+  const { rows } = await db.query(
+    'SELECT user_id FROM rescoring_requests WHERE user_id <> ALL($1) ORDER BY id LIMIT 1',
+    [excludedIds],
+  );
   return rows[0]?.user_id;
 }
 

@@ -22,9 +22,10 @@ export const SESSION_LIST_CHANGED = { type: 'sessionListChanged' };
 
 /** Runs only at the finish, so that no count, score or suggestion reveals a live vote. */
 async function storeVotesAsSwipes(db, sessionId, userIds) {
+  const sessionSwipes = await listVotesAsSwipes(db, sessionId);
   // A fixed order keeps two sessions with the same users from deadlocking.
   for (const userId of userIds.toSorted()) {
-    const swipes = await listVotesAsSwipes(db, sessionId, userId);
+    const swipes = sessionSwipes.filter((swipe) => swipe.userId === userId);
     await replaceSwipes(db, userId, { source: 'session', sourceId: sessionId }, swipes);
   }
 }

@@ -3,7 +3,7 @@ import { SESSION_LIMIT_WINDOW_MS } from '../../rules/sessions.js';
 import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
 import { getPlanLimits } from '../people/plans.js';
 import { lockUser } from '../people/queries.js';
-import { listJoinTimes } from './participantQueries.js';
+import { listPlayTimes } from './participantQueries.js';
 
 // The server does not know the user's time zone, so the message gives a duration.
 function formatWait(waitMs) {
@@ -13,16 +13,28 @@ function formatWait(waitMs) {
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
-/** Throws `limit_reached` unless the user may enter one more session. It locks the user. */
-export async function requireSessionAllowance(db, userId, now) {
+/** Locks the user. Returns `{ sessionsPerDay, nextFreeAt }` if they are at their limit, or null. */
+async function findReachedLimit(db, userId, now) {
   await lockUser(db, userId);
   const { sessionsPerDay } = await getPlanLimits(db, userId, now);
-  const joinTimes = await listJoinTimes(db, userId, addMilliseconds(now, -SESSION_LIMIT_WINDOW_MS));
-  if (joinTimes.length < sessionsPerDay) return;
+  const playTimes = await listPlayTimes(db, userId, addMilliseconds(now, -SESSION_LIMIT_WINDOW_MS));
+  if (playTimes.length < sessionsPerDay) return null;
+  const nextFreeAt = addMilliseconds(playTimes[sessionsPerDay - 1], SESSION_LIMIT_WINDOW_MS);
+  return { sessionsPerDay, nextFreeAt };
+}
 
-  const nextFreeAt = addMilliseconds(joinTimes[sessionsPerDay - 1], SESSION_LIMIT_WINDOW_MS);
+/**
+ * Throws `limit_reached` unless `userId` may play one more session. The message is for `callerId`,
+ * and if that is someone else, the error's details include `userId`.
+ */
+export async function requireSessionAllowance(db, userId, now, callerId = userId) {
+  const limit = await findReachedLimit(db, userId, now);
+  if (!limit) return;
+  const { sessionsPerDay, nextFreeAt } = limit;
+  const isCaller = userId === callerId;
   const message =
-    `You've had your ${sessionsPerDay} free sessions for the day. ` +
+    `${isCaller ? "You've had your" : 'Someone here has had their'} ` +
+    `${sessionsPerDay} free sessions for the day. ` +
     `The next one is free in ${formatWait(nextFreeAt - now)}.`;
-  throw new AppError('limit_reached', message, { nextFreeAt });
+  throw new AppError('limit_reached', message, isCaller ? { nextFreeAt } : { nextFreeAt, userId });
 }

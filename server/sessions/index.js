@@ -3,20 +3,23 @@ import { createDeadlineJob } from './deadlines.js';
 import { createRooms } from './rooms.js';
 import { createSessionRoutes } from './routes.js';
 import { createSessionSocketHandlers } from './socket.js';
-import { createVoteNotifier } from './voteNotifier.js';
+import { createUptimeMonitor } from './uptimeMonitor.js';
+import { createVoteBatcher } from './voteBatcher.js';
 
 export function createSessionsFeature(serverContext) {
   const rooms = createRooms(serverContext);
   const context = {
     ...serverContext,
     rooms,
-    voteNotifier: createVoteNotifier(serverContext, rooms),
+    voteBatcher: createVoteBatcher(serverContext.db, rooms),
+    uptimeMonitor: createUptimeMonitor(serverContext),
     limitGuesses: createGuessLimit(serverContext.db, 'session-code'),
   };
   return {
     routes: createSessionRoutes(context),
     ...createSessionSocketHandlers(context),
     jobs: [createDeadlineJob(context)],
-    stop: context.voteNotifier.flushNotifications,
+    start: context.uptimeMonitor.start,
+    stop: context.uptimeMonitor.stop,
   };
 }

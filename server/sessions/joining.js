@@ -40,11 +40,8 @@ async function restoreParticipant(db, session, participant, { isConnected, now }
   if (participant.dropped && (await isBlockedInSession(db, session.id, participant.id))) {
     throw createNotFoundError();
   }
-  await updatePresence(db, session.id, participant.id, {
-    dropped: false,
-    isConnected,
-    seenAt: now,
-  });
+  await updatePresence(db, session.id, participant.id, { isConnected, seenAt: now });
+  if (participant.dropped) await notifyUsers(db, [participant.id], SESSION_LIST_CHANGED);
   return { events: [SESSION_CHANGED] };
 }
 

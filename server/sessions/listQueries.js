@@ -5,7 +5,7 @@ import { buildUserSummarySql } from '../people/visibility.js';
 export async function listSessionSummaries(db, userId, { states, beforeId = null, limit }) {
   const { rows } = await db.query(
     `SELECT sessions.id, code, kind, state, ended_at AS "endedAt", chosen_at AS "chosenAt",
-       cardinality(film_ids) AS "filmCount",
+       cardinality(film_ids) AS "filmCount", is_dropped AND NOT has_timed_out AS "hasLeft",
        (SELECT count(*)::integer FROM session_votes
         WHERE session_id = sessions.id AND user_id = $1) AS "votedCount",
        (SELECT json_agg(${buildUserSummarySql('users')} ORDER BY other.join_order)
@@ -30,12 +30,4 @@ export async function listInvolvedUserIds(db, sessionId) {
     values: [sessionId],
   });
   return rows.map((row) => row.user_id);
-}
-
-export async function listIdleLobbyIds(db, touchedBefore) {
-  const { rows } = await db.query(
-    `SELECT id FROM sessions WHERE state = 'lobby' AND touched_at <= $1`,
-    [touchedBefore],
-  );
-  return rows.map((row) => row.id);
 }

@@ -6,12 +6,11 @@ import { touchSession } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
 
 /** Deletes a participant from a locked lobby, or drops one from a locked, active session. */
-export async function removeParticipant(db, session, userId, now) {
+export async function withdrawParticipant(db, session, userId, now) {
   if (session.state === 'lobby') {
     await deleteParticipant(db, session.id, userId);
   } else {
-    const presence = { dropped: true, isConnected: false, seenAt: now };
-    await updatePresence(db, session.id, userId, presence);
+    await updatePresence(db, session.id, userId, { dropped: true, seenAt: now });
   }
 }
 
@@ -19,7 +18,7 @@ export function leaveSession(context, sessionId, userId) {
   return changeSession(context, sessionId, async (db, session) => {
     const participant = findParticipant(session, userId);
     if (!participant || participant.dropped || !isSessionOpen(session)) return null;
-    await removeParticipant(db, session, userId, context.clock.now());
+    await withdrawParticipant(db, session, userId, context.clock.now());
     await touchSession(db, sessionId, context.clock.now());
     await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
     return { events: [SESSION_CHANGED] };
@@ -34,7 +33,7 @@ export function setConnected(context, { sessionId, userId }, { isConnected, seen
     if (participant.isConnected === isConnected) return null;
     // A socket may have come or gone while this transaction waited for the lock.
     if (context.rooms.hasUser(sessionId, userId) !== isConnected) return null;
-    await updatePresence(db, sessionId, userId, { dropped: false, isConnected, seenAt });
+    await updatePresence(db, sessionId, userId, { isConnected, seenAt });
     return { events: [SESSION_CHANGED] };
   });
 }

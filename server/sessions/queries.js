@@ -5,6 +5,10 @@ const PARTICIPANTS_SQL = `
     'user', ${buildUserSummarySql('users')},
     'dropped', is_dropped,
     'isConnected', is_connected,
+    'hasTimedOut', has_timed_out,
+    'seenAt', seen_at,
+    'queueId', queue_id,
+    'queueSequence', queue_sequence,
     'votes', (
       SELECT coalesce(json_object_agg(film_id, verdict), '{}') FROM session_votes vote
       WHERE vote.session_id = participant.session_id AND vote.user_id = participant.user_id
@@ -76,6 +80,18 @@ export async function findOpenNextSessionId(db, previousSessionId) {
   return rows[0]?.id;
 }
 
+/** Returns the open couple sessions that `userId` and their current partner have, latest first. */
+export async function listOpenCoupleSessions(db, userId) {
+  const { rows } = await db.query(
+    `SELECT id, state, touched_at AS "touchedAt" FROM sessions JOIN partners ON user_id = $1
+     WHERE kind = 'couple' AND state IN ('lobby', 'active')
+       AND host_id IN (user_id, partner_id) AND created_at >= linked_at
+     ORDER BY id DESC`,
+    [userId],
+  );
+  return rows;
+}
+
 /** Returns `{ id }`, or undefined if `code` is taken. */
 export async function insertSession(db, { code, hostId, setup, now }) {
   const { kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId } = setup;
@@ -98,15 +114,6 @@ export async function publishNewVersion(db, sessionId, { channel, payload }) {
     values: [sessionId, channel, payload],
   });
   return rows[0].version;
-}
-
-/** Sends `{ channel, payload }` notifications in one round trip. */
-export async function publishNotifications(db, notifications) {
-  await db.query({
-    name: 'publish-notifications',
-    text: 'SELECT pg_notify(channel, payload) FROM json_to_recordset($1) AS (channel text, payload text)',
-    values: [JSON.stringify(notifications)],
-  });
 }
 
 export async function touchSession(db, sessionId, now) {

@@ -19,14 +19,9 @@ import { requireParticipant } from './guards.js';
 import { listInvitations } from './invitationQueries.js';
 import { declineInvitation, inviteToSession } from './invitations.js';
 import { joinSessionByCode } from './joining.js';
-import {
-  changeDeckSetup,
-  continueSession,
-  createSession,
-  endSession,
-  startSession,
-} from './lifecycle.js';
+import { endSession, previewSessionDeck, startSession } from './lifecycle.js';
 import { listSessionSummaries } from './listQueries.js';
+import { changeDeckSetup, continueSession, createSession } from './lobbies.js';
 import { choosePick } from './pick.js';
 import { findSession } from './queries.js';
 import { removeFromSession } from './removal.js';
@@ -87,6 +82,10 @@ export function createSessionRoutes(context) {
     '/sessions/:sessionId',
     respondWithSession((request) => findSession(db, parseSessionId(request))),
   );
+
+  router.get('/sessions/:sessionId/deck-preview', async (request, response) => {
+    response.json(await previewSessionDeck(context, parseSessionId(request), request.user.id));
+  });
 
   router.put(
     '/sessions/:sessionId/setup',

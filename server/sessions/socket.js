@@ -1,6 +1,6 @@
 import { codeEntrySchema } from '../../rules/schemas/codes.js';
 import { unvoteSchema, voteSchema } from '../../rules/schemas/sessions.js';
-import { addMilliseconds } from '../../rules/time.js';
+import { addMilliseconds, convertDeviceTime } from '../../rules/time.js';
 import { parseInput } from '../platform/parseInput.js';
 import { PING_INTERVAL_MS } from '../realtime/socketServer.js';
 import { requireParticipant } from './guards.js';
@@ -33,7 +33,7 @@ export function createSessionSocketHandlers(context) {
     await rooms.attachConnection(connection, session);
   }
 
-  /** A participant may vote on a socket that has not joined, and is still owed the tally. */
+  /** Attaches the socket of a participant who votes without a join, so that it receives the tally. */
   async function ensureInRoom(connection, sessionId) {
     if (rooms.getSessionId(connection) === sessionId) return;
     const session = await findSession(db, sessionId);
@@ -43,8 +43,12 @@ export function createSessionSocketHandlers(context) {
 
   function createVoteHandler(schema, applyVote) {
     return async (connection, frame) => {
-      const vote = { ...parseInput(schema, frame), userId: connection.userId, now: clock.now() };
-      await ensureInRoom(connection, vote.sessionId);
+      const now = clock.now();
+      const { at, sentAt, ...fields } = parseInput(schema, frame);
+      const castAt = at ? convertDeviceTime(at, { now, sentAt }) : now;
+      const vote = { ...fields, userId: connection.userId, castAt };
+      // A device sends its queue from any screen, so a queued vote says nothing about presence.
+      if (!vote.queue) await ensureInRoom(connection, vote.sessionId);
       const { version } = await applyVote(context, vote);
       return { version };
     };

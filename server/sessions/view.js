@@ -1,6 +1,6 @@
 import { buildJoinPath } from '../../rules/codes.js';
 import { countVotes, findParticipant, getParticipantStatus } from '../../rules/sessions.js';
-import { computeTally, countVerdictsByFilm } from '../../rules/tally.js';
+import { computeTally, countVerdictsByFilm, rankByVerdicts } from '../../rules/tally.js';
 
 function buildParticipantView(session, participant) {
   const { id, handle, photoUrl, dropped } = participant;
@@ -27,11 +27,15 @@ export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
   const viewer = findParticipant(session, viewerId);
   const myVotes = viewer?.votes ?? {};
   const filmCounts = countVerdictsByFilm(session);
+  const visibleCounts = filmCounts.filter(({ filmId }) => Object.hasOwn(myVotes, filmId));
+  const [leader] = rankByVerdicts(visibleCounts);
   return {
     id: session.id,
     code: session.code,
     joinUrl: `${publicUrl}${buildJoinPath(session.code)}`,
     hostId: session.hostId,
+    canAnyoneStart:
+      session.state === 'lobby' && findParticipant(session, session.hostId).hasTimedOut,
     kind: session.kind,
     state: session.state,
     version: session.version,
@@ -53,9 +57,10 @@ export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
     isRemoved: session.removedUserIds.includes(viewerId),
     myVotes,
     tally: computeTally(filmCounts),
-    everyoneLoves: filmCounts
-      .filter(({ filmId, isLovedByAll }) => isLovedByAll && Object.hasOwn(myVotes, filmId))
+    everyoneLoves: visibleCounts
+      .filter((counts) => counts.isLovedByAll)
       .map(({ filmId }) => filmId),
+    leader: leader ? { filmId: leader.filmId, loves: leader.loves } : null,
     results:
       viewer && session.results ? { ...session.results, votes: getVotesByUser(session) } : null,
   };

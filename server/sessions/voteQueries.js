@@ -1,31 +1,43 @@
 /**
- * Stores a first vote on a film, and raises the session's version, in one statement. Returns false,
- * having done nothing, unless the session is still at `expectedVersion`.
+ * Stores first votes, raises their sessions' versions and sends their notifications in one
+ * statement. Each row is a Vote with `expectedVersion`, `channel` and `payload`, for a different
+ * session. It skips a session that is locked or at another version, and returns the others' ids.
  */
-export async function insertVoteAtVersion(db, vote, expectedVersion) {
-  const { sessionId, userId, filmId, verdict, now } = vote;
-  const { rowCount } = await db.query({
-    name: 'insert-session-vote-at-version',
+export async function insertVotesAtVersions(db, voteRows) {
+  const { rows } = await db.query({
+    name: 'insert-session-votes-at-versions',
     text: `
-      WITH session AS (
-        UPDATE sessions SET version = version + 1 WHERE id = $1 AND version = $6 RETURNING id
+      WITH accepted AS MATERIALIZED (
+        SELECT vote.* FROM json_to_recordset($1) AS vote (
+          "sessionId" bigint, "userId" bigint, "filmId" text, verdict text, "isSeen" boolean,
+          "castAt" timestamptz, "expectedVersion" integer, channel text, payload text
+        )
+        CROSS JOIN LATERAL (
+          SELECT FROM sessions WHERE id = "sessionId" AND version = "expectedVersion"
+          FOR NO KEY UPDATE SKIP LOCKED
+        ) locked
+      ), updated AS (
+        UPDATE sessions SET version = version + 1
+        WHERE id = ANY(ARRAY(SELECT "sessionId" FROM accepted))
+      ), inserted AS (
+        INSERT INTO session_votes (session_id, user_id, film_id, verdict, is_seen, cast_at)
+        SELECT "sessionId", "userId", "filmId", verdict, "isSeen", "castAt" FROM accepted
       )
-      INSERT INTO session_votes (session_id, user_id, film_id, verdict, cast_at)
-      SELECT id, $2, $3, $4, $5 FROM session`,
-    values: [sessionId, userId, filmId, verdict, now, expectedVersion],
+      SELECT "sessionId", pg_notify(channel, payload) FROM accepted`,
+    values: [JSON.stringify(voteRows)],
   });
-  return rowCount === 1;
+  return new Set(rows.map((row) => row.sessionId));
 }
 
-export async function saveVote(db, { sessionId, userId, filmId, verdict, now }) {
+export async function saveVote(db, { sessionId, userId, filmId, verdict, isSeen, castAt }) {
   await db.query({
     name: 'save-session-vote',
     text: `
-      INSERT INTO session_votes (session_id, user_id, film_id, verdict, cast_at)
-      VALUES ($1, $2, $3, $4, $5)
+      INSERT INTO session_votes (session_id, user_id, film_id, verdict, is_seen, cast_at)
+      VALUES ($1, $2, $3, $4, $5, $6)
       ON CONFLICT (session_id, user_id, film_id) DO UPDATE
-      SET verdict = excluded.verdict, cast_at = excluded.cast_at`,
-    values: [sessionId, userId, filmId, verdict, now],
+      SET verdict = excluded.verdict, is_seen = excluded.is_seen, cast_at = excluded.cast_at`,
+    values: [sessionId, userId, filmId, verdict, isSeen, castAt],
   });
 }
 
@@ -36,14 +48,23 @@ export async function deleteVote(db, { sessionId, userId, filmId }) {
   );
 }
 
-/** Returns one participant's votes as `{ filmId, action, at }` swipes. */
-export async function listVotesAsSwipes(db, sessionId, userId) {
+export async function saveQueuePosition(db, { sessionId, userId, queue }) {
+  await db.query(
+    `UPDATE session_participants SET queue_id = $3, queue_sequence = $4
+     WHERE session_id = $1 AND user_id = $2`,
+    [sessionId, userId, queue.id, queue.sequence],
+  );
+}
+
+/** Returns a session's votes as `{ userId, filmId, action, at }` swipes. "Seen it" gives two. */
+export async function listVotesAsSwipes(db, sessionId) {
   const { rows } = await db.query({
     name: 'list-votes-as-swipes',
     text: `
-      SELECT film_id AS "filmId", verdict AS action, cast_at AS at
-      FROM session_votes WHERE session_id = $1 AND user_id = $2 ORDER BY cast_at`,
-    values: [sessionId, userId],
+      SELECT user_id AS "userId", film_id AS "filmId", cast_at AS at,
+        unnest(CASE WHEN is_seen THEN ARRAY[verdict, 'seen'] ELSE ARRAY[verdict] END) AS action
+      FROM session_votes WHERE session_id = $1 ORDER BY cast_at`,
+    values: [sessionId],
   });
   return rows;
 }

@@ -1,24 +1,41 @@
 import { AppError } from '../../rules/errors.js';
 import { findParticipant, isVotingComplete } from '../../rules/sessions.js';
 import { broadcastAfterCommit, changeSession } from './changeSession.js';
-import { requireOpenSession, requireParticipant } from './guards.js';
+import { createNotFoundError } from './guards.js';
 import { TALLY } from './rooms.js';
-import { deleteVote, insertVoteAtVersion, saveVote } from './voteQueries.js';
+import { deleteVote, saveQueuePosition, saveVote } from './voteQueries.js';
 
-function requireVoter(session, { userId, filmId, now }) {
-  const voter = requireParticipant(session, userId);
-  requireOpenSession(session, now);
-  if (session.state === 'lobby') throw new AppError('conflict', "The session hasn't started yet.");
-  if (voter.dropped) throw new AppError('conflict', 'Rejoin the session to go on voting.');
-  if (!session.filmIds.includes(filmId)) {
-    throw new AppError('invalid_input', "That film isn't in this session.", { field: 'filmId' });
+/**
+ * @typedef {object} Vote
+ * @property {string} sessionId
+ * @property {string} userId
+ * @property {string} filmId
+ * @property {'love' | 'hate' | 'skip'} [verdict] Absent when the vote is withdrawn.
+ * @property {boolean} [isSeen]
+ * @property {Date} castAt
+ * @property {{ id: string, sequence: number }} [queue] Its position in the queue of a device.
+ */
+
+/** Returns the AppError that refuses `vote`, or null if `session` accepts it. */
+function findRefusal(session, { userId, filmId, queue }) {
+  const voter = findParticipant(session, userId);
+  if (!voter || session.state === 'expired') return createNotFoundError();
+  if (session.state === 'finished') return new AppError('session_finished');
+  if (session.state === 'lobby') return new AppError('conflict', "The session hasn't started yet.");
+  // A queued vote was cast before the drop.
+  if (voter.dropped && !queue) {
+    return new AppError('conflict', 'Rejoin the session to go on voting.');
   }
+  if (!session.filmIds.includes(filmId)) {
+    return new AppError('invalid_input', "That film isn't in this session.", { field: 'filmId' });
+  }
+  return null;
 }
 
-function isValidFirstVote(session, { userId, filmId }) {
-  if (session?.state !== 'active' || !session.filmIds.includes(filmId)) return false;
-  const voter = findParticipant(session, userId);
-  return voter?.dropped === false && !Object.hasOwn(voter.votes, filmId);
+/** A socket that its device has replaced can still deliver copies of entries that are applied. */
+function isDuplicate(session, { userId, queue }) {
+  const { queueId, queueSequence } = findParticipant(session, userId);
+  return queue?.id === queueId && queue.sequence <= queueSequence;
 }
 
 function addVote(session, { userId, filmId, verdict }) {
@@ -31,37 +48,47 @@ function addVote(session, { userId, filmId, verdict }) {
 }
 
 /**
- * Commits an ordinary vote in one round trip, by optimistic locking on the version of
- * `knownSession`. Resolves to an empty object for a vote that needs the session's lock instead.
+ * Commits a first vote by optimistic locking on the version of `knownSession`. Resolves to an empty
+ * object for a vote that needs the session's lock instead. That includes every refusal, because
+ * `knownSession` may be out of date.
  */
-async function commitVoteOptimistically({ db, voteNotifier }, knownSession, vote) {
-  if (!isValidFirstVote(knownSession, vote)) return {};
+async function commitOptimistically({ voteBatcher }, knownSession, vote) {
+  if (!knownSession || findRefusal(knownSession, vote) || isDuplicate(knownSession, vote)) {
+    return {};
+  }
   const session = addVote(knownSession, vote);
-  if (isVotingComplete(session)) return {};
-  if (!(await insertVoteAtVersion(db, vote, knownSession.version))) return {};
-  voteNotifier.announceVote(session.id);
-  return { session, events: [TALLY] };
+  const isReplacement = Object.hasOwn(
+    findParticipant(knownSession, vote.userId).votes,
+    vote.filmId,
+  );
+  if (isReplacement || isVotingComplete(session)) return {};
+  const isStored = await voteBatcher.insertVote(vote, knownSession.version);
+  return isStored ? { session, events: [TALLY] } : {};
 }
 
-function changeVote(context, vote, writeVote) {
+function commitWithLock(context, vote, writeVote) {
   return changeSession(context, vote.sessionId, async (db, session) => {
-    requireVoter(session, vote);
+    const refusal = findRefusal(session, vote);
+    if (refusal) throw refusal;
+    if (isDuplicate(session, vote)) return null;
     await writeVote(db, vote);
+    if (vote.queue) await saveQueuePosition(db, vote);
     return { events: [TALLY] };
   });
 }
 
-/** `vote` is `{ sessionId, userId, filmId, verdict, now }`. */
+/** @param {Vote} vote */
 export function castVote(context, vote) {
   const { rooms } = context;
   // Queueing keeps the votes of one room on this server from invalidating each other's version.
   return rooms.enqueueTask(vote.sessionId, async (knownSession) => {
-    const commit = commitVoteOptimistically(context, knownSession, vote);
+    const commit = commitOptimistically(context, knownSession, vote);
     const session = await broadcastAfterCommit(rooms, vote.sessionId, commit);
-    return session ?? changeVote(context, vote, saveVote);
+    return session ?? commitWithLock(context, vote, saveVote);
   });
 }
 
+/** @param {Vote} vote */
 export function withdrawVote(context, vote) {
-  return changeVote(context, vote, deleteVote);
+  return commitWithLock(context, vote, deleteVote);
 }

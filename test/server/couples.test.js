@@ -164,6 +164,39 @@ describe('a linked couple', () => {
     );
   });
 
+  it('meets in one lobby when both ask for a session at once', async () => {
+    const lobbies = await Promise.all(
+      [buyer, partner].map((user) => user.post('/sessions', COUPLE_SETUP)),
+    );
+    assert.equal(lobbies[0].id, lobbies[1].id);
+    assert.equal((await buyer.get(`/sessions/${lobbies[0].id}`)).participants.length, 2);
+  });
+
+  it('returns to the active session on asking for a second', async () => {
+    const { session } = await startSession([buyer, partner], COUPLE_SETUP);
+    assert.equal((await partner.post('/sessions', COUPLE_SETUP)).id, session.id);
+  });
+
+  it('joins the open lobby through "20 more" too', async () => {
+    const { session, players } = await startSession([buyer, partner], COUPLE_SETUP);
+    await players[0].endSession();
+    const lobby = await buyer.post('/sessions', COUPLE_SETUP);
+    assert.equal((await partner.post(`/sessions/${session.id}/next`)).id, lobby.id);
+  });
+
+  it('gets a new lobby once the earlier one has expired', async () => {
+    const { id } = await buyer.post('/sessions', COUPLE_SETUP);
+    server.clock.advance(2 * HOUR_MS);
+    assert.notEqual((await partner.post('/sessions', COUPLE_SETUP)).id, id);
+  });
+
+  it("does not lead a later partner into the former couple's session", async () => {
+    const { session } = await openLobby([buyer, partner], COUPLE_SETUP);
+    await buyer.delete('/couple/link');
+    await linkPartners(server, buyer, outsider);
+    assert.notEqual((await outsider.post('/sessions', COUPLE_SETUP)).id, session.id);
+  });
+
   it('keeps everyone else out of a couple session', async () => {
     const { code } = await buyer.post('/sessions', COUPLE_SETUP);
     await assert.rejects(outsider.post('/sessions/join', { code }), { status: 404 });

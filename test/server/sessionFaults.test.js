@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import pg from 'pg';
 import { runAdminQuery } from '../../dev/server/databases.js';
 import { createApiClient } from '../support/apiClient.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -40,6 +41,28 @@ function sendLoves(player, sessionId, filmIds) {
   }
 }
 
+/**
+ * Forces `requests` to overlap: it holds the session's lock until a transaction of each server
+ * waits for it. Resolves to their settled outcomes.
+ */
+async function raceForSessionLock(sessionId, requests) {
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await client.query('BEGIN');
+  await client.query('SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE', [sessionId]);
+  const outcomes = Promise.allSettled(requests.map((sendRequest) => sendRequest()));
+  const areAllWaiting = async () => {
+    await client.query('SELECT pg_stat_clear_snapshot()');
+    const { rowCount } = await client.query(
+      `SELECT FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event IN ('tuple', 'transactionid')`,
+    );
+    return rowCount >= servers.length;
+  };
+  await waitUntil(areAllWaiting, 'both servers to wait for the lock').finally(() => client.end());
+  return outcomes;
+}
+
 function cutDatabaseConnections() {
   return runAdminQuery(
     'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
@@ -68,9 +91,12 @@ describe('with the room spread over two server processes', () => {
   });
 
   it('eight last votes at the same instant finish the session once', async () => {
-    const { players, filmIds } = await startSession(await signUpAcrossServers(8));
+    const { session: started, players, filmIds } = await startSession(await signUpAcrossServers(8));
     await Promise.all(players.map((player) => player.voteOnAll(filmIds.slice(1), 'hate')));
-    await Promise.all(players.map((player) => player.vote(filmIds[0], 'love')));
+    await raceForSessionLock(
+      started.id,
+      players.map((player) => () => player.vote(filmIds[0], 'love')),
+    );
 
     for (const player of players) {
       const { session } = await player.socket.waitForEvent('sessionFinished');
@@ -96,8 +122,9 @@ describe('with the room spread over two server processes', () => {
   it('one of two concurrent joins of a room of seven succeeds', async () => {
     const { session, players } = await openLobby(await signUpAcrossServers(7));
     const racers = await signUpAcrossServers(2);
-    const outcomes = await Promise.allSettled(
-      racers.map((user) => joinAsPlayer(user, session.code)),
+    const outcomes = await raceForSessionLock(
+      session.id,
+      racers.map((user) => () => joinAsPlayer(user, session.code)),
     );
     assert.deepEqual(
       outcomes.flatMap((outcome) => outcome.reason?.code ?? []),

@@ -3,36 +3,22 @@ import { after, beforeEach, describe, it } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '../../rules/time.js';
 import { createApiClient } from '../support/apiClient.js';
 import { setUserStatus } from '../support/people.js';
-import { joinAsPlayer, openLobby, startSession } from '../support/sessions.js';
+import {
+  disconnectPlayer,
+  getStatus,
+  joinAsPlayer,
+  openLobby,
+  startSession,
+} from '../support/sessions.js';
 import { signUpUsers } from '../support/signUp.js';
+import { createFrozenClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
-
-/** Moves only by advance(), so that real elapsed time does not count towards the 60 seconds. */
-function createFrozenClock() {
-  let timeMs = Date.now();
-  return {
-    now: () => new Date(timeMs),
-    advance(milliseconds) {
-      timeMs += milliseconds;
-    },
-  };
-}
 
 const server = await startTestServer({ clock: createFrozenClock() });
 after(() => server.close());
 // Nobody is dropped in a server's first minute.
 server.clock.advance(MINUTE_MS);
-
-async function getStatus(player) {
-  const { participants } = await player.getSession();
-  return participants.find((participant) => participant.id === player.id).status;
-}
-
-async function disconnectPlayer(player) {
-  await player.socket.close();
-  await waitUntil(async () => (await getStatus(player)) !== 'here', 'the disconnect');
-}
 
 describe('in an active session', () => {
   let session;
@@ -126,9 +112,8 @@ describe('in an active session', () => {
     );
   });
 
-  it('the drop of everyone finishes it', async () => {
-    await Promise.all([host, second, third].map(disconnectPlayer));
-    await server.advanceTime(2 * MINUTE_MS);
+  it('the leaving of everyone finishes it', async () => {
+    for (const player of [host, second, third]) await player.socket.request({ type: 'leave' });
     assert.equal((await host.getSession()).state, 'finished');
   });
 
@@ -136,20 +121,6 @@ describe('in an active session', () => {
     await setUserStatus(server.db, third, 'suspended');
     await server.runJobs();
     assert.equal((await host.socket.waitForEvent('participantDropped')).userId, third.id);
-  });
-
-  it('the 60 seconds begin again when a server starts after downtime', async (test) => {
-    await disconnectPlayer(third);
-    server.clock.advance(10 * MINUTE_MS);
-    const restarted = await startTestServer({
-      databaseUrl: server.databaseUrl,
-      clock: server.clock,
-    });
-    test.after(() => restarted.close());
-    await restarted.advanceTime(30 * SECOND_MS);
-    assert.equal(await getStatus(third), 'away');
-    await restarted.advanceTime(31 * SECOND_MS);
-    assert.equal(await getStatus(third), 'dropped');
   });
 
   it('a participant who has moved to another server outlasts their old socket', async (test) => {
@@ -165,32 +136,65 @@ describe('in an active session', () => {
 describe('in a lobby', () => {
   let session;
   let host;
-  let guest;
+  let friend;
 
   beforeEach(async () => {
     const opened = await openLobby(await signUpUsers(server, 2));
     ({ session } = opened);
-    [host, guest] = opened.players;
+    [host, friend] = opened.players;
   });
 
   it('a host who is gone for ten minutes is away and still the host', async () => {
     await disconnectPlayer(host);
     await server.advanceTime(10 * MINUTE_MS);
-    assert.deepEqual([await getStatus(host), (await guest.getSession()).hostId], ['away', host.id]);
+    assert.deepEqual(
+      [await getStatus(host), (await friend.getSession()).hostId],
+      ['away', host.id],
+    );
+  });
+
+  it('nobody else may start while the host has been away for under 60 seconds', async () => {
+    await disconnectPlayer(host);
+    await server.advanceTime(59 * SECOND_MS);
+    await assert.rejects(friend.startSession(), { status: 403 });
+  });
+
+  it('anyone may start once the host has been away for 60 seconds', async () => {
+    await disconnectPlayer(host);
+    server.clock.advance(60 * SECOND_MS);
+    assert.equal((await friend.startSession()).state, 'active');
+  });
+
+  it('the room is told when anyone may start', async () => {
+    await disconnectPlayer(host);
+    await server.advanceTime(61 * SECOND_MS);
+    const event = await friend.socket.waitForEvent(
+      'sessionChanged',
+      (pushed) => pushed.session.canAnyoneStart,
+    );
+    assert.deepEqual(event.session, await friend.getSession());
+  });
+
+  it('a host who comes back is the only one who may start again', async () => {
+    await disconnectPlayer(host);
+    await server.advanceTime(61 * SECOND_MS);
+    const { joinedSession } = await joinAsPlayer(host, session.code);
+    assert.equal(joinedSession.canAnyoneStart, false);
+    await assert.rejects(friend.startSession(), { status: 403 });
   });
 
   it('time away before the start does not count towards the 60 seconds', async () => {
-    await disconnectPlayer(guest);
+    await disconnectPlayer(friend);
     await server.advanceTime(10 * MINUTE_MS);
     await host.post(`/sessions/${session.id}/start`);
     await server.advanceTime(30 * SECOND_MS);
-    assert.equal(await getStatus(guest), 'away');
+    assert.equal(await getStatus(friend), 'away');
   });
 
   it('a suspended host is removed', async () => {
     await setUserStatus(server.db, host, 'suspended');
     await server.runJobs();
-    const { hostId, participants } = await guest.getSession();
-    assert.deepEqual([hostId, participants.length], [guest.id, 1]);
+    const { hostId, participants } = await friend.getSession();
+    assert.deepEqual([hostId, participants.length], [friend.id, 1]);
   });
 });

@@ -12,12 +12,12 @@ let session;
 let filmIds;
 let filmId;
 let host;
-let guest;
+let friend;
 
 beforeEach(async () => {
   const started = await startSession(await signUpUsers(server, 2));
   ({ session, filmIds } = started);
-  [host, guest] = started.players;
+  [host, friend] = started.players;
   [filmId] = filmIds;
 });
 
@@ -27,7 +27,7 @@ const buildVoteFrame = () => ({ type: 'vote', sessionId: session.id, filmId, ver
 describe('a vote', () => {
   it('sends everyone a tally that equals a fresh fetch', async () => {
     host.socket.send(buildVoteFrame());
-    for (const player of [host, guest]) {
+    for (const player of [host, friend]) {
       const event = await player.socket.waitForEvent('tally');
       const { films, ...fetched } = await player.getSession();
       assert.deepEqual(event.session, fetched);
@@ -36,21 +36,21 @@ describe('a vote', () => {
 
   it('looks the same to someone yet to vote, whatever its verdict', async () => {
     await host.vote(filmId, 'love');
-    const afterLove = await guest.getSession();
+    const afterLove = await friend.getSession();
     await host.vote(filmId, 'hate');
-    assert.deepEqual({ ...(await guest.getSession()), version: 0 }, { ...afterLove, version: 0 });
+    assert.deepEqual({ ...(await friend.getSession()), version: 0 }, { ...afterLove, version: 0 });
   });
 
   it('counts in the tally', async () => {
     await host.voteOnAll(filmIds.slice(0, 3), 'hate');
-    await guest.voteOnAll(filmIds.slice(0, 2), 'hate');
-    await guest.vote(filmIds[2], 'love');
+    await friend.voteOnAll(filmIds.slice(0, 2), 'hate');
+    await friend.vote(filmIds[2], 'love');
     assert.deepEqual((await host.getSession()).tally, { agreements: 2, clashes: 1 });
   });
 
   it('announces a film that everyone loves', async () => {
     await host.vote(filmId, 'love');
-    await guest.vote(filmId, 'love');
+    await friend.vote(filmId, 'love');
     const event = await host.socket.waitForEvent(
       'tally',
       (pushed) => pushed.session.tally.agreements === 1,
@@ -70,10 +70,10 @@ describe('a vote', () => {
   });
 
   it('does not show on Film detail before the finish', async () => {
-    const detailBefore = await guest.get(`/films/${filmId}`);
+    const detailBefore = await friend.get(`/films/${filmId}`);
     await host.vote(filmId, 'love');
     await server.runJobs();
-    assert.deepEqual(await guest.get(`/films/${filmId}`), detailBefore);
+    assert.deepEqual(await friend.get(`/films/${filmId}`), detailBefore);
   });
 
   it('becomes a swipe at the finish', async () => {
@@ -114,7 +114,42 @@ describe('a vote', () => {
 
   it('is refused after the finish', async () => {
     await host.endSession();
-    await assert.rejects(guest.vote(filmId, 'love'), { code: 'session_finished' });
+    await assert.rejects(friend.vote(filmId, 'love'), { code: 'session_finished' });
+  });
+});
+
+describe('"Seen it"', () => {
+  const isSeen = async (user) => (await user.get(`/films/${filmId}`)).isSeen;
+
+  beforeEach(() => host.socket.request({ ...buildVoteFrame(), verdict: 'skip', isSeen: true }));
+
+  it('is a skip', async () => {
+    assert.deepEqual((await host.getSession()).myVotes, { [filmId]: 'skip' });
+  });
+
+  it('marks the film as seen at the finish, unlike a plain skip', async () => {
+    await friend.vote(filmId, 'skip');
+    await host.endSession();
+    assert.deepEqual([await isSeen(host), await isSeen(friend)], [true, false]);
+  });
+
+  it('marks nothing once it is undone', async () => {
+    await host.unvote(filmId);
+    await host.endSession();
+    assert.equal(await isSeen(host), false);
+  });
+});
+
+describe('the leading film', () => {
+  it('has the most loves', async () => {
+    await host.voteOnAll(filmIds.slice(0, 2), 'love');
+    await friend.vote(filmIds[1], 'love');
+    assert.deepEqual((await host.getSession()).leader, { filmId: filmIds[1], loves: 2 });
+  });
+
+  it('is one that the viewer has voted on', async () => {
+    await host.vote(filmId, 'love');
+    assert.equal((await friend.getSession()).leader, null);
   });
 });
 
@@ -131,9 +166,9 @@ describe('undo', () => {
   });
 
   it('is refused after the finish', async () => {
-    await guest.vote(filmId, 'love');
+    await friend.vote(filmId, 'love');
     await host.endSession();
-    await assert.rejects(guest.unvote(filmId), { code: 'session_finished' });
+    await assert.rejects(friend.unvote(filmId), { code: 'session_finished' });
   });
 });
 
@@ -161,8 +196,8 @@ describe('an outsider', () => {
 describe('the finish', () => {
   async function playWholeDeck() {
     await host.voteOnAll(filmIds, 'love');
-    await guest.voteOnAll(filmIds.slice(0, 15), 'love');
-    await guest.voteOnAll(filmIds.slice(15), 'hate');
+    await friend.voteOnAll(filmIds.slice(0, 15), 'love');
+    await friend.voteOnAll(filmIds.slice(15), 'hate');
   }
 
   it('comes with the last vote, and sends results that equal a fresh fetch', async () => {
@@ -172,25 +207,25 @@ describe('the finish', () => {
     assert.deepEqual(event.session, await host.getSession());
     assert.deepEqual(loved.toSorted(), filmIds.slice(0, 15).toSorted());
     assert.deepEqual(clashes, filmIds.slice(15));
-    assert.deepEqual(pairs, [{ userA: host.id, userB: guest.id, agreement: 75 }]);
+    assert.deepEqual(pairs, [{ userA: host.id, userB: friend.id, agreement: 75 }]);
   });
 
-  it('picks the loved film that is on a watchlist, and keeps it after "Let\'s watch"', async () => {
-    await guest.swipeFilms([filmIds[9]], 'save');
+  it('picks the loved film that is on a watchlist, and keeps it once it is watched', async () => {
+    await friend.swipeFilms([filmIds[9]], 'save');
     await playWholeDeck();
-    await guest.put(`/watched/${filmIds[9]}`);
+    await friend.put(`/watched/${filmIds[9]}`);
     assert.equal((await host.getSession()).results.pick, filmIds[9]);
   });
 
   it('ranks the film from whose notice the host ended first', async () => {
-    await guest.swipeFilms([filmId], 'save');
-    for (const player of [host, guest]) await player.voteOnAll(filmIds.slice(0, 2), 'love');
+    await friend.swipeFilms([filmId], 'save');
+    for (const player of [host, friend]) await player.voteOnAll(filmIds.slice(0, 2), 'love');
     const { results } = await host.endSession({ filmId: filmIds[1] });
     assert.deepEqual(results.loved, [filmIds[1], filmId]);
   });
 
-  it('cannot be forced by a guest', async () => {
-    await assert.rejects(guest.endSession(), { status: 403 });
+  it('can be forced only by the host', async () => {
+    await assert.rejects(friend.endSession(), { status: 403 });
   });
 
   it("updates the pair's match score", async () => {
@@ -198,7 +233,7 @@ describe('the finish', () => {
     await server.runJobs();
     const { rows } = await server.db.query(
       'SELECT score FROM match_pairs WHERE user_id = $1 AND other_id = $2',
-      [host.id, guest.id],
+      [host.id, friend.id],
     );
     assert.deepEqual(rows, [{ score: 75 }]);
   });
@@ -218,21 +253,21 @@ describe('"20 more"', () => {
   beforeEach(() => host.endSession());
 
   it('opens a lobby with the group invited', async () => {
-    const { state, hostId, invitees } = await continueSession(guest);
+    const { state, hostId, invitees } = await continueSession(friend);
     assert.deepEqual(
       [state, hostId, invitees.map((invitee) => invitee.id)],
-      ['lobby', guest.id, [host.id]],
+      ['lobby', friend.id, [host.id]],
     );
   });
 
   it('puts two people who ask at once in the same lobby', async () => {
-    const [first, second] = await Promise.all([host, guest].map(continueSession));
+    const [first, second] = await Promise.all([host, friend].map(continueSession));
     assert.equal(first.id, second.id);
   });
 
   it('repeats no film of the round before', async () => {
     const lobby = await continueSession(host);
-    await joinAsPlayer(guest, lobby.code);
+    await joinAsPlayer(friend, lobby.code);
     const next = await host.post(`/sessions/${lobby.id}/start`);
     assert.equal(new Set([...filmIds, ...next.filmIds]).size, 40);
   });

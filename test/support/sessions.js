@@ -1,3 +1,5 @@
+import { waitUntil } from './waitUntil.js';
+
 /** Opens a socket for `user`, joins by `code`, and returns the user as a player of that session. */
 export async function joinAsPlayer(user, code) {
   const socket = await user.openSocket();
@@ -18,6 +20,16 @@ export async function joinAsPlayer(user, code) {
     choosePick: (filmId) => user.post(`/sessions/${sessionId}/pick`, { filmId }),
     endSession: (body) => user.post(`/sessions/${sessionId}/end`, body),
   };
+}
+
+export async function getStatus(player) {
+  const { participants } = await player.getSession();
+  return participants.find((participant) => participant.id === player.id).status;
+}
+
+export async function disconnectPlayer(player) {
+  await player.socket.close();
+  await waitUntil(async () => (await getStatus(player)) !== 'here', 'the disconnect');
 }
 
 /** The first of `users` opens a lobby, and all of them join it in order. */

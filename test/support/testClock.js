@@ -8,3 +8,14 @@ export function createTestClock() {
     },
   };
 }
+
+/** A Clock that moves only by advance(), so that real elapsed time counts towards no timeout. */
+export function createFrozenClock() {
+  let timeMs = Date.now();
+  return {
+    now: () => new Date(timeMs),
+    advance(milliseconds) {
+      timeMs += milliseconds;
+    },
+  };
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildSwipe, buildUndo } from '../apiClient.js';
 
 export async function runFeedSteps({ call, user }) {
@@ -29,7 +30,8 @@ export async function runSessionSteps({ call, user, friend, stranger }) {
     body: { kind: 'friends', source: 'genre', genre: 'Drama', inviteeIds: [friend.id], ...limits },
   });
   const params = { sessionId };
-  await call(user, 'POST /sessions/:sessionId/invitations', {
+  await call(friend, 'POST /sessions/join', { body: { code } });
+  await call(friend, 'POST /sessions/:sessionId/invitations', {
     params,
     body: { inviteeIds: [stranger.id] },
   });
@@ -42,11 +44,15 @@ export async function runSessionSteps({ call, user, friend, stranger }) {
     params,
     body: { source: 'genre', genre: 'Comedy', rewatches: true, ...limits },
   });
-  await call(friend, 'POST /sessions/join', { body: { code } });
+  await call(user, 'GET /sessions/:sessionId/deck-preview', { params });
   await call(user, 'FRAME join', { body: { code } });
 
   const [filmId] = (await call(user, 'POST /sessions/:sessionId/start', { params })).filmIds;
-  await call(user, 'FRAME vote', { body: { sessionId, filmId, verdict: 'love' } });
+  const at = new Date().toISOString();
+  const queue = { id: randomUUID(), sequence: 1 };
+  await call(user, 'FRAME vote', {
+    body: { sessionId, filmId, verdict: 'skip', isSeen: true, at, sentAt: at, queue },
+  });
   await call(user, 'FRAME unvote', { body: { sessionId, filmId } });
   await call(friend, 'FRAME vote', { body: { sessionId, filmId, verdict: 'love' } });
   await call(user, 'GET /sessions/:sessionId', { params });
