@@ -4,6 +4,7 @@ import GalleryHorizontalEnd from 'lucide-react-native/icons/gallery-horizontal-e
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Swords from 'lucide-react-native/icons/swords';
 import Users from 'lucide-react-native/icons/users';
+import { useUnreadThreadCount } from '../hooks/chat/useThreads';
 import { useUnseenMatchCount } from '../hooks/matches/useMatches';
 import { useInvitationCount } from '../hooks/sessions/useSessionLists';
 import { useTribeInvitationCount } from '../hooks/tribes/useTribes';
@@ -11,6 +12,7 @@ import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
 import EditProfileScreen from '../screens/account/EditProfileScreen';
 import ConversationsScreen from '../screens/chat/ConversationsScreen';
 import DirectChatScreen from '../screens/chat/DirectChatScreen';
+import PhotoScreen from '../screens/chat/PhotoScreen';
 import TribeChatScreen from '../screens/chat/TribeChatScreen';
 import CoupleScreen from '../screens/couples/CoupleScreen';
 import FeedScreen from '../screens/films/FeedScreen';
@@ -38,6 +40,9 @@ import TribeInviteScreen from '../screens/tribes/TribeInviteScreen';
 import TribeScreen from '../screens/tribes/TribeScreen';
 import TribesScreen from '../screens/tribes/TribesScreen';
 
+// Messages open from the Matches tab.
+const useMatchesBadgeCount = () => useUnseenMatchCount() + useUnreadThreadCount();
+
 export const TABS = [
   { name: 'Feed', path: '', component: FeedScreen, icon: GalleryHorizontalEnd },
   {
@@ -45,7 +50,7 @@ export const TABS = [
     path: 'app/matches',
     component: MatchesScreen,
     icon: HeartHandshake,
-    useBadgeCount: useUnseenMatchCount,
+    useBadgeCount: useMatchesBadgeCount,
   },
   {
     name: 'Sessions',
@@ -74,6 +79,7 @@ export const SCREENS = [
   { name: 'Match', path: 'app/matches/:userId', component: MatchScreen },
   { name: 'Conversations', path: 'app/messages', component: ConversationsScreen },
   { name: 'DirectChat', path: 'app/messages/:userId', component: DirectChatScreen },
+  { name: 'Photo', path: 'app/photo/:fileName', component: PhotoScreen },
 
   { name: 'NewSession', path: 'app/new-session', component: NewSessionScreen },
   { name: 'JoinLink', path: 'join/:code', component: JoinLinkScreen },

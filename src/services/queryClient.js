@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { showToast } from './toasts';
 
 const STALE_TIME_MS = 5000;
+const RECOVERY_INTERVAL_MS = 3000;
 
 // By default NetInfo polls a third party's URL. Only the link state is used here.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -27,9 +28,17 @@ export function subscribeToResume(onResume) {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
+function isTransientError(error) {
+  return error?.status === 0 || error?.status >= 500;
+}
+
 function isRetryDue(failureCount, error) {
-  const isTransient = error.status === 0 || error.status >= 500;
-  return failureCount === 0 && isTransient && onlineManager.isOnline();
+  return failureCount === 0 && isTransientError(error) && onlineManager.isOnline();
+}
+
+/** A `refetchInterval` that refetches a failed query until it succeeds. */
+export function getRecoveryInterval(query) {
+  return isTransientError(query.state.error) && RECOVERY_INTERVAL_MS;
 }
 
 /** A failed mutation shows a toast, unless it has `meta: { showsErrorInline: true }`. */

@@ -5,6 +5,7 @@ import {
   sendMessage,
   sendNumberedMessages,
 } from '../support/chat.js';
+import { linkPartners } from '../support/sessions.js';
 import { expect, test } from './support/fixtures.js';
 import { expectNoSeriousAxeFindings, getButton, getVisibleText } from './support/locators.js';
 import { choosePhoto } from './support/photos.js';
@@ -48,6 +49,13 @@ test("a message from a match's page is unread until it is opened", async ({ open
   await expect(getButton(benPage, '@ana. Jaws tonight?')).toBeVisible();
 });
 
+test('a new message shows on the Matches tab', async ({ openApp }) => {
+  const page = await openApp({ user: ana });
+  await page.getByRole('tab', { name: 'Matches', exact: true }).waitFor();
+  await sendMessage(ben, threadId, 'Jaws tonight?');
+  await expect(page.getByRole('tab', { name: 'Matches, 1 new' })).toBeVisible();
+});
+
 test('a photo reaches the open chat of the other user', async ({ openApp }) => {
   const anaPage = await openChat(openApp, ana, ben);
   const benPage = await openChat(openApp, ben, ana);
@@ -81,6 +89,14 @@ test('blocking the other user leaves a chat that has a draft', async ({ openApp 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('blocking a partner warns that it ends the link', async ({ server, openApp }) => {
+  await linkPartners(server, ana, ben);
+  const page = await openChat(openApp, ana, ben);
+  await getButton(page, 'More about @ben').tap();
+  await getButton(page, 'Block').tap();
+  await expect(page.getByRole('dialog', { name: 'Block @ben?' })).toContainText('ends your link');
+});
+
 test('a chat is disabled while offline, and catches up afterwards', async ({ openApp }) => {
   const page = await openChat(openApp, ana, ben);
   await page.context().setOffline(true);
@@ -91,6 +107,41 @@ test('a chat is disabled while offline, and catches up afterwards', async ({ ope
   await page.context().setOffline(false);
   await expect(getButton(page, '@ben: Still there?')).toBeVisible();
   await expect(getInput(page)).toBeEditable();
+});
+
+test.describe('when the history request fails after a reconnect', () => {
+  const HISTORY_URL = '**/threads/*/messages*';
+  const ERROR_TEXT = "Couldn't load the latest messages";
+  let page;
+
+  test.beforeEach(async ({ openApp }) => {
+    page = await openApp({ user: ana, path: null });
+    await page.routeWebSocket('**/ws', (appSocket) => {
+      appSocket.connectToServer().onMessage((data) => {
+        const isMissed = JSON.parse(data).message?.text === 'Missed';
+        return isMissed ? appSocket.close() : appSocket.send(data);
+      });
+    });
+    await page.goto(`/app/messages/${ben.id}`);
+    await sendText(page, 'Hello');
+    await page.getByRole('group', { name: 'You: Hello' }).waitFor();
+    await page.route(HISTORY_URL, (route) => route.fulfill({ status: 503 }));
+    await sendMessage(ben, threadId, 'Missed');
+    await getVisibleText(page, ERROR_TEXT).waitFor();
+    await Promise.all([page.waitForResponse(HISTORY_URL), sendMessage(ben, threadId, 'Later')]);
+  });
+
+  test('the missed message stays unread', async () => {
+    await page.waitForResponse(HISTORY_URL);
+    await page.waitForResponse(HISTORY_URL);
+    expect((await ana.get(`/threads/${threadId}`)).unreadCount).toBe(2);
+  });
+
+  test('the chat catches up once the request succeeds', async () => {
+    await page.unroute(HISTORY_URL);
+    await expect(getButton(page, '@ben: Missed')).toBeVisible();
+    await expect(getVisibleText(page, ERROR_TEXT)).toBeHidden();
+  });
 });
 
 test('a message that is sent again after a lost reply is stored once', async ({ openApp }) => {

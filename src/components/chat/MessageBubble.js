@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -7,9 +8,10 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import MessagePhoto from './MessagePhoto';
 
-/** Someone else's message can be selected, by a tap or a long press. */
+/** A tap opens a photo. Any other press on someone else's message selects it. */
 export default function MessageBubble({ message, isOwn, isSelected, onToggle }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const label = summarizeMessage(message, useAccount().user.id);
   const style = [styles.bubble, isOwn && styles.own, message.photoUrl && styles.withPhoto];
   const content = (
@@ -23,6 +25,24 @@ export default function MessageBubble({ message, isOwn, isSelected, onToggle }) 
     </>
   );
 
+  function openPhoto() {
+    const fileName = message.photoUrl.split('/').at(-1);
+    navigation.navigate('Photo', isOwn ? { fileName } : { fileName, messageId: message.id });
+  }
+
+  if (message.photoUrl) {
+    return (
+      <Touchable
+        aria-label={label}
+        accessibilityHint="Opens the photo"
+        onPress={openPhoto}
+        onLongPress={isOwn ? undefined : onToggle}
+        style={style}
+      >
+        {content}
+      </Touchable>
+    );
+  }
   if (isOwn) {
     return (
       <View accessible role="group" aria-label={label} style={style}>

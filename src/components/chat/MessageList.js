@@ -1,14 +1,30 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../hooks/chat/useMessages';
 import { useReadMark } from '../../hooks/chat/useReadMark';
+import { spacing } from '../../theme/tokens';
 import ReportDialog from '../moderation/ReportDialog';
 import QueryList from '../states/QueryList';
 import StatusMessage from '../states/StatusMessage';
+import Button from '../ui/Button';
+import InlineError from '../ui/InlineError';
+import Row from '../ui/Row';
 import MessageRow from './MessageRow';
 
 // A new message scrolls into view only for a reader who is near the newest one.
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 200 };
+
+function RefetchError({ query }) {
+  return (
+    <Row style={styles.error}>
+      <View style={styles.errorText}>
+        <InlineError message="Couldn't load the latest messages." />
+      </View>
+      <Button label="Retry" variant="text" onPress={() => query.refetch()} />
+    </Row>
+  );
+}
 
 export default function MessageList({ threadId }) {
   const query = useMessages(threadId);
@@ -50,6 +66,7 @@ export default function MessageList({ threadId }) {
           />
         }
       />
+      {query.isRefetchError && <RefetchError query={query} />}
       <ReportDialog
         isVisible={isReporting}
         targetType="message"
@@ -59,3 +76,8 @@ export default function MessageList({ threadId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { paddingLeft: spacing.lg },
+  errorText: { flex: 1 },
+});

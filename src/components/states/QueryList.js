@@ -22,8 +22,11 @@ export default function QueryList({ query, subject, empty, header, footer, ...li
     if (error) showToast(error.message);
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) query.fetchNextPage();
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // fetchNextPage() would cancel a running refetch, and leave the loaded pages outdated.
+    const { isError } = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    if (!isError) query.fetchNextPage();
   }
 
   function renderEmpty() {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarColors, radii } from '../../theme/tokens';
 import ServerImage from './ServerImage';
@@ -9,16 +10,25 @@ const INITIAL_TO_AVATAR_RATIO = 0.46;
 export default function Avatar({ user, size = 44, style }) {
   const backgroundColor = avatarColors[Number(user.id) % avatarColors.length];
   const initialStyle = { fontSize: size * INITIAL_TO_AVATAR_RATIO, lineHeight: size };
+  const [loadedUrl, setLoadedUrl] = useState('');
+  // The initial would show through a transparent photo.
+  const showsInitial = loadedUrl !== user.photoUrl;
   return (
     <View
       aria-hidden
       style={[styles.avatar, { width: size, height: size, backgroundColor }, style]}
     >
-      <Text variant="heading" color="onPrimary" allowFontScaling={false} style={initialStyle}>
-        {user.handle?.[0].toUpperCase() ?? '?'}
-      </Text>
+      {showsInitial && (
+        <Text variant="heading" color="onPrimary" allowFontScaling={false} style={initialStyle}>
+          {user.handle?.[0].toUpperCase() ?? '?'}
+        </Text>
+      )}
       {Boolean(user.photoUrl) && (
-        <ServerImage url={user.photoUrl} style={StyleSheet.absoluteFill} />
+        <ServerImage
+          url={user.photoUrl}
+          onLoad={() => setLoadedUrl(user.photoUrl)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { AppError } from '../../../rules/errors.js';
 import { messageSchema } from '../../../rules/schemas/chat.js';
+import { cleanMultilineText } from '../../../rules/text.js';
 import { sendMessage } from '../../api/chat';
 import { useRealtime } from '../../context/RealtimeContext';
 import { createUuid } from '../../utils/createUuid';
@@ -53,7 +54,7 @@ export function useMessageDraft(threadId) {
 
   return {
     draft,
-    hasContent: draft.text.trim() !== '' || draft.photoUrl !== null,
+    hasContent: cleanMultilineText(draft.text) !== '' || draft.photoUrl !== null,
     editDraft,
     sendDraft: () => sending.mutate(draft),
     isSending: sending.isPending,

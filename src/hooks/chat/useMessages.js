@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { fetchMessages } from '../../api/chat';
 import { useApi } from '../../context/AccountContext';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
+import { getRecoveryInterval } from '../../services/queryClient';
 import { addMessage, removeMessage } from '../../utils/messagePages';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -9,10 +10,13 @@ const buildQueryKey = (threadId) => ['messages', threadId];
 
 async function updateCachedPages(queryClient, threadId, updatePages) {
   const queryKey = buildQueryKey(threadId);
+  const hasFetchFailed = () => queryClient.getQueryState(queryKey)?.status === 'error';
   // A running fetch may predate the change and would overwrite it, so the update waits for it.
-  if (queryClient.isFetching({ queryKey })) {
+  if (queryClient.isFetching({ queryKey }) || hasFetchFailed()) {
     await queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
   }
+  // The pages may lack messages, and an update would clear the error that says so.
+  if (hasFetchFailed()) return;
   queryClient.setQueryData(queryKey, (data) => data && { ...data, pages: updatePages(data.pages) });
 }
 
@@ -37,5 +41,6 @@ export function useMessages(threadId) {
     fetchPage: (cursor) => fetchMessages(api, threadId, cursor),
     // A closed chat misses events, so its cache is never fresh.
     staleTime: 0,
+    refetchInterval: getRecoveryInterval,
   });
 }

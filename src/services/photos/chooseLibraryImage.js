@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppError } from '../../../rules/errors.js';
 
-/** Opens the system's picker. Resolves to `{ uri, width, height }`, or to null on cancel. */
+/** Opens the system's picker. Resolves to `{ uri, width, height, mimeType }`, or to null on cancel. */
 export async function chooseLibraryImage() {
   try {
     const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
