@@ -1,13 +1,10 @@
 import { MAX_UNREAD_COUNT } from '../../rules/chat.js';
-import { formatHandle, formatTime } from './format';
+import { formatHandle, formatShortDate, formatTime } from './format';
 
 /** Returns the date of `instant`, or null if it is today's. */
 export function formatEarlierDay(instant) {
-  const date = new Date(instant);
-  const today = new Date();
-  if (date.toDateString() === today.toDateString()) return null;
-  const year = date.getFullYear() === today.getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
+  const isToday = new Date(instant).toDateString() === new Date().toDateString();
+  return isToday ? null : formatShortDate(instant);
 }
 
 export function formatSentAt(instant) {

@@ -21,6 +21,13 @@ export function formatDate(instant) {
   return new Date(instant).toLocaleDateString(undefined, { dateStyle: 'medium' });
 }
 
+/** Formats a day and month, with the year unless it is this one. `options` are Intl's. */
+export function formatShortDate(instant, options) {
+  const date = new Date(instant);
+  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year, ...options });
+}
+
 export function formatTime(instant) {
   return new Date(instant).toLocaleTimeString(undefined, { timeStyle: 'short' });
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatTime } from './format';
+import { formatCount, formatShortDate, formatTime } from './format';
 
 export const VISIBILITY_LABELS = { public: 'Public', private: 'Private' };
 
@@ -8,6 +8,5 @@ export function formatTribeFacts({ visibility, memberCount }) {
 
 /** Formats a party's start in the device's time zone. */
 export function formatPartyTime(instant) {
-  const dayFormat = { weekday: 'short', day: 'numeric', month: 'short' };
-  return `${new Date(instant).toLocaleDateString(undefined, dayFormat)} · ${formatTime(instant)}`;
+  return `${formatShortDate(instant, { weekday: 'short' })} · ${formatTime(instant)}`;
 }

@@ -6,7 +6,17 @@ import { buildList } from './support/samples';
 
 const NOOR = { id: '2', handle: 'noor' };
 const SESSION_INVITATION = { sessionId: '9', code: 'K7M4XQ', kind: 'friends', inviter: NOOR };
+const INVITING_TRIBE = {
+  id: '3',
+  name: 'Night Owls',
+  visibility: 'private',
+  memberCount: 1,
+  isInvited: true,
+  inviter: NOOR,
+};
 const ROUTES = {
+  'GET /tribes': buildList([]),
+  'GET /tribes/invitations': buildList([INVITING_TRIBE]),
   'GET /sessions': buildList([]),
   'GET /couple': { partner: null, couplePass: false, linkCode: null },
   'GET /session-invitations': buildList([SESSION_INVITATION]),
@@ -14,7 +24,10 @@ const ROUTES = {
   'POST /reports': null,
 };
 
-describe.each([['session', '/app/sessions']])('a %s invitation', (_kind, path) => {
+describe.each([
+  ['session', '/app/sessions'],
+  ['Tribe', '/app/tribes'],
+])('a %s invitation', (_kind, path) => {
   it('lets the invitee block its sender', async () => {
     const { rest } = await renderApp({ path, routes: ROUTES });
     await pressButton('More about @noor');

@@ -75,3 +75,12 @@ test('a person is reported from their page', async ({ server, openApp }) => {
     .poll(() => moderator.get('/moderation/queue'))
     .toMatchObject({ items: [{ targetType: 'user', targetId: person.id }] });
 });
+
+test('a moderator reads a reported take that was deleted', async ({ server, openApp }) => {
+  const [author, moderator] = [await server.signUp(), await signUpModerator(server)];
+  const take = await postTake(author);
+  await sendReport(moderator, 'take', take);
+  await author.delete(`/takes/${take.id}`);
+  const page = await openApp({ user: moderator, path: '/app/moderation' });
+  await expect(page.getByRole('article')).toContainText(`${take.text}Its author has since deleted`);
+});

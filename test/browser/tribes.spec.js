@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../rules/time.js';
+import { signUpUsers } from '../support/signUp.js';
 import { createTribe, inviteToTribe, scheduleParty } from '../support/tribes.js';
 import { expect, test } from './support/fixtures.js';
 import {
@@ -109,11 +110,64 @@ test("removing a member closes the Tribe's chat on their screen", async ({ openA
 
   await getButton(anaPage, 'Remove @ben').tap();
   await getButton(anaPage, 'Remove').tap();
-  await expect(getHeading(benPage, "Couldn't load this chat")).toBeVisible();
+  await expect(getHeading(benPage, 'You’re no longer in this Tribe')).toBeVisible();
 });
 
 test("a Tribe mate is offered in a new session's participant picker", async ({ openApp }) => {
   await createTribe(ana, { members: [ben] });
   const page = await openApp({ user: ana, path: '/app/new-session' });
   await expect(page.getByRole('checkbox', { name: '@ben' })).toContainText('Tribe');
+});
+
+test.describe('with one person ticked and another handle typed on Invite', () => {
+  let cat;
+  let page;
+
+  test.beforeEach(async ({ server, openApp }) => {
+    cat = await server.signUp({ handle: 'cat' });
+    await createTribe(ana, { members: [ben] });
+    const tribe = await createTribe(ana);
+    page = await openApp({ user: ana, path: `/app/tribes/${tribe.id}/invite` });
+    await page.getByRole('checkbox', { name: '@ben' }).tap();
+    await page.getByRole('textbox', { name: 'Handle' }).fill('cat');
+  });
+
+  const countInvitations = async (user) => (await user.get('/tribes/invitations')).items.length;
+
+  test('the ticked person stays in view', async () => {
+    await expect(page.getByRole('checkbox', { name: '@ben' })).toBeChecked();
+  });
+
+  test('Send invites both', async () => {
+    await getButton(page, 'Send 2 invitations').tap();
+    await expect(getVisibleText(page, '2 invitations sent')).toBeVisible();
+    expect([await countInvitations(ben), await countInvitations(cat)]).toEqual([1, 1]);
+  });
+
+  test('Send invites nobody if the handle is unknown', async () => {
+    await page.getByRole('textbox', { name: 'Handle' }).fill('nobody');
+    await getButton(page, 'Send 2 invitations').tap();
+    await expect(page.getByRole('alert')).toHaveText("We couldn't find that person.");
+    expect(await countInvitations(ben)).toBe(0);
+  });
+});
+
+test("a party's RSVP list shows all of 12 names", async ({ server, openApp }) => {
+  const members = await signUpUsers(server, 12);
+  const tribe = await createTribe(ana, { members });
+  const party = await scheduleParty(server, ana, tribe);
+  for (const member of members) {
+    await member.put(`/tribes/${tribe.id}/parties/${party.id}/rsvp`, { answer: 'yes' });
+  }
+  const page = await openApp({ user: ana, path: `/app/tribes/${tribe.id}` });
+  const getClippedHeight = (element) => element.scrollHeight - element.clientHeight;
+  expect(await getVisibleText(page, 'Yes (12) @').evaluate(getClippedHeight)).toBe(0);
+});
+
+test("a party's date has its year when that is next year", async ({ server, openApp }) => {
+  const nextYear = server.clock.now().getUTCFullYear() + 1;
+  const tribe = await createTribe(ana);
+  await scheduleParty(server, ana, tribe, { startsAt: `${nextYear}-01-01T00:00:00Z` });
+  const page = await openApp({ user: ana, path: `/app/tribes/${tribe.id}`, timezoneId: 'UTC' });
+  await expect(getVisibleText(page, `1 Jan ${nextYear}`)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { radii, spacing } from '../../theme/tokens';
 import ServerImage from '../ui/ServerImage';
 import Text from '../ui/Text';
 
-/** Quotes what was reported. `content` is null once its author has deleted it. */
+/** Quotes what was reported. `content` is null if it was deleted and no copy is stored. */
 export default function ReportedContent({ content }) {
   const styles = useStyles();
   if (!content) return <Text color="muted">It has since been deleted.</Text>;
@@ -17,6 +17,16 @@ export default function ReportedContent({ content }) {
         </Text>
       )}
       {Boolean(content.text) && <Text>{content.text}</Text>}
+      {content.isDeleted && (
+        <Text variant="small" color="muted">
+          Its author has since deleted it.
+        </Text>
+      )}
+      {content.earlierTexts?.map((text) => (
+        <Text key={text} variant="small" color="muted">
+          It replaces a reported take: <Text variant="small">{text}</Text>
+        </Text>
+      ))}
       {content.photoUrls.map((url, index) => (
         <ServerImage
           key={index}

@@ -16,7 +16,7 @@ const OPTIONS = [
 function Respondents({ label, users }) {
   if (users.length === 0) return null;
   return (
-    <Text variant="small" color="muted" numberOfLines={2}>
+    <Text variant="small" color="muted">
       <Text variant="smallStrong">{`${label} (${users.length})`}</Text>{' '}
       {users.map(formatHandle).join(', ')}
     </Text>

@@ -2,9 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import Chat from '../../components/chat/Chat';
 import Screen from '../../components/layout/Screen';
-import QueryView from '../../components/states/QueryView';
 import SocketBanner from '../../components/states/SocketBanner';
 import StatusMessage from '../../components/states/StatusMessage';
+import TribeQueryView from '../../components/tribes/TribeQueryView';
 import IconButton from '../../components/ui/IconButton';
 import { useTribe } from '../../hooks/tribes/useTribes';
 
@@ -19,7 +19,7 @@ export default function TribeChatScreen({ navigation, route }) {
       actions={<IconButton icon={Users} label="About this Tribe" onPress={openTribe} />}
       banner={<SocketBanner />}
     >
-      <QueryView query={query} subject="this chat">
+      <TribeQueryView query={query} subject="this chat">
         {(tribe) =>
           tribe.isMember ? (
             <Chat threadId={tribe.threadId} />
@@ -31,7 +31,7 @@ export default function TribeChatScreen({ navigation, route }) {
             />
           )
         }
-      </QueryView>
+      </TribeQueryView>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import Popcorn from 'lucide-react-native/icons/popcorn';
 import Screen from '../../components/layout/Screen';
-import QueryView from '../../components/states/QueryView';
 import StatusMessage from '../../components/states/StatusMessage';
 import JoinControls from '../../components/tribes/JoinControls';
 import LeaveTribeButton from '../../components/tribes/LeaveTribeButton';
@@ -8,6 +7,7 @@ import MemberList from '../../components/tribes/MemberList';
 import PartyList from '../../components/tribes/PartyList';
 import TribeChatButton from '../../components/tribes/TribeChatButton';
 import TribeHeading from '../../components/tribes/TribeHeading';
+import TribeQueryView from '../../components/tribes/TribeQueryView';
 import { useAccount } from '../../context/AccountContext';
 import { useTribe } from '../../hooks/tribes/useTribes';
 
@@ -50,9 +50,9 @@ export default function TribeScreen({ navigation, route }) {
       footer={tribe && renderFooter()}
       scrolls
     >
-      <QueryView query={query} subject="this Tribe">
+      <TribeQueryView query={query} subject="this Tribe">
         {(loadedTribe) => <TribeContent tribe={loadedTribe} isOwner={isOwner} />}
-      </QueryView>
+      </TribeQueryView>
     </Screen>
   );
 }

@@ -5,12 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import Screen from '../../components/layout/Screen';
 import QueryList from '../../components/states/QueryList';
 import StatusMessage from '../../components/states/StatusMessage';
-import JoinControls from '../../components/tribes/JoinControls';
-import TribeHeading from '../../components/tribes/TribeHeading';
+import TribeInvitation from '../../components/tribes/TribeInvitation';
 import TribeRow from '../../components/tribes/TribeRow';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
-import Panel from '../../components/ui/Panel';
 import Section from '../../components/ui/Section';
 import { useInvitingTribes, useJoinedTribes } from '../../hooks/tribes/useTribes';
 import { spacing } from '../../theme/tokens';
@@ -22,10 +20,7 @@ function Invitations() {
     <View style={styles.invitations}>
       <Section title="You’re invited">
         {tribes.map((tribe) => (
-          <Panel key={tribe.id}>
-            <TribeHeading tribe={tribe} isSmall />
-            <JoinControls tribe={tribe} />
-          </Panel>
+          <TribeInvitation key={tribe.id} tribe={tribe} />
         ))}
       </Section>
     </View>
