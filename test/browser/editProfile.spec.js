@@ -58,3 +58,41 @@ test('a file that is no picture is refused inline', async ({ server, openApp }) 
   await choosePhoto(getButton(page, 'Add photo'), Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toHaveText("That file isn't a picture we can read.");
 });
+
+test('a transparent PNG stays transparent', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.signUp(), path: '/app/edit-profile' });
+  const transparentPicture = await createPicture().ensureAlpha(0).png().toBuffer();
+  const preview = page.waitForResponse('**/photos/*');
+  await choosePhoto(getButton(page, 'Add photo'), transparentPicture, 'png');
+
+  const storedImage = await (await preview).body();
+  expect(await sharp(storedImage).stats()).toMatchObject({ isOpaque: false });
+});
+
+test("saving a handle keeps another device's change of genres", async ({ server, openApp }) => {
+  const user = await server.signUp();
+  const genres = ['Horror', 'Western', 'Crime'];
+  const page = await openApp({ user, path: null });
+  // Without a connection to the server's socket, this device does not learn of the change.
+  await page.routeWebSocket('**/ws', () => {});
+  await page.goto('/app/edit-profile');
+  await fillProfile(page, 'renamed', []);
+  await user.patch('/me', { genres });
+  await getButton(page, 'Save').tap();
+
+  await expect.poll(() => user.get('/me')).toMatchObject({ handle: 'renamed', genres });
+});
+
+test("an open form shows another device's change, and keeps its own edit", async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.signUp();
+  const page = await openApp({ user, path: '/app/edit-profile' });
+  await fillProfile(page, 'renamed', []);
+  await user.patch('/me', { genres: ['Horror', 'Western', 'Crime'] });
+  await expect(page.getByRole('checkbox', { name: 'Western' })).toBeChecked();
+
+  await getButton(page, 'Save').tap();
+  await expect.poll(() => user.get('/me')).toMatchObject({ handle: 'renamed' });
+});

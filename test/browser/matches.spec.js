@@ -1,3 +1,5 @@
+import { startSession } from '../support/sessions.js';
+import { getCardStack } from './support/cardStack.js';
 import { openFeed, pressKeyRepeatedly } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
 import {
@@ -40,16 +42,48 @@ test('someone without a match is offered a session', async ({ server, openApp })
   await expect(getButton(page, 'Start a session')).toBeVisible();
 });
 
-test('a new match shows a notice and a badge until it is seen', async ({ server, openApp }) => {
-  const noor = await server.signUp({ handle: 'noor' });
-  await noor.swipeFilms(await server.listFilmIds(10), 'love');
-  const { page } = await openFeed({ server, openApp });
-  await pressKeyRepeatedly(page, 'ArrowRight', 10);
+test.describe('a new match', () => {
+  let page;
 
-  await expect(page.getByRole('tab', { name: 'Matches, 1 new' })).toBeVisible();
-  await getButton(page, 'See who').tap();
-  await expect(getButton(page, /^@noor, score 100/)).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Matches', exact: true })).toBeVisible();
+  test.beforeEach(async ({ server, openApp }) => {
+    const noor = await server.signUp({ handle: 'noor' });
+    await noor.swipeFilms(await server.listFilmIds(10), 'love');
+    ({ page } = await openFeed({ server, openApp }));
+    await pressKeyRepeatedly(page, 'ArrowRight', 10);
+    await getButton(page, 'See who').waitFor();
+  });
+
+  test('shows a notice and a badge until it is seen', async () => {
+    await expect(page.getByRole('tab', { name: 'Matches, 1 new' })).toBeVisible();
+    await getButton(page, 'See who').tap();
+    await expect(getButton(page, /^@noor, score 100/)).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Matches', exact: true })).toBeVisible();
+  });
+
+  test('is announced above the card, not on it', async () => {
+    const notice = await page.getByRole('status').filter({ hasText: 'See who' }).boundingBox();
+    const card = await getCardStack(page).boundingBox();
+    expect(notice.y + notice.height).toBeLessThanOrEqual(card.y);
+  });
+
+  test('is no longer announced on the Matches tab', async () => {
+    await openTab(page, 'Matches');
+    await getButton(page, /^@noor/).waitFor();
+    expect(await getButton(page, 'See who').isVisible()).toBe(false);
+  });
+});
+
+test("a pair's page has the new score on return from a session", async ({ server, openApp }) => {
+  const [sam, noor] = [await server.signUp(), await server.signUp()];
+  const { players, filmIds } = await startSession([sam, noor]);
+  const page = await openApp({ user: sam, path: `/app/matches/${noor.id}` });
+  await getButton(page, 'Start session').tap();
+  await players[0].voteOnAll(filmIds, 'love');
+  await players[1].voteOnAll(filmIds.slice(0, 10), 'love');
+  await players[1].voteOnAll(filmIds.slice(10), 'hate');
+
+  await getButton(page, 'Back').tap();
+  await expect(page.getByRole('img', { name: 'Score 50' })).toBeVisible();
 });
 
 test("a free user sees a match's suggestions, and what Premium would add", async ({

@@ -47,3 +47,10 @@ test('cancelling at the provider returns to the Welcome screen without an error'
   await expect(getButton(page, 'Continue with Local ID')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
+
+test("a provider's button appears after /config and its retry have failed", async ({ openApp }) => {
+  const page = await openApp({ path: null });
+  await page.route('/config', (route) => route.fulfill({ status: 503 }), { times: 2 });
+  await page.goto('/');
+  await expect(getButton(page, 'Continue with Local ID')).toBeVisible();
+});

@@ -21,6 +21,11 @@ export default function CodeForm({ email, onCredentials, onChangeEmail }) {
     if (!form.isSubmitting) form.submit();
   }
 
+  function resendCode() {
+    form.reset();
+    resend.mutate(email);
+  }
+
   const typedText = useWatch({ control: form.control, name: 'code' });
   const { data: completeCode } = codeLoginSchema.shape.code.safeParse(typedText);
   const onCodeComplete = useEffectEvent(submitCode);
@@ -47,7 +52,7 @@ export default function CodeForm({ email, onCredentials, onChangeEmail }) {
           label="Resend code"
           variant="text"
           isLoading={resend.isPending}
-          onPress={() => resend.mutate(email)}
+          onPress={resendCode}
         />
         <Button label="Change email" variant="text" onPress={onChangeEmail} />
       </Row>

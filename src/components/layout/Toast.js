@@ -12,7 +12,10 @@ import { HEADER_HEIGHT } from './Header';
 
 const TOAST_DURATION_MS = 5000;
 
-/** Shows what showToast() was given, below the header. Only its action takes touches. */
+/**
+ * Shows what showToast() was given, below the header. A toast with an action is wide, so it covers
+ * the header instead of the content. Only its action takes touches.
+ */
 export default function Toast() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,8 +33,12 @@ export default function Toast() {
     toast.action.onPress();
   }
 
+  const placement = toast?.action
+    ? [styles.overHeader, { top: insets.top }]
+    : [styles.belowHeader, { top: insets.top + HEADER_HEIGHT }];
+
   return (
-    <View role="status" style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
+    <View role="status" style={[styles.container, placement]}>
       {toast && (
         <View style={styles.toast}>
           <View style={styles.message}>
@@ -45,13 +52,9 @@ export default function Toast() {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: {
-    position: 'absolute',
-    left: spacing.xl,
-    right: spacing.xl,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  belowHeader: { alignItems: 'center', paddingHorizontal: spacing.xl },
+  overHeader: { paddingHorizontal: spacing.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,6 +69,7 @@ const useStyles = createStyleHook((colors) => ({
     pointerEvents: 'box-none',
   },
   message: {
+    flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
 import { useRefreshMatches } from '../../hooks/matches/useMatches';
-import { showToast } from '../../services/toasts';
+import { hideToast, showToast } from '../../services/toasts';
 
-/** Announces the first unseen match on the Feed. Later ones only raise the tab's badge. */
+/** Announces the first unseen match while the Feed is open. Later ones only raise the tab's badge. */
 export default function NewMatchNotice() {
   const navigation = useNavigation();
   const refreshMatches = useRefreshMatches();
@@ -14,6 +14,10 @@ export default function NewMatchNotice() {
     showToast('Someone shares your taste', {
       label: 'See who',
       onPress: () => navigation.navigate('Tabs', { screen: 'Matches' }, { pop: true }),
+    });
+    const unsubscribe = navigation.addListener('state', () => {
+      hideToast();
+      unsubscribe();
     });
   });
 

@@ -52,7 +52,13 @@ export function useRefreshMatches() {
   };
 }
 
+/** Loads again whenever its screen regains the focus, as after a session that it started. */
 export function usePair(userId) {
   const api = useApi();
-  return useQuery({ queryKey: ['matches', 'pair', userId], queryFn: () => fetchPair(api, userId) });
+  return useQuery({
+    queryKey: ['matches', 'pair', userId],
+    queryFn: () => fetchPair(api, userId),
+    enabled: useIsFocused(),
+    staleTime: 0,
+  });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { profileSchema } from '../../../rules/schemas/accounts.js';
 import BannerField from '../../components/account/BannerField';
 import ProfileFields from '../../components/account/ProfileFields';
@@ -9,21 +9,23 @@ import { useAccount } from '../../context/AccountContext';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-// A banner reads as null while Premium has lapsed, and sending that back would erase it.
-function pickChanges(values, initialValues) {
-  const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
-  return Object.fromEntries(changes);
+// Sending an unedited field could undo another device's change, or erase the banner, which reads
+// as null while Premium has lapsed.
+function pickEditedFields(values, dirtyFields) {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
 }
 
 export default function EditProfileScreen({ navigation }) {
   const { handle, genres, photoUrl, bannerUrl } = useAccount().user;
-  const [initialValues] = useState({ handle, genres, photoUrl, bannerUrl });
   const { mutateAsync: saveChanges, isSuccess: isSaved } = useUpdateProfile();
   const form = useSchemaForm({
     schema: profileSchema,
-    defaultValues: initialValues,
-    onSubmit: (values) => saveChanges(pickChanges(values, initialValues)),
+    // Unedited fields follow the account.
+    values: { handle, genres, photoUrl, bannerUrl },
+    resetOptions: { keepDirtyValues: true },
+    onSubmit: (values) => saveChanges(pickEditedFields(values, dirtyFields)),
   });
+  const { dirtyFields } = form.formState;
 
   // In an effect, so that DiscardGuard is off before the screen closes.
   useEffect(() => {
