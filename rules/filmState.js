@@ -16,6 +16,8 @@
 /** @type {FilmState} */
 export const EMPTY_FILM_STATE = { myVerdict: null, isSaved: false, isSeen: false };
 
+export const IMPORT_SOURCE = 'import';
+
 /** For each of a user's lists, whether a film with this state is on it. */
 export const FILM_LIST_FILTERS = {
   watchlist: (state) => Boolean(state.isSaved),
@@ -28,7 +30,12 @@ export function isEmptyState({ myVerdict, isSaved, isSeen }) {
   return !myVerdict && !isSaved && !isSeen;
 }
 
-/** Returns `state` after a swipe that was made later than everything in it. */
+/** Returns whether a swipe, or the verdict of a FilmState, comes from an imported file. */
+export function isImported({ source }) {
+  return source === IMPORT_SOURCE;
+}
+
+/** Returns `state` after a swipe that ranks after everything in it. */
 export function applySwipe(state, { action, source = 'feed', at }) {
   const judged = { ...state, myVerdict: action, source, judgedAt: at };
   const isVote = source === 'session';
@@ -38,7 +45,7 @@ export function applySwipe(state, { action, source = 'feed', at }) {
       // A vote says only whether the user would watch the film.
       return isVote ? judged : { ...judged, isSeen: true, seenAt: at };
     case 'skip':
-      return isVote && state.myVerdict ? state : judged;
+      return state.myVerdict && (isVote || isImported(state)) ? state : judged;
     case 'clear':
       return { ...state, myVerdict: null, source: null, judgedAt: null };
     case 'save':
@@ -54,9 +61,22 @@ export function applySwipe(state, { action, source = 'feed', at }) {
   }
 }
 
-/** Returns the state that one film's swipes give. Swipes with equal times keep their order. */
+/**
+ * Returns the state that one film's swipes give. Imported swipes apply first, in the order given,
+ * so that whatever the user says in Thumbwar wins. The rest apply by time, and ties keep their order.
+ */
 export function resolveFilmState(swipes) {
-  return [...swipes].sort((a, b) => a.at - b.at).reduce(applySwipe, EMPTY_FILM_STATE);
+  const ownSwipes = swipes.filter((swipe) => !isImported(swipe)).sort((a, b) => a.at - b.at);
+  return [...swipes.filter(isImported), ...ownSwipes].reduce(applySwipe, EMPTY_FILM_STATE);
+}
+
+/** Returns whether the user's own swipes keep a film off a list that their imports put it on. */
+export function isImportOverridden(swipes) {
+  const importedState = resolveFilmState(swipes.filter(isImported));
+  const state = resolveFilmState(swipes);
+  return Object.values(FILM_LIST_FILTERS).some(
+    (isListed) => isListed(importedState) && !isListed(state),
+  );
 }
 
 /** Returns how a film's `{ loves, hates }` change when one user's verdict does. */

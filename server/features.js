@@ -8,6 +8,7 @@ import { createDeletionFeature } from './deletion/index.js';
 import { createFeedRoutes } from './feed/routes.js';
 import { createFilmRoutes } from './films/routes.js';
 import { createIdempotencyFeature } from './idempotency/index.js';
+import { createHistoryImportFeature } from './historyImport/index.js';
 import { createMatchesFeature } from './matches/index.js';
 import { createModerationRoutes } from './moderation/routes.js';
 import { createPeopleRoutes } from './people/routes.js';
@@ -51,6 +52,7 @@ export const FEATURE_FACTORIES = {
   taste: createTasteFeature,
   films: (context) => ({ accountRoutes: createFilmRoutes(context) }),
   swipes: createSwipesFeature,
+  historyImport: createHistoryImportFeature,
   accounts: createAccountsFeature,
   feed: (context) => ({ accountRoutes: createFeedRoutes(context) }),
   // Only exports functions, for matches and sessions.

@@ -4,6 +4,7 @@ import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { hashSecret, revokeTokens } from '../accounts/tokens.js';
 import { unlinkCouple } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
+import { deleteImportedSwipes } from '../swipes/swipeLog.js';
 import { leaveAllTribes } from '../tribes/membership.js';
 import { purgeUserRows } from './purgeQueries.js';
 import {
@@ -39,7 +40,10 @@ export async function purgeDueAccounts({ db: pool, clock, logger }) {
   for (const userId of await listDueUserIds(pool, clock.now())) {
     try {
       await runTransaction(pool, async (db) => {
-        if (await markRequestDone(db, userId)) await purgeUserRows(db, userId);
+        if (!(await markRequestDone(db, userId))) return;
+        // Imported verdicts cannot stay anonymously, because they match a public profile elsewhere.
+        await deleteImportedSwipes(db, userId);
+        await purgeUserRows(db, userId);
       });
     } catch (error) {
       // The next run tries again, and the other accounts do not wait for this one.

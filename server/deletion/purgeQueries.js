@@ -10,6 +10,7 @@ const PURGE_STATEMENTS = [
   'DELETE FROM entitlements WHERE user_id = $1',
   'DELETE FROM blocks WHERE $1 IN (blocker_id, blocked_id)',
 
+  'DELETE FROM history_imports WHERE user_id = $1',
   `DELETE FROM swipe_events WHERE user_id = $1 AND action IN ('save', 'unsave', 'seen', 'unseen')`,
   'DELETE FROM user_films WHERE user_id = $1 AND verdict IS NULL',
   'UPDATE user_films SET saved_at = NULL, seen_at = NULL WHERE user_id = $1',

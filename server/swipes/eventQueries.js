@@ -52,6 +52,25 @@ export async function deleteSourceEvents(db, userId, { source, sourceId }) {
   return rows.map((row) => row.film_id);
 }
 
+export async function listSourceIds(db, userId, source) {
+  const { rows } = await db.query(
+    'SELECT DISTINCT source_id FROM swipe_events WHERE user_id = $1 AND source = $2',
+    [userId, source],
+  );
+  return rows.map((row) => row.source_id);
+}
+
+/** Of the events from `source` with the same film and action, keeps only the last to arrive. */
+export async function deleteRepeatedEvents(db, userId, source) {
+  await db.query(
+    `DELETE FROM swipe_events WHERE user_id = $1 AND id = ANY(ARRAY(
+       SELECT unnest((array_agg(id ORDER BY sequence DESC))[2:])
+       FROM swipe_events WHERE user_id = $1 AND source = $2 GROUP BY film_id, action
+     ))`,
+    [userId, source],
+  );
+}
+
 /** Returns a Map from event id to the event's time. */
 export async function getEventTimes(db, userId, eventIds) {
   if (eventIds.length === 0) return new Map();

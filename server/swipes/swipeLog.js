@@ -1,22 +1,38 @@
 // The only writers of swipe_events and of the rows that derive from it. `db` is in a transaction.
-import { getCountChanges, isEmptyState, resolveFilmState } from '../../rules/filmState.js';
+import {
+  getCountChanges,
+  IMPORT_SOURCE,
+  isEmptyState,
+  resolveFilmState,
+} from '../../rules/filmState.js';
 import { applyVerdictDeltas, replaceFilmStates } from './derivedQueries.js';
 import {
+  deleteRepeatedEvents,
   deleteSourceEvents,
   insertSwipeEvents,
   listLiveEvents,
+  listSourceIds,
   lockSwipeLog,
   undoSwipeEvents,
 } from './eventQueries.js';
 
-/** Brings user_films, the films' totals and the taste profile into line with the log. */
-async function deriveFilmStates(db, userId, changedFilmIds) {
-  const filmIds = [...new Set(changedFilmIds)];
-  if (filmIds.length === 0) return;
-  const eventsByFilmId = new Map(filmIds.map((filmId) => [filmId, []]));
-  for (const event of await listLiveEvents(db, userId, filmIds)) {
-    eventsByFilmId.get(event.filmId).push(event);
+// A batch blocks the event loop for a few milliseconds. Votes are handled between batches.
+const FILMS_PER_BATCH = 1000;
+
+/** Yields a Map from film id to live events, for one batch of `filmIds` at a time. */
+export async function* readEventBatches(db, userId, filmIds) {
+  for (let start = 0; start < filmIds.length; start += FILMS_PER_BATCH) {
+    const batchIds = filmIds.slice(start, start + FILMS_PER_BATCH);
+    const eventsByFilmId = new Map(batchIds.map((filmId) => [filmId, []]));
+    for (const event of await listLiveEvents(db, userId, batchIds)) {
+      eventsByFilmId.get(event.filmId).push(event);
+    }
+    yield eventsByFilmId;
   }
+}
+
+async function deriveBatch(db, userId, eventsByFilmId) {
+  const filmIds = [...eventsByFilmId.keys()];
   const states = [...eventsByFilmId].map(([filmId, events]) => ({
     ...resolveFilmState(events),
     filmId,
@@ -31,6 +47,13 @@ async function deriveFilmStates(db, userId, changedFilmIds) {
     ...getCountChanges(previousVerdicts.get(filmId), myVerdict),
   }));
   await applyVerdictDeltas(db, userId, deltas);
+}
+
+/** Brings user_films, the films' totals and the taste profile into line with the log. */
+async function deriveFilmStates(db, userId, changedFilmIds) {
+  for await (const batch of readEventBatches(db, userId, [...new Set(changedFilmIds)])) {
+    await deriveBatch(db, userId, batch);
+  }
 }
 
 /**
@@ -54,4 +77,19 @@ export async function replaceSwipes(db, userId, origin, swipes) {
   const previousFilmIds = await deleteSourceEvents(db, userId, origin);
   await insertSwipeEvents(db, userId, origin, swipes);
   await deriveFilmStates(db, userId, [...previousFilmIds, ...swipes.map((swipe) => swipe.filmId)]);
+}
+
+/**
+ * Bounds the log by deleting the imported swipes that a later import repeats. No state changes, but
+ * the imports so far can no longer be undone.
+ */
+export async function compactImportedSwipes(db, userId) {
+  await lockSwipeLog(db, userId);
+  await deleteRepeatedEvents(db, userId, IMPORT_SOURCE);
+}
+
+export async function deleteImportedSwipes(db, userId) {
+  for (const sourceId of await listSourceIds(db, userId, IMPORT_SOURCE)) {
+    await replaceSwipes(db, userId, { source: IMPORT_SOURCE, sourceId }, []);
+  }
 }

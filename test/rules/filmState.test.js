@@ -26,6 +26,14 @@ describe('resolveFilmState', () => {
     { actions: ['session skip'], expected: ['skip'] },
     { actions: ['love', 'session skip'], expected: ['love', 'seen'] },
     { actions: ['love', 'session hate'], expected: ['hate', 'seen'] },
+    { actions: ['import love'], expected: ['love', 'seen'] },
+    { actions: ['import love', 'import hate'], expected: ['hate', 'seen'] },
+    { actions: ['hate', 'import love'], expected: ['hate', 'seen'] },
+    { actions: ['session hate', 'import love'], expected: ['hate', 'seen'] },
+    { actions: ['hate', 'clear', 'import love'], expected: ['seen'] },
+    { actions: ['save', 'unsave', 'import save'], expected: [] },
+    { actions: ['unseen', 'import seen'], expected: [] },
+    { actions: ['skip', 'import love'], expected: ['love', 'seen'] },
   ];
   for (const { actions, expected } of cases) {
     it(`gives [${expected}] after [${actions}]`, () => {

@@ -1,6 +1,7 @@
 import { makeModerator } from '../../../server/moderation/queries.js';
 import { runAccountSteps, runProfileSteps, runSuspensionSteps } from './accountSteps.js';
 import { runCoupleSteps, runFeedSteps, runMatchSteps, runSessionSteps } from './coreSteps.js';
+import { runHistoryImportSteps } from './historyImportSteps.js';
 import { runChatSteps, runTakeSteps, runTribeSteps } from './socialSteps.js';
 
 // The session comes early, because it makes the users contacts.
@@ -12,6 +13,7 @@ const STEP_GROUPS = [
   runMatchSteps,
   runCoupleSteps,
   runProfileSteps,
+  runHistoryImportSteps,
   runTakeSteps,
   runChatSteps,
   runTribeSteps,
