@@ -32,13 +32,21 @@ export function formatTime(instant) {
   return new Date(instant).toLocaleTimeString(undefined, { timeStyle: 'short' });
 }
 
-/** Returns those of year, genre, running time and age certificate that the film has. */
-export function listFilmFacts(film) {
+/** Returns those of year, genres, running time, age certificate and language that the film has. */
+export function listFilmFacts(film, { genreCount = 1 } = {}) {
+  const genres = film.genres.slice(0, genreCount);
   const runtime = film.runtime && formatRuntime(film.runtime);
-  return [String(film.year), film.genre, runtime, film.rating].filter(Boolean);
+  return [String(film.year), ...genres, runtime, film.rating, film.language].filter(Boolean);
+}
+
+/** Names the two leads of a card, or returns '' for a film without `cast`. */
+export function formatLeads({ cast = [] }) {
+  return cast.slice(0, 2).join(', ');
 }
 
 /** What a screen reader says for a film's card. */
 export function describeFilm(film) {
-  return `${film.title}. ${listFilmFacts(film).join(', ')}. ${film.synopsis}`;
+  const facts = listFilmFacts(film, { genreCount: Infinity }).join(', ');
+  const leads = formatLeads(film);
+  return `${film.title}. ${facts}. ${leads && `With ${leads}. `}${film.synopsis}`;
 }

@@ -15,9 +15,19 @@ export default function FilmSearch({ onSelect }) {
 
   return (
     <>
-      <SearchField label="Film title" value={text} onChangeText={setText} autoFocus />
+      <SearchField
+        label="Film title"
+        placeholder="Film title, director or actor"
+        value={text}
+        onChangeText={setText}
+        autoFocus
+      />
       {title === '' ? (
-        <StatusMessage icon={Search} title="Find a film" message="Type any part of its title." />
+        <StatusMessage
+          icon={Search}
+          title="Find a film"
+          message="Type part of its title, or who made it or stars in it."
+        />
       ) : (
         <QueryList
           query={query}
@@ -25,7 +35,11 @@ export default function FilmSearch({ onSelect }) {
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => <FilmRow film={item} onPress={() => onSelect(item)} />}
           empty={
-            <StatusMessage icon={SearchX} title="No film by that name" message="Try fewer words." />
+            <StatusMessage
+              icon={SearchX}
+              title="That film isn’t in the catalogue"
+              message="It may go by another title. Try its director or one of its stars."
+            />
           }
         />
       )}

@@ -1,27 +1,28 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { palettes, radii } from '../../theme/tokens';
-import Icon from '../ui/Icon';
 import ServerImage from '../ui/ServerImage';
+import PosterPlaceholder from './PosterPlaceholder';
 
 export const POSTER_ASPECT_RATIO = 2 / 3;
 
-/** A film's poster, `width` wide or sized by `style`. A plain one stands in if it fails to load. */
+/** A film's poster, `width` wide or sized by `style`, with a placeholder until it is displayed. */
 export default function Poster({ film, width, style, ...imageProps }) {
   // Naming the attempt retries a failed poster when the connection returns.
   const attempt = `${film.posterUrl} ${useIsOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState(null);
+  const [displayedUrl, setDisplayedUrl] = useState(null);
+  const hasFailed = failedAttempt === attempt;
 
   return (
     <View style={[styles.poster, width && { width, aspectRatio: POSTER_ASPECT_RATIO }, style]}>
-      {failedAttempt === attempt ? (
-        <Icon icon={Clapperboard} color={palettes.dark.muted} size={28} />
-      ) : (
+      {(hasFailed || displayedUrl !== film.posterUrl) && <PosterPlaceholder film={film} />}
+      {!hasFailed && (
         <ServerImage
           url={film.posterUrl}
           contentPosition="top"
+          onDisplay={() => setDisplayedUrl(film.posterUrl)}
           onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
           {...imageProps}
@@ -32,11 +33,5 @@ export default function Poster({ film, width, style, ...imageProps }) {
 }
 
 const styles = StyleSheet.create({
-  poster: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.sm,
-    backgroundColor: palettes.dark.raised,
-  },
+  poster: { overflow: 'hidden', borderRadius: radii.sm, backgroundColor: palettes.dark.raised },
 });

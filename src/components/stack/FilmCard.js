@@ -3,15 +3,59 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { applyOpacity, overlayColors, palettes, radii, spacing } from '../../theme/tokens';
+import { formatLeads, listFilmFacts } from '../../utils/format';
 import FilmFacts from '../films/FilmFacts';
 import Poster, { POSTER_ASPECT_RATIO } from '../films/Poster';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
 
 const LONG_TITLE_LENGTH = 36;
+const COMPACT_LONG_TITLE_LENGTH = 20;
+const MAX_GENRE_COUNT = 3;
+const NO_BREAK_SPACE = '\u00a0';
 const MAX_FONT_SCALE = 1.3;
-const SHADE_COLORS = [0, 0.25, 0.78].map((opacity) => applyOpacity(overlayColors.shade, opacity));
+const SHADE_COLORS = [0, 0.3, 0.88].map((opacity) => applyOpacity(overlayColors.shade, opacity));
 const TEXT_BACKGROUND_COLORS = [SHADE_COLORS.at(-1), overlayColors.shade, overlayColors.shade];
+
+/** A compact card has no room for tags, so its first line has the facts beside the genres. */
+function CardHeading({ film, isCompact }) {
+  const facts = isCompact ? listFilmFacts(film, { genreCount: MAX_GENRE_COUNT }) : film.genres;
+  const isLongTitle =
+    film.title.length > (isCompact ? COMPACT_LONG_TITLE_LENGTH : LONG_TITLE_LENGTH);
+  const leads = formatLeads(film);
+  return (
+    <View>
+      {facts.length > 0 && (
+        <Text
+          variant="caption"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.mutedText}
+        >
+          {facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+        </Text>
+      )}
+      <Text
+        variant={isLongTitle ? 'heading' : 'title'}
+        numberOfLines={4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
+        {film.title}
+      </Text>
+      {leads !== '' && (
+        <Text
+          variant="smallStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
+          {leads}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 /** A film's face in the stack. `note` is a short remark above its title. */
 function FilmCard({ film, note }) {
@@ -28,20 +72,13 @@ function FilmCard({ film, note }) {
         style={[styles.texts, isCompact && styles.compactTexts]}
       >
         {note && <Tag label={note} isOverlay style={styles.note} />}
-        <Text
-          variant={film.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-          numberOfLines={4}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {film.title}
-        </Text>
-        <FilmFacts film={film} isOverlay />
+        <CardHeading film={film} isCompact={isCompact} />
+        {!isCompact && <FilmFacts film={film} isOverlay />}
         <Text
           variant={isCompact ? 'small' : 'body'}
           numberOfLines={5}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.synopsis}
+          style={styles.mutedText}
         >
           {film.synopsis}
         </Text>
@@ -69,6 +106,6 @@ const styles = StyleSheet.create({
   texts: { gap: spacing.sm, padding: spacing.lg + spacing.xs, paddingTop: 0 },
   compactTexts: { gap: spacing.xs, padding: spacing.md },
   note: { alignSelf: 'flex-start' },
-  title: { color: overlayColors.text },
-  synopsis: { color: overlayColors.muted },
+  text: { color: overlayColors.text },
+  mutedText: { color: overlayColors.muted },
 });

@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import FilmActions from '../../components/films/FilmActions';
+import FilmCredits from '../../components/films/FilmCredits';
 import FilmFacts from '../../components/films/FilmFacts';
+import FilmLinks from '../../components/films/FilmLinks';
 import Poster from '../../components/films/Poster';
 import PosterBackdrop from '../../components/films/PosterBackdrop';
+import PreviousFilm from '../../components/films/PreviousFilm';
 import VerdictSplit from '../../components/films/VerdictSplit';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/states/QueryView';
@@ -24,20 +27,17 @@ function FilmSummary({ film }) {
             {film.title}
           </Text>
           <FilmFacts film={film} />
-          {Boolean(film.director) && (
+          {film.genres.length > 0 && (
             <Text variant="small" color="muted">
-              Directed by {film.director}
-            </Text>
-          )}
-          {film.genres.length > 1 && (
-            <Text variant="small" color="muted">
-              {film.genres.join(', ')}
+              {film.genres.join(' · ')}
             </Text>
           )}
         </View>
       </Row>
       {Boolean(film.synopsis) && <Text>{film.synopsis}</Text>}
       <FilmActions film={film} />
+      <FilmLinks film={film} />
+      <FilmCredits film={film} />
     </View>
   );
 }
@@ -60,6 +60,7 @@ export default function FilmScreen({ route }) {
                 </QueryView>
               </Panel>
             </Section>
+            {film.follows && <PreviousFilm film={film.follows} />}
             <FilmTakes filmId={film.id} />
           </>
         )}

@@ -11,9 +11,10 @@ export function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-/** Covered screens stay in the page, so a text alone can match more than the one that is shown. */
+/** Ignores covered screens, which stay in the page, and the title on a poster's placeholder. */
 export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
+  const outsidePlaceholders = page.locator(':not([data-testid=poster-placeholder] *)');
+  return page.getByText(text).filter({ visible: true }).and(outsidePlaceholders);
 }
 
 export function openTab(page, name) {
