@@ -20,7 +20,7 @@ export async function getFeedPage({ db, taste }, userId, position, limit) {
   // Swipes are read first, so that the index has every film that they name.
   const [swiper] = await listSwipers(db, [userId]);
   const tasteIndex = await taste.getCurrentIndex(db);
-  const { films, nextPosition } = selectFeedPage(tasteIndex, swiper, position, limit);
+  const { films, nextPosition } = await selectFeedPage(tasteIndex, swiper, position, limit);
 
   const filmIds = films.map((film) => film.id);
   const states = await listFilmStates(db, userId, filmIds);

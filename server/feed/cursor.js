@@ -1,6 +1,6 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { z } from 'zod';
-import { SWIPE_ACTIONS } from '../../rules/swipes.js';
+import { FILM_ACTIONS } from '../../rules/swipes.js';
 
 /**
  * The whole state of a feed. The cursor carries it, so the server stores nothing and a cursor can
@@ -17,7 +17,7 @@ const MAX_INFLATED_BYTES = 256 * 1024;
 
 const payloadSchema = z.object({
   gaps: z.array(z.int32().positive()),
-  recentCards: z.array(z.tuple([z.int32(), z.enum(SWIPE_ACTIONS).nullable()])),
+  recentCards: z.array(z.tuple([z.int32(), z.enum(FILM_ACTIONS).nullable()])),
 });
 
 /** @param {FeedPosition} position */

@@ -9,6 +9,8 @@ import { countVerdicts, listMatches } from './queries.js';
 import { compareWithEveryone } from './scoring.js';
 import { suggestFilms } from './watchTogether.js';
 
+const WITHHELD_COMPARISON = { score: null, overlap: null, isMatch: false, insights: null };
+
 export async function getMatchesPage({ db, rescorer }, userId, { cursor, limit }) {
   // A rescoring between two pages would move matches across the cursor.
   if (!cursor) await rescorer.rescoreIfStale(userId);
@@ -21,12 +23,7 @@ export async function getMatchesPage({ db, rescorer }, userId, { cursor, limit }
   };
 }
 
-/** Returns the page of the viewer and one of their contacts, at any score. */
-export async function getPairPage({ db, clock, taste, rescorer }, viewerId, otherId) {
-  const user = await getProfile(db, viewerId, otherId, clock.now());
-  const relations = await listRelations(db, viewerId, otherId);
-  if (relations.length === 0) throw new AppError('not_found', "You two aren't a match right now.");
-
+async function comparePair({ db, clock, taste, rescorer }, viewerId, otherId) {
   // The score below is current, and both Matches lists must show the same one.
   await rescorer.rescoreIfStale(viewerId);
   await rescorer.rescoreIfStale(otherId);
@@ -36,11 +33,24 @@ export async function getPairPage({ db, clock, taste, rescorer }, viewerId, othe
 
   const { tier } = await getPlan(db, viewerId, clock.now());
   return {
-    user,
     score: roundScore(score),
     overlap,
     isMatch: isMatchScore(score),
-    watchTogether: await suggestFilms(db, tasteIndex, viewerId, otherId),
     insights: tier === 'premium' ? await getInsights(db, tasteIndex, viewerId, otherId) : null,
+  };
+}
+
+/** Returns the page of the viewer and one of their contacts, at any score. */
+export async function getPairPage(context, viewerId, otherId) {
+  const user = await getProfile(context.db, viewerId, otherId, context.clock.now());
+  const relations = await listRelations(context.db, viewerId, otherId);
+  if (relations.length === 0) throw new AppError('not_found', "You two aren't a match right now.");
+
+  // Anyone can join a public Tribe, and one swipe's effect on a score shows the other's verdict.
+  const isOnlyTribeMate = relations.every((relation) => relation === 'tribe');
+  return {
+    user,
+    ...(isOnlyTribeMate ? WITHHELD_COMPARISON : await comparePair(context, viewerId, otherId)),
+    watchTogether: await suggestFilms(context, viewerId, otherId, relations),
   };
 }

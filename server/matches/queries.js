@@ -51,16 +51,3 @@ export async function countVerdicts(db, userId) {
   );
   return rows[0]?.count ?? 0;
 }
-
-/** Returns the ids of the films in the decks of the active sessions that both users are in. */
-export async function listActiveDeckFilmIds(db, userId, otherId) {
-  const { rows } = await db.query(
-    `SELECT unnest(film_ids) AS id
-     FROM session_participants mine
-     JOIN session_participants theirs USING (session_id)
-     JOIN sessions ON sessions.id = session_id
-     WHERE mine.user_id = $1 AND theirs.user_id = $2 AND state = 'active'`,
-    [userId, otherId],
-  );
-  return rows.map((row) => row.id);
-}

@@ -58,7 +58,7 @@ export async function compareWithEveryone(tasteIndex, profile) {
     );
     const matchIndexes = [];
     for (let index = 0; index < agreementCounts.length; index += 1) {
-      if (isMatchScore(getScore(index)) && profiles[index].isActive && !excluded.has(index)) {
+      if (isMatchScore(getScore(index)) && !excluded.has(index)) {
         matchIndexes.push(index);
       }
     }

@@ -1,38 +1,54 @@
-import { dealDeckToGroup, loadGroupTaste } from '../decks/dealDeck.js';
+import { isLoveOrHate } from '../../rules/swipes.js';
+import { buildCandidates } from '../decks/candidates.js';
+import { chooseDeck } from '../decks/chooseDeck.js';
 import { listFilmsByIds } from '../films/queries.js';
-import { listActiveDeckFilmIds } from './queries.js';
+import { listSwipers } from '../taste/queries.js';
+import { findReason } from '../taste/reasons.js';
 
 const SUGGESTION_COUNT = 3;
-const MIN_WELL_KNOWN_FAME = 4;
 
-/** Reads only the viewer's own swipes, because the other's verdicts and watchlist are private. */
-function explainSuggestion(film, viewer, other) {
-  const mySwipe = viewer.swipes.get(film.id);
-  if (mySwipe === 'love') return 'A love of yours to share';
-  if (mySwipe === 'hate') return 'Worth a second chance';
-
-  const pair = [viewer, other];
-  if (pair.every(({ prediction }) => prediction.isLovedByNeighbours(film))) {
-    return 'Loved by people with your taste';
-  }
-  const sharedGenre = film.genres.find((genre) =>
-    pair.every(({ genres }) => genres.includes(genre)),
-  );
-  if (sharedGenre) return `You both like ${sharedGenre}`;
-  return film.fame >= MIN_WELL_KNOWN_FAME ? 'A film everyone talks about' : 'Something different';
+function isJudgedOrSeen(state) {
+  return Boolean(state) && (state.isSeen || isLoveOrHate(state.verdict));
 }
 
-/** Returns `{ film, reason }` for the first films of the deck that the two would be dealt. */
-export async function suggestFilms(db, tasteIndex, viewerId, otherId) {
-  const group = await loadGroupTaste(db, tasteIndex, [viewerId, otherId]);
-  const viewer = group.members.find((member) => member.id === viewerId);
-  const other = group.members.find((member) => member.id === otherId);
-  // A known love ranks first, which would reveal a vote in a session that is still running.
-  const excludedFilmIds = await listActiveDeckFilmIds(db, viewerId, otherId);
-  const { filmIds } = await dealDeckToGroup(db, group, { source: 'feed', excludedFilmIds });
+/**
+ * Returns the entries of `other.films` that may influence the viewer's suggestions. A viewer can
+ * change their own swipes and reload until they have inferred every input, so the rest never enters.
+ */
+function listDisclosedFilms(other, relations) {
+  const entries = [...other.films].filter(([, state]) => isJudgedOrSeen(state));
+  // The other has agreed to share decks with the viewer, and those follow the same verdicts.
+  if (relations.includes('partner') || relations.includes('session')) {
+    return entries.map(([filmId, { verdict, isVote, isSeen }]) => [
+      filmId,
+      { verdict, isVote, isSeen },
+    ]);
+  }
+  // Anyone can become a match, so a love, a hate and "Seen it" must have the same effect.
+  if (relations.includes('match')) {
+    return entries.map(([filmId]) => [filmId, { verdict: null, isVote: false, isSeen: true }]);
+  }
+  return [];
+}
+
+/**
+ * Returns `{ film, reason }` for the films that the viewer might watch with the other person.
+ * @param {string[]} relations The result of listRelations().
+ */
+export async function suggestFilms({ db, taste }, viewerId, otherId, relations) {
+  const swipers = await listSwipers(db, [viewerId, otherId]);
+  const tasteIndex = await taste.getCurrentIndex(db);
+  const viewer = swipers.find((swiper) => swiper.id === viewerId);
+  const other = swipers.find((swiper) => swiper.id === otherId);
+  const members = [viewer, { ...other, films: new Map(listDisclosedFilms(other, relations)) }];
+
+  const candidates = buildCandidates(tasteIndex.films, members).filter(
+    ({ film }) => !members.some((member) => isJudgedOrSeen(member.films.get(film.id))),
+  );
+  const { filmIds } = await chooseDeck(tasteIndex, members, candidates, { source: 'feed' });
   const films = await listFilmsByIds(db, filmIds.slice(0, SUGGESTION_COUNT));
   return films.map((film) => ({
     film,
-    reason: explainSuggestion(tasteIndex.getFilmById(film.id), viewer, other),
+    reason: findReason(tasteIndex, viewer, tasteIndex.getFilmById(film.id)),
   }));
 }

@@ -41,28 +41,46 @@ export async function readProfileChanges(db, snapshot) {
 
 export async function listFilmFacts(db) {
   const { rows } = await db.query(
-    'SELECT id, ordinal, genres, fame, runtime, rating FROM films ORDER BY ordinal',
+    `SELECT id, ordinal, title, year, genres, director, cast_names AS cast, language, runtime, rating,
+       follows_id AS follows, fame, acclaim, tones
+     FROM films ORDER BY ordinal`,
   );
   return rows;
 }
 
 /**
- * Returns `{ id, genres, swipes }` for each user, by id. `swipes` maps a film id to 'love', 'hate',
- * 'skip' or 'save', oldest first.
+ * @typedef {object} SwipedFilm
+ * @property {'love' | 'hate' | 'skip' | null} verdict
+ * @property {boolean} isVote Whether the verdict was given in a session.
+ * @property {boolean} isSeen
+ * @property {boolean} isSaved
+ * @property {boolean} isSavedSinceVerdict
+ *
+ * @typedef {object} Swiper
+ * @property {string} id
+ * @property {string[]} genres The user's favourite genres.
+ * @property {Map<string, SwipedFilm>} films By film id, oldest first.
  */
+
+function parseSwipedFilm([filmId, verdict, source, isSeen, isSaved, isSavedSinceVerdict]) {
+  return [filmId, { verdict, isVote: source === 'session', isSeen, isSaved, isSavedSinceVerdict }];
+}
+
+/** @returns {Promise<Swiper[]>} In order of id. */
 export async function listSwipers(db, userIds) {
   const { rows } = await db.query({
     name: 'list-swipers',
     text: `
       SELECT id, genres, (
-        SELECT json_agg(
-          ARRAY[film_id, coalesce(verdict, 'save')]
+        SELECT coalesce(json_agg(
+          json_build_array(film_id, verdict, source, seen_at IS NOT NULL, saved_at IS NOT NULL,
+            ((saved_at, save_sequence) >= (judged_at, revision)) IS TRUE)
           ORDER BY coalesce(judged_at, saved_at, seen_at), film_id
-        )
+        ), '[]')
         FROM user_films WHERE user_id = users.id
-      ) AS swipes
+      ) AS films
       FROM users WHERE id = ANY($1) ORDER BY id`,
     values: [userIds],
   });
-  return rows.map((row) => ({ ...row, swipes: new Map(row.swipes) }));
+  return rows.map((row) => ({ ...row, films: new Map(row.films.map(parseSwipedFilm)) }));
 }

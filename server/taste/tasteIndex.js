@@ -1,3 +1,5 @@
+import { FeatureTable } from './filmFeatures.js';
+import { buildIndexedFilms } from './indexedFilms.js';
 import { PostingList } from './postingList.js';
 import { getHateCode, getLoveCode } from './verdictCodes.js';
 
@@ -5,7 +7,7 @@ import { getHateCode, getLoveCode } from './verdictCodes.js';
  * @typedef {object} TasteProfile A row of taste_profiles. It is replaced, never mutated.
  * @property {string} userId
  * @property {number} changeCount
- * @property {boolean} isActive Whether the user can be matched.
+ * @property {boolean} isActive Whether the user is counted and can be matched.
  * @property {Int32Array} verdictCodes See verdictCodes.js.
  */
 
@@ -13,33 +15,28 @@ function createProfile({ userId, changeCount = 0, isActive = false, verdictCodes
   return { userId, changeCount, isActive, verdictCodes: new Int32Array(verdictCodes) };
 }
 
-/** Returns the verdict codes that `profile` has and `other` lacks. */
+/** Returns the verdict codes that count for `profile` and not for `other`. */
 function subtractCodes(profile, other) {
-  if (other.verdictCodes.length === 0) return profile.verdictCodes;
+  if (!profile.isActive) return [];
+  if (!other.isActive) return profile.verdictCodes;
   const otherCodes = new Set(other.verdictCodes);
   return profile.verdictCodes.filter((code) => !otherCodes.has(code));
 }
 
 /** Every film and everyone's verdicts, in memory. tasteIndexLoader.js keeps it current. */
 export class TasteIndex {
-  /** `{ id, ordinal, genres, fame, runtime, rating }`, in order of ordinal. */
+  /** The result of buildIndexedFilms(), in order of ordinal. */
   films = [];
   /** @type {TasteProfile[]} */
   profiles = [];
   catalogueVersion = 0;
-  /** The length of an array that is indexed by film ordinal. */
-  ordinalCount = 0;
+  featureTable = new FeatureTable();
 
   #filmsById = new Map();
   #filmsByOrdinal = new Map();
   #profileIndexes = new Map();
-  // An inverted index: for each verdict code, the indexes in `profiles` of those who gave it.
+  // An inverted index: for each verdict code, the indexes in `profiles` of active users who gave it.
   #postingLists = [];
-
-  /** The length of an array that is indexed by verdict code. */
-  get codeCount() {
-    return 2 * this.ordinalCount;
-  }
 
   getFilmById(filmId) {
     return this.#filmsById.get(filmId);
@@ -60,7 +57,7 @@ export class TasteIndex {
     return index === undefined ? createProfile({ userId }) : this.profiles[index];
   }
 
-  /** Returns the indexes in `profiles` of everyone who gave this verdict. */
+  /** Returns the indexes in `profiles` of the active users who gave this verdict. */
   listProfileIndexes(code) {
     return this.#postingLists[code].getValues();
   }
@@ -74,14 +71,15 @@ export class TasteIndex {
   }
 
   /** Ignores an older version, so that concurrent reads may arrive in any order. */
-  setFilms(films, catalogueVersion) {
+  setFilms(rows, catalogueVersion) {
     if (catalogueVersion <= this.catalogueVersion) return;
     this.catalogueVersion = catalogueVersion;
+    const films = buildIndexedFilms(rows, this.featureTable);
     this.films = films;
     this.#filmsById = new Map(films.map((film) => [film.id, film]));
     this.#filmsByOrdinal = new Map(films.map((film) => [film.ordinal, film]));
-    this.ordinalCount = Math.max(this.ordinalCount, (films.at(-1)?.ordinal ?? 0) + 1);
-    while (this.#postingLists.length < this.codeCount) this.#postingLists.push(new PostingList());
+    const maxCode = getLoveCode(films.at(-1)?.ordinal ?? 0);
+    while (this.#postingLists.length <= maxCode) this.#postingLists.push(new PostingList());
   }
 
   /** Ignores an older `row`, so that concurrent reads may arrive in any order. */

@@ -8,12 +8,24 @@ export function createTasteIndexLoader() {
   const tasteIndex = new TasteIndex();
   // The index has every change that is visible in this PostgreSQL snapshot.
   let loadedSnapshot;
+  // Callers share a load only if they share `db`. A transaction that waited for a load on the pool
+  // could hold the connection that the load needs.
+  const filmLoadsByDb = new Map();
+
+  function loadFilms(db, catalogueVersion) {
+    if (!filmLoadsByDb.has(db)) {
+      const load = listFilmFacts(db)
+        .then((rows) => tasteIndex.setFilms(rows, catalogueVersion))
+        .finally(() => filmLoadsByDb.delete(db));
+      filmLoadsByDb.set(db, load);
+    }
+    return filmLoadsByDb.get(db);
+  }
 
   async function applyBatch(db, { catalogueVersion, profiles }) {
-    // Films come first, because the profiles may have verdicts on new ones.
-    if (catalogueVersion > tasteIndex.catalogueVersion) {
-      tasteIndex.setFilms(await listFilmFacts(db), catalogueVersion);
-    }
+    // Films come first, because the profiles may have verdicts on new ones. A load that is already
+    // running may be of an older version.
+    while (catalogueVersion > tasteIndex.catalogueVersion) await loadFilms(db, catalogueVersion);
     for (const profile of profiles) tasteIndex.setProfile(profile);
   }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { deflateRawSync } from 'node:zlib';
 import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { encodeFeedCursor } from '../../server/feed/cursor.js';
 import { buildSwipe } from '../support/apiClient.js';
@@ -13,9 +14,9 @@ after(() => server.close());
 const OPENING_FILMS = buildFilms('opening', 15, { genres: ['Romance'], fame: 1 });
 const FILMS = [
   ...OPENING_FILMS,
-  ...buildFilms('drama', 100, { genres: ['Drama'], fame: 3 }),
-  ...buildFilms('famous', 15, { genres: ['Action'], fame: 5 }),
-  ...buildFilms('horror', 20, { genres: ['Horror'], fame: 3 }),
+  ...buildFilms('drama', 100, { genres: ['Drama'], fame: 3, acclaim: 70 }),
+  ...buildFilms('divisive', 15, { genres: ['Action'], fame: 3, acclaim: 30 }),
+  ...buildFilms('horror', 20, { genres: ['Horror'], fame: 3, acclaim: 70 }),
 ];
 const FILM_IDS = getIds(FILMS);
 let user;
@@ -52,36 +53,43 @@ describe('the order of the feed', () => {
     assert.deepEqual(getIds((await getPage('', 2)).items), ['opening-1', 'opening-3']);
   });
 
-  it('deals two favourite-genre films for each famous one while nobody has a verdict', async () => {
-    const { nextCursor } = await getPage('', 16);
-    assert.deepEqual(getIds((await getPage(nextCursor, 5)).items), [
-      'horror-2',
-      'famous-1',
-      'horror-3',
-      'horror-4',
-      'famous-2',
-    ]);
+  it('gives every third card to the same divisive films, whatever the genres', async () => {
+    const expectedIds = ['divisive-1', 'divisive-2', 'divisive-3'];
+    for (const reader of [user, await server.signUp({ genres: ['Drama', 'Sport', 'War'] })]) {
+      const { items } = await reader.get('/films?limit=24');
+      assert.deepEqual(getIds([items[17], items[20], items[23]]), expectedIds);
+    }
   });
 
-  it('gives every third card to the most judged film, even a hated one', async () => {
-    const other = await server.signUp();
-    await other.swipeFilms(['drama-50'], 'hate');
-    assert.equal((await getPage()).items[17].id, 'drama-50');
+  it('gives every fifth card to a divisive film after 60 verdicts', async () => {
+    await user.swipeFilms(FILM_IDS.slice(0, 60), 'love');
+    const cardNumbers = getIds((await getPage()).items).flatMap((id, index) =>
+      id.startsWith('divisive') ? [index + 1] : [],
+    );
+    assert.deepEqual(cardNumbers, [5, 10, 15, 20]);
+  });
+
+  it('follows the favourite genres before any verdict', async () => {
+    assert.deepEqual(getIds((await getPage()).items.slice(15, 17)), ['horror-1', 'horror-2']);
   });
 
   it('moves away from a favourite genre that the user keeps hating', async () => {
-    await user.swipeFilms(getIds(OPENING_FILMS), 'skip');
+    await user.swipeFilms(getIds([...OPENING_FILMS, ...buildFilms('drama', 30)]), 'love');
     await user.swipeFilms(getIds(buildFilms('horror', 10)), 'hate');
-    assert.equal((await getPage()).items[0].id, 'famous-1');
+    assert.equal((await getPage()).items[0].id, 'drama-31');
   });
 
-  it('prefers the love of a like-minded person to that of an opposite one', async () => {
-    const [alike, opposite] = [await server.signUp(), await server.signUp()];
-    await user.swipeFilms(getIds(OPENING_FILMS), 'love');
-    await alike.swipeFilms([...getIds(OPENING_FILMS), 'horror-20'], 'love');
-    await opposite.swipeFilms(getIds(OPENING_FILMS), 'hate');
-    await opposite.swipeFilms(['horror-10'], 'love');
-    assert.equal((await getPage()).items[0].id, 'horror-20');
+  it('deals a film again once it has been saved and unsaved', async () => {
+    await user.swipeFilms(['opening-1'], 'save');
+    await user.swipeFilms(['opening-1'], 'unsave');
+    assert.equal((await getPage()).items[0].id, 'opening-1');
+  });
+
+  it('deals a skipped film before an older one that is only marked seen', async () => {
+    await replaceCatalogue(server.db, buildFilms('only', 2));
+    await user.swipeFilms(['only-1'], 'seen');
+    await user.swipeFilms(['only-2'], 'skip');
+    assert.deepEqual(getIds((await getPage()).items), ['only-2', 'only-1']);
   });
 
   it('goes on to skipped films, and then to the oldest verdicts, which it marks', async () => {
@@ -144,6 +152,13 @@ describe('paging the feed', () => {
     const { lastPage } = await readPass();
     await insertTestFilms(server.db, [{ id: 'imported' }]);
     assert.deepEqual(getIds((await getPage(lastPage.nextCursor)).items), ['imported']);
+  });
+
+  it('continues from a cursor of release 1', async () => {
+    const { rows } = await server.db.query(`SELECT ordinal FROM films WHERE id = 'opening-1'`);
+    const payload = { gaps: [rows[0].ordinal], recentCards: [[rows[0].ordinal, 'save']] };
+    const cursor = deflateRawSync(JSON.stringify(payload)).toString('base64url');
+    assert.equal((await getPage(cursor)).items[0].id, 'opening-2');
   });
 
   it('refuses a malformed cursor', async () => {

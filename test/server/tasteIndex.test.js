@@ -3,7 +3,6 @@ import { after, beforeEach, describe, it } from 'node:test';
 import * as fc from 'fast-check';
 import { runTransaction } from '../../server/database/pool.js';
 import { appendSwipes } from '../../server/swipes/swipeLog.js';
-import { predictTaste } from '../../server/taste/model.js';
 import { selectTop } from '../../server/taste/selectTop.js';
 import { createTasteIndexLoader } from '../../server/taste/tasteIndexLoader.js';
 import { buildSwipe } from '../support/apiClient.js';
@@ -80,38 +79,38 @@ describe('the taste index', () => {
     assert.equal((await getIndex()).getFilmById('famous').runtime, 95);
   });
 
+  it('shares one load of the films among concurrent readers', async (t) => {
+    await insertTestFilms(server.db, [{ id: 'imported' }]);
+    const query = t.mock.method(server.db, 'query');
+    await Promise.all([getIndex(), getIndex(), getIndex()]);
+    const filmLoads = query.mock.calls.filter(({ arguments: [sql] }) => /FROM films/.test(sql));
+    assert.equal(filmLoads.length, 1);
+  });
+
+  it('loads the films again after a load has failed', async (t) => {
+    const db = { query: t.mock.fn((...args) => server.db.query(...args)) };
+    db.query.mock.mockImplementationOnce(() => Promise.reject(new Error('Connection lost')), 1);
+    await assert.rejects(server.context.taste.getCurrentIndex(db), /Connection lost/);
+    assert.equal((await server.context.taste.getCurrentIndex(db)).films.length, 3);
+  });
+
+  it('does not count the verdict of a user without a handle', async () => {
+    await insertSwipe(await insertUser(server.db, { hasHandle: false }), 'famous', 'love');
+    assert.equal(countLoves(await getIndex(), 'famous'), 0);
+  });
+
+  it('stops counting the verdicts of a suspended user', async () => {
+    await insertSwipe(userId, 'famous', 'love');
+    await getIndex();
+    await server.db.query(`UPDATE users SET status = 'suspended' WHERE id = $1`, [userId]);
+    assert.equal(countLoves(await getIndex(), 'famous'), 0);
+  });
+
   it('loads more than one page of profiles at start-up', async () => {
     await insertSwipers(501, 'famous', 'love');
     const loader = createTasteIndexLoader();
     await loader.loadAll(server.db);
     assert.equal(countLoves(await loader.getCurrentIndex(server.db), 'famous'), 501);
-  });
-});
-
-describe('predictTaste', () => {
-  async function predictChances() {
-    const tasteIndex = await getIndex();
-    const { getLoveChance } = predictTaste(tasteIndex, { id: userId, genres: [] });
-    return Object.fromEntries(tasteIndex.films.map((film) => [film.id, getLoveChance(film)]));
-  }
-
-  it('takes known verdicts as certain', async () => {
-    await insertSwipe(userId, 'famous', 'hate');
-    await insertSwipe(userId, 'obscure', 'love');
-    await insertSwipe(userId, 'unrated', 'love');
-    assert.deepEqual(await predictChances(), { famous: 0, obscure: 1, unrated: 1 });
-  });
-
-  it('follows fame while nobody has a verdict', async () => {
-    const { famous, obscure, unrated } = await predictChances();
-    assert.ok(famous < 1 && famous > obscure && obscure > unrated && unrated > 0);
-  });
-
-  it("lets other people's verdicts outweigh fame", async () => {
-    await insertSwipers(10, 'famous', 'hate');
-    await insertSwipers(10, 'unrated', 'love');
-    const { famous, unrated } = await predictChances();
-    assert.ok(unrated > famous);
   });
 });
 

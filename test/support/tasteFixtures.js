@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { insertFilms } from '../../server/catalogue/queries.js';
 import { createFallbackDesign } from '../../server/posters/fallbackDesign.js';
 
@@ -43,10 +44,11 @@ export async function swipeInCommon(server, [first, second], { agreementCount, c
   return filmIds;
 }
 
-/** Inserts a user who has a handle but cannot sign in, and returns the id. */
-export async function insertUser(db) {
+/** Inserts a user who cannot sign in, and returns the id. */
+export async function insertUser(db, { hasHandle = true } = {}) {
   const { rows } = await db.query(
-    'INSERT INTO users (handle, created_at) VALUES (left(md5(random()::text), 20), now()) RETURNING id',
+    'INSERT INTO users (handle, created_at) VALUES ($1, now()) RETURNING id',
+    [hasHandle ? randomBytes(10).toString('hex') : null],
   );
   return rows[0].id;
 }

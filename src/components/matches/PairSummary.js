@@ -19,6 +19,15 @@ function describeScore(score) {
 }
 
 export default function PairSummary({ pair: { score, overlap, isMatch } }) {
+  // The server withholds the comparison from someone who only shares a Tribe.
+  if (overlap === null) {
+    return (
+      <Panel>
+        <Text variant="heading">Not a match yet</Text>
+        <Text color="muted">Play a session together to see how your tastes compare.</Text>
+      </Panel>
+    );
+  }
   return (
     <Panel style={styles.panel}>
       <ScoreRing score={score} color={isMatch ? 'love' : 'accent'} isLarge />

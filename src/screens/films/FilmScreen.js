@@ -3,6 +3,7 @@ import FilmActions from '../../components/films/FilmActions';
 import FilmCredits from '../../components/films/FilmCredits';
 import FilmFacts from '../../components/films/FilmFacts';
 import FilmLinks from '../../components/films/FilmLinks';
+import LoveChance from '../../components/films/LoveChance';
 import Poster from '../../components/films/Poster';
 import PosterBackdrop from '../../components/films/PosterBackdrop';
 import PreviousFilm from '../../components/films/PreviousFilm';
@@ -37,6 +38,7 @@ function FilmSummary({ film }) {
       {Boolean(film.synopsis) && <Text>{film.synopsis}</Text>}
       <FilmActions film={film} />
       <FilmLinks film={film} />
+      <LoveChance film={film} />
       <FilmCredits film={film} />
     </View>
   );

@@ -68,9 +68,8 @@ export default function MatchScreen({ navigation, route }) {
             <PairSummary pair={pair} />
             <PinnedTake user={pair.user} />
             <WatchTogether suggestions={pair.watchTogether} />
-            {pair.insights ? (
-              <Insights insights={pair.insights} user={pair.user} />
-            ) : (
+            {pair.insights && <Insights insights={pair.insights} user={pair.user} />}
+            {!pair.insights && pair.overlap !== null && (
               <UpgradePrompt title="Insights come with Premium" benefits={INSIGHT_BENEFITS} />
             )}
           </>

@@ -1,0 +1,7 @@
+export function toLogit(probability) {
+  return Math.log(probability / (1 - probability));
+}
+
+export function toProbability(logit) {
+  return 1 / (1 + Math.exp(-logit));
+}
