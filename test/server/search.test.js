@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { buildPickShareMessage } from '../../rules/films.js';
 import { createSearchIndexLoader } from '../../server/catalogue/search/searchIndexLoader.js';
 import { getIds, insertTestFilms } from '../support/tasteFixtures.js';
 import { startTestServer } from '../support/testServer.js';
@@ -28,6 +29,7 @@ const EXPECTED_FIRST_TITLES = {
   "Sorcerer's Stone": "Harry Potter and the Philosopher's Stone",
   'eternal suns': 'Eternal Sunshine of the Spotless Mind',
   'titanic 1998': 'Titanic',
+  [buildPickShareMessage({ title: 'Jaws', year: 1975 })]: 'Jaws',
 };
 
 const EXPECTED_TOP_THREE_TITLES = {

@@ -1,3 +1,4 @@
+import { extractSharedTitle } from '../../../rules/films.js';
 import {
   ARTICLES,
   buildTitleKey,
@@ -82,7 +83,7 @@ export function createSearchIndex() {
 
   /** Returns the ids of the films that best fit `text`. A year that fits no film is ignored. */
   function findFilmIds(text) {
-    const words = splitWords(text);
+    const words = splitWords(extractSharedTitle(text));
     const ids = findRankedIds(words);
     const hasWrongYear = ids.length === 0 && /^(19|20)\d\d$/.test(words.at(-1));
     return hasWrongYear ? findRankedIds(words.slice(0, -1)) : ids;
