@@ -10,7 +10,11 @@ import { SESSION_CHANGED } from './rooms.js';
 
 /** Stores invitations from the participant `inviterId`, and tells the invitees at the commit. */
 export async function sendInvitations(db, session, inviterId, inviteeIds, now) {
-  const allowedIds = await consumeInvitationLimit(db, inviterId, inviteeIds, now);
+  const allowedIds = await consumeInvitationLimit(
+    db,
+    { kind: 'session', inviterId, inviteeIds },
+    now,
+  );
   const invitedIds = await insertInvitations(db, session.id, inviterId, allowedIds);
   const { id, handle, photoUrl } = findParticipant(session, inviterId);
   const { id: sessionId, code, kind } = session;
@@ -40,7 +44,11 @@ export function declineInvitation(context, sessionId, userId) {
   return changeSession(context, sessionId, async (db) => {
     const inviterId = await markInvitationDeclined(db, sessionId, userId);
     if (!inviterId) throw createNotFoundError();
-    await exhaustInvitationLimit(db, inviterId, userId, context.clock.now());
+    await exhaustInvitationLimit(
+      db,
+      { kind: 'session', inviterId, inviteeId: userId },
+      context.clock.now(),
+    );
     await notifyUsers(db, [userId], SESSION_LIST_CHANGED);
     return { events: [SESSION_CHANGED] };
   });

@@ -34,7 +34,11 @@ export function inviteToTribe(context, inviterId, tribeId, inviteeIds) {
     requireOwner(tribe, inviterId);
     const userIds = await listUninvitedIds(db, { tribeId, inviterId }, inviteeIds);
     const declinerIds = await listDeclinerIds(db, tribeId, declinedAfter);
-    const allowedIds = await consumeInvitationLimit(db, inviterId, userIds, now);
+    const allowedIds = await consumeInvitationLimit(
+      db,
+      { kind: 'tribe', inviterId, inviteeIds: userIds },
+      now,
+    );
     for (const userId of userIds) {
       requireInvitable(await findVisibleUser(db, inviterId, userId), { declinerIds, allowedIds });
     }
@@ -48,6 +52,10 @@ export function declineTribeInvitation(context, userId, tribeId) {
     if (!tribe.isInvited) throw new AppError('not_found', "We couldn't find that invitation.");
     await deleteInvitations(db, userId, tribeId);
     await upsertDecline(db, tribeId, userId, now);
-    await exhaustInvitationLimit(db, tribe.inviter.id, userId, now);
+    await exhaustInvitationLimit(
+      db,
+      { kind: 'tribe', inviterId: tribe.inviter.id, inviteeId: userId },
+      now,
+    );
   });
 }

@@ -101,9 +101,9 @@ describe('after a declined Tribe invitation', () => {
     await assert.rejects(inviteToTribe(inviter, otherTribe, [invitee]), { status: 429 });
   });
 
-  it('a stranger cannot invite to a session', async () => {
+  it('the same person can still invite to a session', async () => {
     await inviteToNewSession();
-    assert.equal(await countSessionInvitations(), 0);
+    assert.equal(await countSessionInvitations(), 1);
   });
 });
 
@@ -122,7 +122,6 @@ describe("a stranger's Tribe invitations", () => {
   it('count a repeated request once', async () => {
     const tribe = await createTribe(inviter);
     for (let count = 0; count < 4; count += 1) await inviteToTribe(inviter, tribe, [invitee]);
-    await inviteToNewSession();
-    assert.equal(await countSessionInvitations(), 1);
+    await assert.doesNotReject(inviteToTemporaryTribe());
   });
 });
