@@ -54,6 +54,8 @@ export const sizes = {
   compactHeight: 700,
 };
 
+export const CARD_EXIT_DURATION_MS = 260;
+
 export const shadows = { card: '0 8px 24px rgba(0, 0, 0, 0.28)' };
 
 export const DISPLAY_FONT = 'Fredoka_600SemiBold';

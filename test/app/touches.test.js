@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getCommittedDirection } from '../../src/components/stack/dragPath';
 import { clearTapGuard } from '../../src/services/tapGuard';
 import { dragCard, findTopCard, layOutCardStack } from './support/cardStack';
+import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 
 const TAP_EVENT = { nativeEvent: { pageX: 100, pageY: 300 } };
@@ -30,11 +31,28 @@ describe('getCommittedDirection', () => {
 });
 
 describe('the card stack', () => {
-  it('counts a flick that arrives as one move', async () => {
+  const getFirstCard = () => screen.getByTestId('card-0', { includeHiddenElements: true });
+
+  beforeEach(async () => {
     await renderApp();
     await layOutCardStack();
+  });
+
+  it('counts a flick that arrives as one move', async () => {
     await dragCard({ translationX: 80, durationMs: 60 });
     expect(await findTopCard('Film 2')).toBeOnTheScreen();
+  });
+
+  it('hides a swiped card with a style that is not animated', async () => {
+    await pressButton('Love');
+    await waitFor(() => expect(getFirstCard()).toHaveStyle({ opacity: 0 }));
+  });
+
+  it('shows that card again on undo', async () => {
+    await pressButton('Love');
+    await waitFor(() => expect(getFirstCard()).toHaveStyle({ opacity: 0 }));
+    await pressButton('Undo');
+    await waitFor(() => expect(getFirstCard()).not.toHaveStyle({ opacity: 0 }));
   });
 });
 

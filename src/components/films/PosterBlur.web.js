@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { CARD_EXIT_DURATION_MS } from '../../theme/tokens';
 import { resolveUrl } from '../../utils/resolveUrl';
 
 // A full-screen CSS blur drops frames during a swipe. Stretching a tiny canvas looks the same.
@@ -13,6 +14,7 @@ const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 export default function PosterBlur({ url, fadeDurationMs }) {
   const { serverUrl } = useServices();
   const canvasRef = useRef(null);
+  const isFirstPosterRef = useRef(true);
 
   useEffect(() => {
     const context = canvasRef.current.getContext('2d');
@@ -29,8 +31,12 @@ export default function PosterBlur({ url, fadeDurationMs }) {
     }
 
     image.onload = () => drawFrame(performance.now());
-    image.src = resolveUrl(serverUrl, url);
+    // A canvas decodes its image on the main thread, which would stall a swiped card's exit.
+    const delayMs = isFirstPosterRef.current ? 0 : CARD_EXIT_DURATION_MS;
+    isFirstPosterRef.current = false;
+    const timer = setTimeout(() => (image.src = resolveUrl(serverUrl, url)), delayMs);
     return () => {
+      clearTimeout(timer);
       image.onload = null;
       cancelAnimationFrame(frameId);
     };

@@ -1,17 +1,22 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { sizes } from '../../theme/tokens';
+import { scheduleOnRN } from 'react-native-worklets';
+import { CARD_EXIT_DURATION_MS, sizes } from '../../theme/tokens';
 import { DIRECTION_VECTORS, getDragTransform } from './directions';
 import Stamp from './Stamp';
 import { EXIT_SLOT_COUNT } from './useStackMotion';
 
-// Reanimated skips this animation when the system asks for reduced motion.
-const EXIT_TIMING = { duration: 260, easing: Easing.out(Easing.quad) };
+// Reanimated skips these animations when the system asks for reduced motion.
+const EXIT_TIMING = { duration: CARD_EXIT_DURATION_MS, easing: Easing.out(Easing.quad) };
+const RISE_TIMING = { duration: 180 };
+const COVERED_SCALE = 0.95;
 const DEFAULT_EXIT = { direction: 'down', x: 0, y: 0 };
 
 /** The card's offset on one axis: the drag while it is on top, plus its flight out or back. */
@@ -26,34 +31,59 @@ function useCardOffset({ axis, index, motion, exitProgress, exitDistance }) {
   });
 }
 
-/** Moves one card of the stack. `labels` has the stamp of each action. */
-export default function AnimatedCard({ index, motion, labels, children }) {
+/**
+ * True once the card is off the screen. It is React state, because Reanimated before 4.5.3, which
+ * Expo Go bundles, can restore a stale animated style after a pause.
+ */
+function useHasLeft(exitProgress) {
+  const [hasLeft, setHasLeft] = useState(false);
+  useAnimatedReaction(
+    () => exitProgress.get() === 1,
+    (isOffScreen, wasOffScreen) => {
+      if (isOffScreen !== wasOffScreen) scheduleOnRN(setHasLeft, isOffScreen);
+    },
+  );
+  return hasLeft;
+}
+
+/** Moves one card of the stack. `card.labels` has the stamp of each action. */
+function AnimatedCard({ card, index, motion, renderCard }) {
   const { topIndex } = motion;
   const windowSize = useWindowDimensions();
   const exitProgress = useDerivedValue(() =>
     withTiming(index < topIndex.get() ? 1 : 0, EXIT_TIMING),
   );
-  const card = { index, motion, exitProgress };
-  const x = useCardOffset({ ...card, axis: 'x', exitDistance: 1.4 * sizes.column });
-  const y = useCardOffset({ ...card, axis: 'y', exitDistance: windowSize.height });
+  const scale = useDerivedValue(() =>
+    withTiming(index > topIndex.get() ? COVERED_SCALE : 1, RISE_TIMING),
+  );
+  const movement = { index, motion, exitProgress };
+  const x = useCardOffset({ ...movement, axis: 'x', exitDistance: 1.4 * sizes.column });
+  const y = useCardOffset({ ...movement, axis: 'y', exitDistance: windowSize.height });
+  const hasLeft = useHasLeft(exitProgress);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    // A card that has left, or that two others cover, is not drawn.
-    opacity: exitProgress.get() === 1 || index > topIndex.get() + 1 ? 0 : 1,
-    transform: getDragTransform(x.get(), y.get()),
+    // A card that two others cover is not drawn.
+    opacity: index > topIndex.get() + 1 ? 0 : 1,
+    transform: [...getDragTransform(x.get(), y.get()), { scale: scale.get() }],
   }));
 
   return (
-    <Animated.View style={[styles.card, animatedStyle]}>
-      {children}
-      {Object.entries(labels).map(([action, label]) => (
-        <Stamp key={action} action={action} label={label} x={x} y={y} />
-      ))}
-    </Animated.View>
+    <View testID={`card-${index}`} style={[styles.container, hasLeft && styles.hidden]}>
+      <Animated.View style={[styles.card, animatedStyle]}>
+        {renderCard(card)}
+        {Object.entries(card.labels).map(([action, label]) => (
+          <Stamp key={action} action={action} label={label} x={x} y={y} />
+        ))}
+      </Animated.View>
+    </View>
   );
 }
 
+export default memo(AnimatedCard);
+
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  hidden: { opacity: 0 },
   // A layer of its own lets a browser move the card without repainting it.
   card: { flex: 1, willChange: 'transform' },
 });

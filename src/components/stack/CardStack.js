@@ -1,28 +1,14 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { clamp, withTiming } from 'react-native-reanimated';
-import { Carousel } from 'react-native-reanimated-carousel';
 import { createStore, useStore } from 'zustand';
 import { acceptTap } from '../../services/tapGuard';
+import { CARD_EXIT_DURATION_MS } from '../../theme/tokens';
 import { playSwipeFeedback } from '../../utils/feedback';
-import AnimatedCard from './AnimatedCard';
+import CardCarousel from './CardCarousel';
 import CardOverlay from './CardOverlay';
 import { useStackGesture } from './useStackGesture';
 import { useStackMotion } from './useStackMotion';
-
-const RENDER_WINDOW_SIZE = 3;
-const TOP_Z_INDEX = 1_000_000;
-const RISE_TIMING = { duration: 180 };
-
-function getStackedStyle(relativeProgress, index) {
-  'worklet';
-  const depth = clamp(Math.round(relativeProgress), 0, 1);
-  return {
-    zIndex: TOP_Z_INDEX - index,
-    transform: [{ scale: withTiming(1 - 0.05 * depth, RISE_TIMING) }],
-  };
-}
 
 /**
  * The swipeable stack of the feed and the session room. It is controlled: `onSwipe(card, action)`
@@ -33,6 +19,7 @@ function getStackedStyle(relativeProgress, index) {
  *   May only grow; remount the stack to remove cards. `description` is what a screen reader says,
  *   and `labels` names the card's actions, for its stamps and screen reader actions.
  * @param {string[]} props.actions The actions that a drag may commit.
+ * @param {(card: object) => import('react').ReactNode} props.renderCard Keep its identity stable.
  * @param {import('react').Ref<{ swipe: (action: string) => void }>} props.ref For buttons and keys.
  * @param {import('react').ReactNode} [props.children] Controls that lie over the top card.
  */
@@ -78,7 +65,7 @@ export default function CardStack({
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
     if (width > 0) {
-      setLayout({ size: { width, height }, firstIndex: layout?.firstIndex ?? visibleIndex });
+      setLayout({ size: { width, height }, initialIndex: layout?.initialIndex ?? visibleIndex });
     }
   }
 
@@ -99,8 +86,17 @@ export default function CardStack({
     motion.moveTo(topIndex);
   }, [topIndex, reportedIndex, reportedIndexStore, motion]);
 
+  // Scrolling mounts another card. That waits for the exit animation, unless the card is needed.
   useEffect(() => {
-    carouselRef.current?.scrollTo({ index: visibleIndex, animated: false });
+    if (!layout) return undefined;
+    const scrollCarousel = () =>
+      carouselRef.current?.scrollTo({ index: visibleIndex, animated: false });
+    if (Math.abs(visibleIndex - carouselRef.current.getCurrentIndex()) !== 1) {
+      scrollCarousel();
+      return undefined;
+    }
+    const timer = setTimeout(scrollCarousel, CARD_EXIT_DURATION_MS);
+    return () => clearTimeout(timer);
   }, [visibleIndex, cards.length, layout]);
 
   return (
@@ -119,21 +115,12 @@ export default function CardStack({
           })}
         >
           {layout && (
-            <Carousel
+            <CardCarousel
               ref={carouselRef}
-              data={cards}
-              defaultIndex={layout.firstIndex}
-              loop={false}
-              scrollEnabled={false}
-              renderWindowSize={RENDER_WINDOW_SIZE}
-              itemAnimation={getStackedStyle}
-              style={[styles.carousel, layout.size]}
-              contentContainerStyle={styles.carouselContent}
-              renderItem={({ item, index }) => (
-                <AnimatedCard index={index} motion={motion} labels={item.labels}>
-                  {renderCard(item)}
-                </AnimatedCard>
-              )}
+              cards={cards}
+              motion={motion}
+              renderCard={renderCard}
+              {...layout}
             />
           )}
         </View>
@@ -151,7 +138,4 @@ function listAccessibilityActions(card) {
 const styles = StyleSheet.create({
   container: { flex: 1, zIndex: 1 },
   fill: { flex: 1 },
-  // The carousel's own pan would take the drag, because it applies `scrollEnabled` a render late.
-  carousel: { position: 'absolute', overflow: 'visible', pointerEvents: 'none' },
-  carouselContent: { overflow: 'visible' },
 });

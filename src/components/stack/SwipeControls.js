@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { isLoveOrHate } from '../../../rules/swipes.js';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -17,7 +17,7 @@ const BUTTON_DIRECTIONS = ['left', 'down', 'right', 'up'];
  * The buttons and keys of a CardStack: Undo, and one for each action in `labels`. A button's
  * position depends only on its direction. `hasCaptions` shows each label under its button.
  */
-export default function SwipeControls({ labels, hasCaptions, canSwipe, canUndo, onSwipe, onUndo }) {
+function SwipeControls({ labels, hasCaptions, canSwipe, canUndo, onSwipe, onUndo }) {
   const isCompact = useIsCompact();
   const getAction = (direction) => findAction(Object.keys(labels), direction);
 
@@ -61,3 +61,5 @@ export default function SwipeControls({ labels, hasCaptions, canSwipe, canUndo, 
     </Row>
   );
 }
+
+export default memo(SwipeControls);

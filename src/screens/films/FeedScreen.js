@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FeedStack from '../../components/feed/FeedStack';
 import LastSwipeChip from '../../components/feed/LastSwipeChip';
@@ -37,7 +37,7 @@ export default function FeedScreen() {
   const feed = useFeed();
   const stackRef = useRef(null);
   const topCard = feed.cards[feed.topIndex];
-  const swipeTopCard = (action) => stackRef.current?.swipe(action);
+  const swipeTopCard = useCallback((action) => stackRef.current?.swipe(action), []);
 
   return (
     <Screen
