@@ -5,7 +5,7 @@ import {
   readTopTitle,
   touchCard,
 } from './support/cardStack.js';
-import { listStoredSwipes, openFeed } from './support/feed.js';
+import { listStoredSwipes, openFeed, pressKeyRepeatedly } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
 import {
   expectNoSeriousAxeFindings,
@@ -13,7 +13,7 @@ import {
   getHeading,
   getVisibleText,
 } from './support/locators.js';
-import { getCenter, playTouchEvents } from './support/touch.js';
+import { getCenter, playTouchEvents, startTouch } from './support/touch.js';
 
 const FLICK_DURATION_MS = 64;
 
@@ -84,6 +84,17 @@ test('a short flick counts when the main thread stalls during it', async ({ serv
     { type: 'touchEnd', timeMs: FLICK_DURATION_MS },
   ]);
   await expectTopCard(page, films[1].title);
+});
+
+test("a drag that starts on an ad's button swipes the ad", async ({ server, openApp }) => {
+  const { page } = await openFeed({ server, openApp });
+  await pressKeyRepeatedly(page, 'ArrowRight', 15);
+  await expectTopCard(page, 'Ad');
+  const adButton = getCardStack(page).locator('..').getByRole('button');
+  const finger = await startTouch(page, await getCenter(adButton));
+  await finger.moveTo({ x: 140 });
+  await finger.release();
+  await expect(getButton(page, /^About /)).toBeVisible();
 });
 
 test('the mouse swipes in all four directions', async ({ server, openApp }) => {

@@ -1,10 +1,16 @@
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getDragTransform } from './directions';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { COMMIT_DISTANCE, getDragTransform } from './directions';
 
-/** Holds controls outside the stack's gesture, and moves them with the card that is dragged. */
+/** Moves its children with the card that is dragged, and fades them out to uncover the stamp. */
 export default function CardOverlay({ motion: { dragX, dragY }, children }) {
   const animatedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      Math.hypot(dragX.get(), dragY.get()),
+      [0, COMMIT_DISTANCE],
+      [1, 0],
+      'clamp',
+    ),
     transform: getDragTransform(dragX.get(), dragY.get()),
   }));
   // In a browser, Reanimated passes 'box-none' on only as a prop, not as a style.

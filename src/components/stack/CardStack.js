@@ -21,7 +21,8 @@ import { useStackMotion } from './useStackMotion';
  * @param {string[]} props.actions The actions that a drag may commit.
  * @param {(card: object) => import('react').ReactNode} props.renderCard Keep its identity stable.
  * @param {import('react').Ref<{ swipe: (action: string) => void }>} props.ref For buttons and keys.
- * @param {import('react').ReactNode} [props.children] Controls that lie over the top card.
+ * @param {import('react').ReactNode} [props.children]
+ *   Lie over the top card. A button among them must do what `onPress` does: a tap calls either.
  */
 export default function CardStack({
   ref,
@@ -100,11 +101,10 @@ export default function CardStack({
   }, [visibleIndex, cards.length, layout]);
 
   return (
-    <View style={styles.container} onLayout={handleLayout}>
-      <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.container} onLayout={handleLayout}>
         <View
           testID="card-stack"
-          collapsable={false}
           style={styles.fill}
           {...(topCard && {
             accessible: true,
@@ -124,9 +124,9 @@ export default function CardStack({
             />
           )}
         </View>
-      </GestureDetector>
-      <CardOverlay motion={motion}>{children}</CardOverlay>
-    </View>
+        <CardOverlay motion={motion}>{children}</CardOverlay>
+      </View>
+    </GestureDetector>
   );
 }
 
