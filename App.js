@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/layout/AppFrame';
 import CrashBoundary from './src/components/layout/CrashBoundary';
@@ -8,9 +9,13 @@ import { useNetworkRefresh } from './src/hooks/useNetworkRefresh';
 import { usePendingLink } from './src/navigation/pendingLink';
 import SignedInApp from './src/navigation/SignedInApp';
 import WelcomeScreen from './src/screens/account/WelcomeScreen';
+import { hideSplashScreen, keepSplashScreen } from './src/services/splashScreen';
+
+keepSplashScreen();
 
 function AccountGate() {
   const { user } = useAccount();
+  useLayoutEffect(hideSplashScreen, []);
   useNetworkRefresh();
   usePendingLink({ isBlocked: !user?.handle });
   return user ? <SignedInApp /> : <WelcomeScreen />;

@@ -53,7 +53,7 @@ export default [
     },
   },
   {
-    files: ['*.config.js', '.ci/**', 'server/**', 'dev/**', 'test/**', 'bench/**'],
+    files: ['*.config.js', '.ci/**', 'scripts/**', 'server/**', 'dev/**', 'test/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },

@@ -5,6 +5,7 @@ import NewMatchNotice from '../components/matches/NewMatchNotice';
 import InvitationOverlay from '../components/sessions/InvitationOverlay';
 import TribeSync from '../components/tribes/TribeSync';
 import { useAppearance } from '../context/AppearanceContext';
+import { ScreenContext } from '../context/ScreenContext';
 import { useServices } from '../context/ServicesContext';
 import { useAccountSync } from '../hooks/account/useAccountSync';
 import { palettes } from '../theme/tokens';
@@ -24,6 +25,11 @@ function createNavigationTheme(scheme) {
   };
 }
 
+function StackScene({ navigation, children }) {
+  const context = useMemo(() => ({ goBack: () => navigation.goBack() }), [navigation]);
+  return <ScreenContext value={context}>{children}</ScreenContext>;
+}
+
 export default function AppNavigator() {
   const { serverUrl } = useServices();
   const { scheme } = useAppearance();
@@ -33,7 +39,10 @@ export default function AppNavigator() {
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <StackScene {...props} />}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {SCREENS.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />

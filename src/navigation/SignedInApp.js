@@ -1,3 +1,4 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAccount } from '../context/AccountContext';
 import { RealtimeProvider } from '../context/RealtimeContext';
 import { SwipeQueueProvider } from '../context/SwipeQueueContext';
@@ -10,7 +11,9 @@ export default function SignedInApp() {
   return (
     <RealtimeProvider>
       <SwipeQueueProvider>
-        <AppNavigator />
+        <GestureHandlerRootView>
+          <AppNavigator />
+        </GestureHandlerRootView>
       </SwipeQueueProvider>
     </RealtimeProvider>
   );

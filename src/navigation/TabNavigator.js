@@ -1,18 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
+import { ScreenContext } from '../context/ScreenContext';
 import { TABS } from './routes';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 // A browser's back button retraces the tabs, while Android's returns to the first one.
 const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'firstRoute' });
+const TAB_CONTEXT = { isTab: true };
 
 // A browser keeps covered tabs in the page, where the Tab key would reach their controls.
 function TabScene({ children }) {
   return (
     <View inert={!useIsFocused()} style={styles.scene}>
-      {children}
+      <ScreenContext value={TAB_CONTEXT}>{children}</ScreenContext>
     </View>
   );
 }

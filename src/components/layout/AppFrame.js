@@ -1,18 +1,14 @@
 import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppearance } from '../../context/AppearanceContext';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { DISPLAY_FONT, sizes } from '../../theme/tokens';
 import TapGuard from './TapGuard';
 import Toast from './Toast';
 
-SplashScreen.preventAutoHideAsync();
-
-/** Holds the splash screen until the font has loaded, then shows the app as a centred column. */
+/** Shows the app as a centred column, once the font has loaded. */
 export default function AppFrame({ children }) {
   const styles = useStyles();
   const { scheme } = useAppearance();
@@ -20,14 +16,14 @@ export default function AppFrame({ children }) {
 
   if (!isFontLoaded && !fontError) return null;
   return (
-    <GestureHandlerRootView style={styles.window} onLayout={() => SplashScreen.hide()}>
+    <View style={styles.window}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View role="main" style={styles.column}>
         {children}
         <Toast />
       </View>
       <TapGuard />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

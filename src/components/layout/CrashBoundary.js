@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
+import { hideSplashScreen } from '../../services/splashScreen';
 import StatusMessage from '../states/StatusMessage';
 
 /** Replaces a screen that failed to render with a way to start again. React logs the error. */
@@ -8,6 +9,10 @@ export default class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   render() {

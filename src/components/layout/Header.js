@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
@@ -9,7 +8,6 @@ import Text from '../ui/Text';
 export const HEADER_HEIGHT = 60;
 
 function BackButton({ onPress }) {
-  const navigation = useNavigation();
   return (
     <IconButton
       icon={ChevronLeft}
@@ -17,17 +15,17 @@ function BackButton({ onPress }) {
       color="text"
       size={48}
       isPlain
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={onPress}
       style={styles.backButton}
     />
   );
 }
 
-/** `title` is a string or an element. */
-export default function Header({ title, hasBackButton, onBack, actions }) {
+/** `title` is a string or an element. Without `onBack` there is no back button. */
+export default function Header({ title, onBack, actions }) {
   return (
     <Row style={styles.header}>
-      {hasBackButton && <BackButton onPress={onBack} />}
+      {onBack && <BackButton onPress={onBack} />}
       <View style={styles.title}>
         {typeof title === 'string' ? (
           <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -1,8 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenContext } from '../../context/ScreenContext';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import OfflineBanner from '../states/OfflineBanner';
@@ -27,8 +26,7 @@ export default function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const isInNavigator = useContext(NavigationRouteContext) !== undefined;
+  const { isTab, goBack } = useContext(ScreenContext);
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
 
   return (
@@ -37,12 +35,7 @@ export default function Screen({
       {backdrop}
       <View style={[styles.fill, safeArea]}>
         {title !== undefined && (
-          <Header
-            title={title}
-            actions={actions}
-            hasBackButton={isInNavigator && !isTab}
-            onBack={onBack}
-          />
+          <Header title={title} actions={actions} onBack={onBack ?? goBack} />
         )}
         {banner}
         {scrolls ? (
