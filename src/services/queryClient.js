@@ -1,17 +1,12 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { trackNetworkState } from './networkState';
 import { showToast } from './toasts';
 
 const STALE_TIME_MS = 5000;
 const RECOVERY_INTERVAL_MS = 3000;
 
-// By default NetInfo polls a third party's URL. Only the link state is used here.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
-);
+trackNetworkState();
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>
