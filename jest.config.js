@@ -13,7 +13,7 @@ function createProject(platform) {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|lucide-react-native|uuid))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|lucide-react-native|p-queue|p-timeout|uuid))',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
