@@ -22,6 +22,7 @@ import MatchesScreen from '../screens/matches/MatchesScreen';
 import MatchScreen from '../screens/matches/MatchScreen';
 import BlockListScreen from '../screens/profile/BlockListScreen';
 import CreditsScreen from '../screens/profile/CreditsScreen';
+import HistoryImportScreen from '../screens/profile/HistoryImportScreen';
 import MyProfileScreen from '../screens/profile/MyProfileScreen';
 import PreferencesScreen from '../screens/profile/PreferencesScreen';
 import SubscriptionScreen from '../screens/profile/SubscriptionScreen';
@@ -101,6 +102,7 @@ export const SCREENS = [
   { name: 'NewParty', path: 'app/tribes/:tribeId/parties/new', component: NewPartyScreen },
 
   { name: 'EditProfile', path: 'app/edit-profile', component: EditProfileScreen },
+  { name: 'HistoryImport', path: 'app/import', component: HistoryImportScreen },
   { name: 'Settings', path: 'app/settings', component: PreferencesScreen },
   { name: 'Subscription', path: 'app/subscription', component: SubscriptionScreen },
   { name: 'BlockList', path: 'app/blocked', component: BlockListScreen },

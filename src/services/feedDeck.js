@@ -113,10 +113,18 @@ export function createFeedDeck({ api, queue, recorder, userId }) {
     else removeUpcomingFilms((film) => film.id === change.film.id);
   }
 
+  // The cursor lists the films dealt so far, and an undone import makes some of them new again.
+  function handleReset() {
+    removeUpcomingFilms(() => true);
+    updateAndPersist({ cursor: null });
+    loadMoreFilms();
+  }
+
   const restored = readStoredValue(storageKey).then((storedState) => {
     setState({ ...storedState, isLoading: false });
     recorder.events.on('recorded', handleRecorded);
     recorder.events.on('undone', handleUndone);
+    recorder.events.on('reset', handleReset);
   });
 
   return {

@@ -9,7 +9,8 @@ import {
 
 export const FILM_COUNTS_KEY = ['myFilms', 'counts'];
 export const getFilmListKey = (listName) => ['myFilms', listName];
-export const getFilmKey = (filmId) => ['films', filmId];
+const FILMS_KEY = ['films'];
+export const getFilmKey = (filmId) => [...FILMS_KEY, filmId];
 
 export function keepFirstPage({ pages, pageParams }) {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
@@ -36,4 +37,10 @@ export function cacheSentEntries(queryClient, entries) {
     }));
   }
   updateQuery(FILM_COUNTS_KEY, (counts) => applyEntriesToCounts(counts, entries));
+}
+
+/** Drops the cached details, which a change would take as its starting state, and refetches the rest. */
+export function resetFilmCache(queryClient) {
+  queryClient.removeQueries({ queryKey: FILMS_KEY, type: 'inactive' });
+  queryClient.invalidateQueries();
 }

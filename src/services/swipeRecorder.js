@@ -2,7 +2,7 @@ import mitt from 'mitt';
 import { createStore } from 'zustand/vanilla';
 import { createUuid } from '../utils/createUuid';
 import { applyEntriesToFilm, getFilmState } from '../utils/queuedSwipes';
-import { getFilmKey } from './filmCache';
+import { getFilmKey, resetFilmCache } from './filmCache';
 
 const MAX_UNDO_COUNT = 20;
 
@@ -34,7 +34,7 @@ export function createSwipeRecorder({ queue, queryClient }) {
 
   return {
     store,
-    /** Emits 'recorded' and 'undone', each with a FilmChange. */
+    /** Emits 'recorded' and 'undone', each with a FilmChange, and 'reset'. */
     events,
 
     /** Takes FILM_ACTIONS. Without any, the change only enters the history. */
@@ -56,6 +56,13 @@ export function createSwipeRecorder({ queue, queryClient }) {
       }
       store.setState(({ history }) => ({ history: history.slice(0, -1) }));
       events.emit('undone', change);
+    },
+
+    /** Forgets what this device knows of the films' states, after the server has changed many. */
+    resetFilmStates() {
+      store.setState({ history: [] });
+      resetFilmCache(queryClient);
+      events.emit('reset');
     },
   };
 }

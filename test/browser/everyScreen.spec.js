@@ -61,6 +61,7 @@ async function listScreens(server, user) {
     [`/app/tribes/${tribe.id}/chat`, tribe.name],
     [`/app/tribes/${tribe.id}/parties/new`, 'Find a film'],
     ['/app/edit-profile', 'Handle'],
+    ['/app/import', 'Get your file'],
     ['/app/settings', 'Sign out'],
     ['/app/subscription', 'Premium is active'],
     ['/app/blocked', 'blocked anyone'],

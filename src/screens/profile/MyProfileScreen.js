@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
@@ -6,6 +7,7 @@ import Screen from '../../components/layout/Screen';
 import FilmListPicker from '../../components/profile/FilmListPicker';
 import FilmListRow from '../../components/profile/FilmListRow';
 import ProfileHeader from '../../components/profile/ProfileHeader';
+import SettingsLink from '../../components/profile/SettingsLink';
 import QueryList from '../../components/states/QueryList';
 import StatusMessage from '../../components/states/StatusMessage';
 import PinnedTake from '../../components/takes/PinnedTake';
@@ -50,6 +52,12 @@ export default function MyProfileScreen({ navigation }) {
           <View style={styles.header}>
             <ProfileHeader user={user} />
             <PinnedTake user={user} />
+            <SettingsLink
+              icon={FileUp}
+              title="Bring your films"
+              subtitle="From Letterboxd or IMDb"
+              screen="HistoryImport"
+            />
             <FilmListPicker value={listName} onChange={setListName} />
           </View>
         }
