@@ -41,8 +41,8 @@ function listDuplicates(values) {
 }
 
 describe('the starter catalogue', () => {
-  it('has at least 1,000 films', () => {
-    assert.ok(films.length >= 1000, `films.length is ${films.length}`);
+  it('has at least 4,000 films', () => {
+    assert.ok(films.length >= 4000, `films.length is ${films.length}`);
   });
 
   it('has valid fields and a readable poster design for every film', () => {

@@ -36,7 +36,7 @@ test('acceptance check 5: two friends vote on 20 films and get their results', a
     await expect(getVisibleText(page, 'You both loved it')).toBeVisible();
     await expect(getHeading(page, 'You both also loved')).toBeVisible();
     for (const { title } of films.slice(0, 2)) {
-      await expect(page.getByText(title, { exact: true }).filter({ visible: true })).toBeVisible();
+      await expect(getVisibleText(page, title, { exact: true })).toBeVisible();
     }
     await expect(page.getByRole('button', { name: /^You & @\w+ 75%$/ })).toBeVisible();
   }

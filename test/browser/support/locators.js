@@ -12,9 +12,9 @@ export function getHeading(page, name) {
 }
 
 /** Ignores covered screens, which stay in the page, and the title on a poster's placeholder. */
-export function getVisibleText(page, text) {
+export function getVisibleText(page, text, options) {
   const outsidePlaceholders = page.locator(':not([data-testid=poster-placeholder] *)');
-  return page.getByText(text).filter({ visible: true }).and(outsidePlaceholders);
+  return page.getByText(text, options).filter({ visible: true }).and(outsidePlaceholders);
 }
 
 export function openTab(page, name) {
