@@ -15,7 +15,7 @@ const featureZones = SERVER_FEATURES.flatMap((feature, index) =>
 
 const boundaryZones = [
   {
-    target: ['./index.js', './App.js', './src', './server', './rules'],
+    target: ['./index.js', './App.js', './App.web.js', './src', './server', './rules'],
     from: ['./dev', './test', './bench'],
     message: 'Shipped code must not import dev/, test/ or bench/.',
   },
@@ -43,7 +43,7 @@ export default [
     },
   },
   {
-    files: ['index.js', 'App.js', 'src/**', 'server/**', 'rules/**'],
+    files: ['index.js', 'App*.js', 'src/**', 'server/**', 'rules/**'],
     rules: {
       'no-restricted-globals': ['error', { name: '__DEV__', message: ENVIRONMENT_MESSAGE }],
       'no-restricted-syntax': [

@@ -8,9 +8,23 @@ import { readStoredValue, writeStoredValue } from './storage';
 
 export const PREFETCH_COUNT = 20;
 
+const getStorageKey = (userId) => `feed:${userId}`;
+
+/**
+ * Resolves to the films that createFeedDeck() will start with, storing a first page if there are
+ * none. Abort `signal` when the deck is created, because the stored state is then the deck's.
+ */
+export async function preloadFeedDeck({ api, userId, signal }) {
+  const storedState = await readStoredValue(getStorageKey(userId));
+  if (storedState) return storedState.films;
+  const { items: films, nextCursor: cursor } = await fetchFeedPage(api, null);
+  if (!signal.aborted) await writeStoredValue(getStorageKey(userId), { films, cursor });
+  return films;
+}
+
 /** One account's feed: its films and the position in them. It follows the recorder's changes. */
 export function createFeedDeck({ api, queue, recorder, userId }) {
-  const storageKey = `feed:${userId}`;
+  const storageKey = getStorageKey(userId);
   const store = createStore(() => ({
     // Only appended to, except when `generation` rises.
     films: [],
