@@ -34,6 +34,7 @@ export function buildCandidates(films, members, history = EMPTY_HISTORY) {
   for (const member of members) {
     for (const [filmId, { verdict, isSeen, isSaved, isSavedSinceVerdict }] of member.films) {
       const candidate = candidatesById.get(filmId);
+      if (!candidate) continue;
       if (isSaved) candidate.saverIds.push(member.id);
       if (isSeen) candidate.isSeenByAny = true;
       if (verdict === 'hate' && !isSavedSinceVerdict) candidate.isHatedByAny = true;

@@ -5,6 +5,9 @@ import { compareByScore, diversifyRanking } from '../taste/diversify.js';
 import { fitModel } from '../taste/model.js';
 import { CHOICE_MODEL, LOVE_MODEL } from '../taste/modelDefinitions.js';
 
+// The power of the members' geometric mean love chance. A higher one makes hates rarer, but deals
+// every group the same acclaimed dramas.
+const LOVE_EXPONENT = 1.5;
 // By fame. People have seen most famous films without saying so, and rarely pick an unknown one.
 const NOVELTY_FACTORS = { 1: 0.9, 2: 1, 3: 1, 4: 0.6, 5: 0.3 };
 // For a film that any of the members was dealt recently.
@@ -36,8 +39,7 @@ function scoreCandidate(candidate, memberModels) {
     appeal += state?.isSaved ? 1 : predictChoice(film) * (isSettled ? 1 : novelty);
   }
 
-  // The square of the geometric mean lets one member's likely hate outweigh the others' wishes.
-  let score = loveChance ** (2 / memberModels.length) * appeal;
+  let score = loveChance ** (LOVE_EXPONENT / memberModels.length) * appeal;
   if (candidate.isRecentlyDealt) score *= RECENTLY_DEALT_FACTOR;
   if (candidate.isUnfamiliarSequel) score *= UNFAMILIAR_SEQUEL_FACTOR;
   return { loveChance, score };

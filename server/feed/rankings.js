@@ -12,7 +12,7 @@ const PERSONAL_GAIN_WEIGHT = 1.5;
 // For a sequel to a film that the person is not known to have seen.
 const OUT_OF_SEQUENCE_FACTOR = 0.6;
 // Two loves of little-known films reach this, or four of famous ones.
-const MIN_DIRECTOR_AFFINITY = 1;
+const MIN_DIRECTOR_AFFINITY = 1.15;
 
 function selectVariedFilms(items, count) {
   const shortlist = selectTop(items, SHORTLIST_FACTOR * count, compareByScore);
@@ -48,12 +48,16 @@ function sumDirectorAffinities(tasteIndex, swiper) {
 }
 
 /** Ranks the films of the swiper's favourite directors, however little known. There may be none. */
-export function selectDirectorFilms({ tasteIndex, swiper, predictLove }, films, count) {
+export function selectDirectorFilms(
+  { tasteIndex, swiper, predictLove, predictSeen },
+  films,
+  count,
+) {
   const affinities = sumDirectorAffinities(tasteIndex, swiper);
   const getAffinity = (film) => affinities.get(film.directors[0]) ?? 0;
   const items = films
     .filter((film) => getAffinity(film) >= MIN_DIRECTOR_AFFINITY && predictLove(film) > 0.5)
-    .map((film) => ({ film, score: getAffinity(film) * predictLove(film) }));
+    .map((film) => ({ film, score: getAffinity(film) * predictLove(film) * predictSeen(film) }));
   return selectVariedFilms(items, count);
 }
 

@@ -7,7 +7,8 @@ const UNLABELLED_LOVE_SHARE = 0.55;
 // A film's expected share of loves counts as this many verdicts, with and without `acclaim`.
 const LABELLED_PSEUDO_COUNT = 200;
 const UNLABELLED_PSEUDO_COUNT = 6;
-// Fewer verdicts on a film are ignored, because its rank would show what one person said.
+// Fewer verdicts on a film are ignored, so that two people alone on a server don't move each
+// other's rankings and so give their verdicts away.
 const MIN_CROWD_SIZE = 3;
 
 /** Returns the film's `{ loves, verdicts }`, without the person's `ownVerdict`. */

@@ -4,6 +4,8 @@ const REPEAT_PENALTIES = [
   { getKey: (film) => film.directors[0], factor: 0.9 },
   { getKey: (film) => film.seriesId, factor: 0.6 },
 ];
+// Items below this rank are seldom dealt, and keep their order.
+const MAX_REORDERED_COUNT = 1000;
 
 export function compareByScore(a, b) {
   return b.score - a.score;
@@ -11,7 +13,7 @@ export function compareByScore(a, b) {
 
 /** Reorders `{ film, score }` items, which are sorted by score, so that similar films lie apart. */
 export function diversifyRanking(items) {
-  const entries = items.map((item) => ({ item, score: item.score }));
+  const entries = items.slice(0, MAX_REORDERED_COUNT).map((item) => ({ item, score: item.score }));
   for (const { getKey, factor } of REPEAT_PENALTIES) {
     const multipliers = new Map();
     for (const entry of entries) {
@@ -22,5 +24,8 @@ export function diversifyRanking(items) {
       multipliers.set(key, multiplier * factor);
     }
   }
-  return entries.sort(compareByScore).map(({ item }) => item);
+  return entries
+    .sort(compareByScore)
+    .map(({ item }) => item)
+    .concat(items.slice(MAX_REORDERED_COUNT));
 }

@@ -1,6 +1,7 @@
 import { TONES } from '../../rules/films.js';
 
 const MIN_STRONG_TONE = 7;
+const MIN_MUCH_LOVED_ACCLAIM = 55;
 const TONE_ADJECTIVES = {
   arthouse: 'art-house',
   dark: 'dark',
@@ -26,11 +27,12 @@ const GENRE_NOUNS = new Map([
   ['Western', 'western'],
 ]);
 
-function findAdjective({ tones, genres }) {
+function findAdjective({ tones, genres, acclaim }) {
   const [strongest] = TONES.filter(
     (tone) => tones?.[tone] >= MIN_STRONG_TONE && tone !== IMPLIED_TONES[genres[0]],
   ).sort((a, b) => tones[b] - tones[a]);
-  return TONE_ADJECTIVES[strongest];
+  if (strongest) return TONE_ADJECTIVES[strongest];
+  return acclaim >= MIN_MUCH_LOVED_ACCLAIM ? 'much-loved' : null;
 }
 
 function getNoun({ genres: [genre] }) {

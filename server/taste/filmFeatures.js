@@ -5,6 +5,7 @@ export const CONSTANT_FEATURE_ID = 0;
 
 // Films from before this year count as equally old.
 const MIN_YEAR = 1960;
+const LAST_CLASSIC_YEAR = 1974;
 const MAX_RUNTIME = 200;
 
 /**
@@ -17,6 +18,7 @@ function listFilmFeatures(film) {
   return [
     { kind: 'constant', value: 1 },
     { kind: 'year', value: (Math.max(film.year, MIN_YEAR) - 2000) / 20 },
+    { kind: 'classic', value: Number(film.year <= LAST_CLASSIC_YEAR) },
     { kind: 'fame', value: film.fame && film.fame - 3 },
     { kind: 'acclaim', value: film.acclaim && toLogit(film.acclaim / 100) },
     { kind: 'runtime', value: film.runtime && (Math.min(film.runtime, MAX_RUNTIME) - 110) / 40 },

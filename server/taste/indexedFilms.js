@@ -1,5 +1,7 @@
 import { convertAcclaim } from './baselines.js';
 
+const SAMPLE_SIZE = 300;
+
 /** Returns the names in a `director` such as "Joel Coen & Ethan Coen". */
 function splitDirectors(director) {
   return director ? director.split(/,\s+(?![JS]r\b)|\s+&\s+/) : [];
@@ -46,4 +48,15 @@ export function buildIndexedFilms(rows, featureTable) {
     };
     return { ...film, vector: featureTable.encodeFilm(film) };
   });
+}
+
+/** Returns an even sample of `films`. Each stands for many others, so its vector names nobody. */
+export function buildSampleFilms(films, featureTable) {
+  const step = Math.ceil(films.length / SAMPLE_SIZE);
+  return films
+    .filter((_, index) => index % step === 0)
+    .map((film) => ({
+      ...film,
+      vector: featureTable.encodeFilm({ ...film, directors: [], cast: [], seriesId: null }),
+    }));
 }

@@ -1,6 +1,6 @@
 // The parts that the love, seen and choice models share. docs/taste.md explains them.
 import { CONSTANT_FEATURE_ID } from './filmFeatures.js';
-import { toLogit, toProbability } from './probability.js';
+import { shiftProbability, toLogit } from './probability.js';
 import { fitWeights, multiplyVector } from './regression.js';
 
 /**
@@ -16,7 +16,6 @@ import { fitWeights, multiplyVector } from './regression.js';
  *   many. Unswiped films then count as weak negatives, and the fitted constant is discarded.
  */
 
-const UNSWIPED_SAMPLE_SIZE = 400;
 // The unswiped films together weigh this much for each unit of weight in the positive examples.
 const UNSWIPED_WEIGHT_RATIO = 2;
 
@@ -38,13 +37,12 @@ function listEvidence(tasteIndex, swiper, { getEvidence, maxEvidenceCount }) {
   return evidence.slice(-maxEvidenceCount);
 }
 
-/** Returns an even sample of the films that the swiper has not swiped, as negative evidence. */
-function sampleUnswipedFilms({ films }, swiper, evidence) {
-  const step = Math.ceil(films.length / UNSWIPED_SAMPLE_SIZE);
-  const sample = films.filter((film, index) => index % step === 0 && !swiper.films.has(film.id));
+/** Returns the index's sample films that the swiper has not swiped, as negative evidence. */
+function sampleUnswipedFilms({ sampleFilms }, swiper, evidence) {
+  const films = sampleFilms.filter((film) => !swiper.films.has(film.id));
   const positiveWeight = evidence.reduce((sum, { label, weight }) => sum + label * weight, 0);
-  const weight = (UNSWIPED_WEIGHT_RATIO * positiveWeight) / sample.length;
-  return sample.map((film) => ({ film, label: 0, weight }));
+  const weight = (UNSWIPED_WEIGHT_RATIO * positiveWeight) / films.length;
+  return films.map((film) => ({ film, label: 0, weight }));
 }
 
 /**
@@ -69,7 +67,9 @@ export function fitModel(tasteIndex, swiper, definition) {
   if (isRelative) weights[CONSTANT_FEATURE_ID] = 0;
 
   return function predictProbability(film) {
-    const offset = toLogit(estimateBaseline(tasteIndex, film));
-    return toProbability(offset + multiplyVector(film.vector, weights));
+    return shiftProbability(
+      estimateBaseline(tasteIndex, film),
+      multiplyVector(film.vector, weights),
+    );
   };
 }

@@ -13,6 +13,7 @@ export const LOVE_MODEL = {
   variances: {
     constant: 2,
     year: 0.4,
+    classic: 0.1,
     fame: 0.11,
     acclaim: 0.2,
     runtime: 0.04,
@@ -32,6 +33,7 @@ export const LOVE_MODEL = {
 const VIEWING_VARIANCES = {
   constant: 4,
   year: 0.3,
+  classic: 0.3,
   fame: 0.2,
   acclaim: 0.02,
   runtime: 0.04,
@@ -70,10 +72,12 @@ export const CHOICE_MODEL = {
     // A skip is "Not tonight" in a session. Elsewhere it passes over the chance to save the film.
     return { label: 0, weight: isVote ? 0.5 : 0.3 };
   },
-  variances: VIEWING_VARIANCES,
+  // The films that people already love are older than the one that they would choose next.
+  variances: { ...VIEWING_VARIANCES, year: 0.04 },
   // Until they show otherwise, people choose recent, accessible films.
   means: {
-    year: 0.8,
+    year: 0.7,
+    classic: -1,
     runtime: -0.2,
     subtitles: -0.7,
     'tone:arthouse': -0.4,

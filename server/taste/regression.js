@@ -57,7 +57,8 @@ function buildMatrix(vectors, featureCount) {
 /** Takes one step in each of `weights`, and keeps `errors` (label less prediction) about current. */
 function sweepColumns({ matrix, rowWeights, means, precisions }, errors, weights) {
   const { featureIds, starts, rows, values } = matrix;
-  featureIds.forEach((id, column) => {
+  for (let column = 0; column < featureIds.length; column += 1) {
+    const id = featureIds[column];
     const start = starts[column];
     const end = starts[column + 1];
     let gradient = (means[id] - weights[id]) * precisions[column];
@@ -73,7 +74,7 @@ function sweepColumns({ matrix, rowWeights, means, precisions }, errors, weights
     for (let entry = start; entry < end; entry += 1) {
       errors[rows[entry]] -= MAX_CURVATURE * step * values[entry];
     }
-  });
+  }
 }
 
 /**

@@ -1,5 +1,5 @@
 import { FeatureTable } from './filmFeatures.js';
-import { buildIndexedFilms } from './indexedFilms.js';
+import { buildIndexedFilms, buildSampleFilms } from './indexedFilms.js';
 import { PostingList } from './postingList.js';
 import { getHateCode, getLoveCode } from './verdictCodes.js';
 
@@ -27,6 +27,7 @@ function subtractCodes(profile, other) {
 export class TasteIndex {
   /** The result of buildIndexedFilms(), in order of ordinal. */
   films = [];
+  sampleFilms = [];
   /** @type {TasteProfile[]} */
   profiles = [];
   catalogueVersion = 0;
@@ -76,6 +77,7 @@ export class TasteIndex {
     this.catalogueVersion = catalogueVersion;
     const films = buildIndexedFilms(rows, this.featureTable);
     this.films = films;
+    this.sampleFilms = buildSampleFilms(films, this.featureTable);
     this.#filmsById = new Map(films.map((film) => [film.id, film]));
     this.#filmsByOrdinal = new Map(films.map((film) => [film.ordinal, film]));
     const maxCode = getLoveCode(films.at(-1)?.ordinal ?? 0);
