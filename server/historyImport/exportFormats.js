@@ -61,13 +61,20 @@ const KNOWN_COLUMN_NAMES = new Set(
   Object.values(FORMATS).flatMap(({ columns }) => Object.values(columns).map(normalizeColumnName)),
 );
 
+// Unicode normalisation takes quadratic time on a long run of combining marks.
+const MAX_COLUMN_NAME_LENGTH = 100;
+
+function normalizeHeader(cells) {
+  return cells.map((cell) => normalizeColumnName(cell.slice(0, MAX_COLUMN_NAME_LENGTH)));
+}
+
 export function countKnownColumns(cells) {
-  return cells.filter((cell) => KNOWN_COLUMN_NAMES.has(normalizeColumnName(cell))).length;
+  return normalizeHeader(cells).filter((name) => KNOWN_COLUMN_NAMES.has(name)).length;
 }
 
 /** Returns -1 if `header` lacks the column. */
 export function findColumnIndex(header, columnName) {
-  return header.map(normalizeColumnName).indexOf(normalizeColumnName(columnName));
+  return normalizeHeader(header).indexOf(normalizeColumnName(columnName));
 }
 
 function identifyByFileName(fileName) {

@@ -24,9 +24,6 @@ function listZippedFiles({ name, bytes }) {
       "That zip has no ratings.csv, watched.csv or watchlist.csv, so it isn't a Letterboxd export.";
     throw new AppError('invalid_input', message);
   }
-  if (new Set(files.map((file) => file.name.toLowerCase())).size < files.length) {
-    throw new AppError('invalid_input', 'That zip holds several exports. Bring one at a time.');
-  }
   return files;
 }
 

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { AppError } from '../../rules/errors.js';
 
@@ -32,12 +33,21 @@ function listEntries(zipBytes) {
   return entries;
 }
 
-function sumDeclaredSizes(entries) {
-  return entries.reduce((sum, entry) => sum + entry.originalSize, 0);
+function assertUniqueNames(files) {
+  if (new Set(files.map(({ name }) => name.toLowerCase())).size < files.length) {
+    throw new AppError('invalid_input', 'That zip holds several exports. Bring one at a time.');
+  }
 }
 
-/** Counts the bytes as they are inflated, because `declaredByteCount` can be false. */
-function inflateFilmFiles(zipBytes, declaredByteCount) {
+/** fflate neither verifies nor exposes an entry's CRC-32, so this looks for it in the zip's bytes. */
+function assertChecksum(zipBytes, { name, bytes }) {
+  const checksum = Buffer.alloc(4);
+  checksum.writeUInt32LE(crc32(bytes));
+  if (!Buffer.from(zipBytes).includes(checksum)) throw new Error(`CRC-32 mismatch in ${name}`);
+}
+
+/** Counts the bytes as they are inflated, because the declared sizes can be false. */
+function inflateFilmFiles(zipBytes) {
   const files = [];
   let byteCount = 0;
   const unzip = new Unzip((entry) => {
@@ -58,9 +68,6 @@ function inflateFilmFiles(zipBytes, declaredByteCount) {
     const end = start + CHUNK_BYTES;
     unzip.push(zipBytes.subarray(start, end), end >= zipBytes.length);
   }
-  if (byteCount !== declaredByteCount) {
-    throw new Error(`Inflated ${byteCount} bytes, but the zip declares ${declaredByteCount}`);
-  }
   return files.map(({ name, chunks }) => ({ name, bytes: Buffer.concat(chunks) }));
 }
 
@@ -72,8 +79,11 @@ export function isZip(bytes) {
 export function unzipExport(zipBytes) {
   try {
     const entries = listEntries(zipBytes);
-    assertUnpackedSize(sumDeclaredSizes(entries));
-    return inflateFilmFiles(zipBytes, sumDeclaredSizes(entries.filter(isFilmFile)));
+    assertUnpackedSize(entries.reduce((sum, entry) => sum + entry.originalSize, 0));
+    const files = inflateFilmFiles(zipBytes);
+    assertUniqueNames(files);
+    for (const file of files) assertChecksum(zipBytes, file);
+    return files;
   } catch (error) {
     if (error instanceof AppError) throw error;
     const message = 'That zip is damaged, or locked with a password. Download it again.';

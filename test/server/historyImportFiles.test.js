@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate, zipSync } from 'fflate';
 import { analyzeExport } from '../../server/historyImport/analyzeExport.js';
 import { parseDates } from '../../server/historyImport/parseDates.js';
 import { MAX_ROW_COUNT } from '../../server/historyImport/readTable.js';
@@ -227,6 +227,12 @@ describe('a refused file', () => {
       assert.match(analyzeFile(buildRefusedFile()).error.message, expectedMessage),
     );
   }
+
+  it('is a zip in which one byte has changed', () => {
+    const bytes = Buffer.from(zipSync({ [RATINGS.name]: RATINGS.bytes }, { level: 0 }));
+    bytes.write('1', bytes.indexOf('4.5'));
+    assert.match(analyzeFile({ name: 'export.zip', bytes }).error.message, /damaged/);
+  });
 
   it('unpacks to too much while its headers declare little', () => {
     const file = buildOversizedZip('ratings.csv');
