@@ -62,6 +62,17 @@ export function applyPick(session, results, pick) {
   return { ...results, pick, ...coupleFields };
 }
 
+/** Returns the `results` of a friends session with `newId` in place of `oldId`. */
+export function replaceUserInResults(results, oldId, newId) {
+  const replaceId = (id) => (id === oldId ? newId : id);
+  const pairs = results.pairs.map((pair) => ({
+    ...pair,
+    userA: replaceId(pair.userA),
+    userB: replaceId(pair.userB),
+  }));
+  return { ...results, pairs };
+}
+
 /**
  * Returns the `results` of a finished session.
  *

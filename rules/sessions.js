@@ -38,6 +38,11 @@ export function findParticipant({ participants }, userId) {
   return participants.find((participant) => participant.id === userId);
 }
 
+/** Returns the fields of a participant that say who it is. A member has no `name` or `isGuest`. */
+export function getUserSummary({ id, handle, photoUrl, name, isGuest }) {
+  return { id, handle, photoUrl, name, isGuest };
+}
+
 export function listRemainingParticipants({ participants }) {
   return participants.filter((participant) => !participant.dropped);
 }
@@ -64,9 +69,14 @@ export function getParticipantStatus(session, participant) {
   return participant.isConnected ? 'here' : 'away';
 }
 
-/** Keeps the host if still in; otherwise the earliest to have joined takes over. */
+/**
+ * Keeps the host if still in; otherwise the earliest to have joined takes over. A participant without
+ * a handle, such as a guest, is the host only while nobody with one remains.
+ */
 export function chooseHostId(session) {
-  const remainingIds = listRemainingParticipants(session).map((participant) => participant.id);
-  if (remainingIds.length === 0 || remainingIds.includes(session.hostId)) return session.hostId;
-  return remainingIds[0];
+  const remaining = listRemainingParticipants(session);
+  const members = remaining.filter((participant) => participant.handle);
+  const candidateIds = (members.length > 0 ? members : remaining).map(({ id }) => id);
+  if (candidateIds.length === 0 || candidateIds.includes(session.hostId)) return session.hostId;
+  return candidateIds[0];
 }

@@ -6,6 +6,7 @@ const STANDALONE_INVISIBLE_PATTERN =
   /(?!\p{Grapheme_Extend}|\u200D)\p{Default_Ignorable_Code_Point}/gu;
 const DETACHED_MODIFIER_PATTERN = /(^|\s)\p{Default_Ignorable_Code_Point}+/gu;
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+const AT_SIGN_PATTERN = /[@\uFE6B\uFF20]/g;
 const BRAILLE_BLANK = '\u2800';
 
 /** Cleans a code, handle or email address: no invisible characters, and no full-width forms. */
@@ -35,4 +36,9 @@ export function cleanMultilineText(text) {
 /** Cleans a name or a search term, in which each run of whitespace becomes one space. */
 export function cleanSingleLineText(text) {
   return cleanMultilineText(text).replace(/\s+/g, ' ');
+}
+
+/** An at sign marks a member's handle, so a guest's name has none. */
+export function cleanGuestName(text) {
+  return text.replace(AT_SIGN_PATTERN, '');
 }

@@ -7,6 +7,7 @@ import { createCoupleRoutes } from './couples/routes.js';
 import { createDeletionFeature } from './deletion/index.js';
 import { createFeedRoutes } from './feed/routes.js';
 import { createFilmRoutes } from './films/routes.js';
+import { createGuestsFeature } from './guests/index.js';
 import { createIdempotencyFeature } from './idempotency/index.js';
 import { createHistoryImportFeature } from './historyImport/index.js';
 import { createMatchesFeature } from './matches/index.js';
@@ -60,6 +61,7 @@ export const FEATURE_FACTORIES = {
   matches: createMatchesFeature,
   couples: (context) => ({ routes: createCoupleRoutes(context) }),
   sessions: createSessionsFeature,
+  guests: createGuestsFeature,
   blocks: (context) => ({ routes: createBlockRoutes(context) }),
   takes: createTakesFeature,
   vault: (context) => ({ routes: createVaultRoutes(context) }),

@@ -6,8 +6,10 @@ import { closeSocketsOnRevocation } from './tokens.js';
 
 export function createAccountsFeature(context) {
   closeSocketsOnRevocation(context);
+  const signInHooks = [];
   return {
-    publicRoutes: createSignInRoutes(context),
+    services: { addSignInHook: (hook) => signInHooks.push(hook) },
+    publicRoutes: createSignInRoutes(context, signInHooks),
     accountRoutes: createAccountRoutes(context),
     jobs: [
       {

@@ -43,7 +43,8 @@ export async function upsertUserByEmail(db, email, now) {
 export async function findUser(db, userId) {
   const { rows } = await db.query(
     `SELECT id, email, handle, genres, status, photo_url AS "photoUrl", banner_url AS "bannerUrl",
-       pinned_take_id AS "pinnedTakeId", is_moderator AS "isModerator", created_at AS "createdAt"
+       pinned_take_id AS "pinnedTakeId", is_moderator AS "isModerator", created_at AS "createdAt",
+       is_guest AS "isGuest", guest_name AS name
      FROM users WHERE id = $1`,
     [userId],
   );
@@ -55,6 +56,7 @@ export async function updateUser(db, userId, { handle, genres, photoUrl, bannerU
   await db.query(
     `UPDATE users SET
        handle = coalesce($2, handle),
+       guest_name = CASE WHEN $2 IS NULL THEN guest_name END,
        genres = coalesce($3, genres),
        photo_url = CASE WHEN $4 THEN $5 ELSE photo_url END,
        banner_url = CASE WHEN $6 THEN $7 ELSE banner_url END
@@ -83,7 +85,8 @@ export async function findUserByToken(db, tokenHash, now) {
   const { rows } = await db.query({
     name: 'find-user-by-token',
     text: `
-      SELECT users.id, users.handle, users.is_moderator AS "isModerator", tokens.id AS "tokenId"
+      SELECT users.id, users.handle, users.is_moderator AS "isModerator",
+        users.is_guest AS "isGuest", tokens.id AS "tokenId"
       FROM tokens JOIN users ON users.id = tokens.user_id
       WHERE token_hash = $1 AND expires_at > $2 AND users.status = 'active'`,
     values: [tokenHash, now],

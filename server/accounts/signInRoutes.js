@@ -9,13 +9,18 @@ import { parseInput } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { getContactEmail } from '../settings.js';
 import { createEmailSignIn } from './emailSignIn.js';
+import { readBearerToken } from './middleware.js';
 import { createSocialSignInRoutes } from './social/routes.js';
 import { createSocialSignIn } from './social/socialSignIn.js';
 
 // Leaves room for a crowd behind one network address. The tight limits are per email address.
 const NETWORK_ADDRESS_LIMIT = { limit: 1000, windowMs: 10 * MINUTE_MS };
 
-export function createSignInRoutes(context) {
+/**
+ * A sign-in is answered after each of `signInHooks` has run with `{ userId, previousToken }`, where
+ * `previousToken` is the bearer token of the request, if it has one.
+ */
+export function createSignInRoutes(context, signInHooks) {
   const router = Router();
   const emailSignIn = createEmailSignIn(context);
   const socialSignIn = createSocialSignIn(context);
@@ -43,10 +48,13 @@ export function createSignInRoutes(context) {
     response.json({ email });
   });
 
-  router.post('/auth/login', async ({ body }, response) => {
+  router.post('/auth/login', async (request, response) => {
+    const { body } = request;
     const login = body?.provider
       ? await socialSignIn.signInWithIdToken(parseInput(socialLoginSchema, body))
       : await emailSignIn.signInWithCode(parseInput(codeLoginSchema, body));
+    const signIn = { userId: login.user.id, previousToken: readBearerToken(request) };
+    for (const runHook of signInHooks) await runHook(signIn);
     response.json(login);
   });
 

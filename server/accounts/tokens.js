@@ -23,9 +23,14 @@ export async function issueToken(db, userId, now) {
   return token;
 }
 
-/** Returns `{ id, handle, isModerator, tokenId }`, or throws `unauthorized`. */
-export async function authenticateToken({ db, clock }, token) {
-  const user = token && (await findUserByToken(db, hashSecret(token), clock.now()));
+/** Returns `{ id, handle, isModerator, isGuest, tokenId }`, or undefined without a valid `token`. */
+export async function findTokenOwner({ db, clock }, token) {
+  return token ? findUserByToken(db, hashSecret(token), clock.now()) : undefined;
+}
+
+/** Returns the owner of `token`, or throws `unauthorized`. */
+export async function authenticateToken(context, token) {
+  const user = await findTokenOwner(context, token);
   if (!user) throw new AppError('unauthorized');
   return user;
 }

@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 import { AppError } from '../../rules/errors.js';
 import { createAuthenticator, requireProfile } from '../accounts/middleware.js';
+import { createGuestGate } from '../guests/access.js';
 import { raceTimeout, TIMED_OUT } from '../platform/timeouts.js';
 import { toAppError } from '../platform/toAppError.js';
 import { createAccountLimits } from './accountLimits.js';
@@ -62,7 +63,7 @@ export function createExpressApp(context, features, webDirectory) {
     response.json({ status: 'ok' });
   });
   mountRouters('publicRoutes');
-  app.use(createAuthenticator(context), createAccountLimits());
+  app.use(createAuthenticator(context), createAccountLimits(), createGuestGate());
   mountRouters('accountRoutes');
   app.use(requireProfile);
   mountRouters('routes');

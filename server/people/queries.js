@@ -20,6 +20,16 @@ export async function findUserIdByHandle(db, handle) {
   return rows[0]?.id;
 }
 
+/** Returns null for a member. */
+export async function findGuestName(db, userId) {
+  const { rows } = await db.query('SELECT guest_name FROM users WHERE id = $1', [userId]);
+  return rows[0].guest_name;
+}
+
+export async function updateGuestName(db, userId, name) {
+  await db.query('UPDATE users SET guest_name = $2 WHERE id = $1', [userId, name]);
+}
+
 export async function findVisibleUser(db, viewerId, userId) {
   const { rows } = await db.query(
     `SELECT id, handle, genres, photo_url AS "photoUrl", banner_url AS "bannerUrl",

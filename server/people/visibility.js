@@ -14,11 +14,17 @@ export function buildVisibleSql(user, viewerId) {
     AND ${buildNotBlockedSql(`${user}.id`, viewerId)})`;
 }
 
-/** `{ id, handle, photoUrl }` as JSON. An account that is not active has only its id. */
+/**
+ * `{ id, handle, photoUrl }` as JSON. An account that is not active has only its id. A guest, and a
+ * former guest who has no handle yet, also has `name` and `isGuest`.
+ */
 export function buildUserSummarySql(user) {
-  return `json_build_object(
+  const fields = `
     'id', ${user}.id::text,
     'handle', CASE WHEN ${user}.status = 'active' THEN ${user}.handle END,
-    'photoUrl', CASE WHEN ${user}.status = 'active' THEN ${user}.photo_url END
-  )`;
+    'photoUrl', CASE WHEN ${user}.status = 'active' THEN ${user}.photo_url END`;
+  return `CASE WHEN ${user}.is_guest OR ${user}.guest_name IS NOT NULL
+    THEN json_build_object(${fields}, 'name', ${user}.guest_name, 'isGuest', ${user}.is_guest)
+    ELSE json_build_object(${fields})
+  END`;
 }

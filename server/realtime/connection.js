@@ -27,13 +27,18 @@ function parseFrame(data) {
  * in order, followed by `handleClose(connection)`. A frame with a `requestId` is answered with an
  * `ack` or an `error` that has the same id.
  */
-export function createConnection(socket, { user, clock, logger, handleFrame, handleClose }) {
+export function createConnection(
+  socket,
+  { user, address, clock, logger, handleFrame, handleClose },
+) {
   let frameQueue = Promise.resolve();
   let queuedFrameCount = 0;
 
   const connection = {
     userId: user.id,
     tokenId: user.tokenId,
+    isGuest: user.isGuest,
+    address,
     /** When the client last sent a frame or a pong. */
     lastSeenAt: clock.now(),
 

@@ -1,7 +1,10 @@
+import proxyAddress from 'proxy-addr';
 import { WebSocketServer } from 'ws';
+import { needsProfile } from '../../rules/accounts.js';
 import { AppError } from '../../rules/errors.js';
 import { SECOND_MS } from '../../rules/time.js';
 import { authenticateToken } from '../accounts/tokens.js';
+import { requireFrameAccess } from '../guests/access.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { toAppError } from '../platform/toAppError.js';
 import { createConnection } from './connection.js';
@@ -31,7 +34,7 @@ function startHeartbeat(webSocketServer) {
 
 /** Serves /ws on `httpServer`, and routes frames to the features' handlers. */
 export function attachSocketServer(httpServer, context, features) {
-  const { connections, clock, logger } = context;
+  const { connections, clock, logger, settings } = context;
   const frameLimit = createLocalRateLimit(FRAME_LIMIT);
   const frameHandlers = new Map([
     ['ping', (connection) => connection.send({ type: 'pong' })],
@@ -41,7 +44,7 @@ export function attachSocketServer(httpServer, context, features) {
   async function authenticateUpgrade(request) {
     const [scheme, token] = (request.headers['sec-websocket-protocol'] ?? '').split(/\s*,\s*/);
     const user = await authenticateToken(context, scheme === 'bearer' ? token : undefined);
-    if (!user.handle) throw new AppError('profile_required');
+    if (needsProfile(user)) throw new AppError('profile_required');
     await frameLimit.consume(user.id);
     if (connections.listForUser(user.id).length >= MAX_SOCKETS_PER_USER) {
       throw new AppError('rate_limited');
@@ -53,6 +56,7 @@ export function attachSocketServer(httpServer, context, features) {
     await frameLimit.consume(connection.userId);
     const handler = frameHandlers.get(frame.type);
     if (!handler) throw new AppError('invalid_input', `Unknown frame type "${frame.type}".`);
+    requireFrameAccess(connection, frame.type);
     return handler(connection, frame);
   }
 
@@ -80,6 +84,8 @@ export function attachSocketServer(httpServer, context, features) {
       const { user } = request;
       const connection = createConnection(socket, {
         user,
+        // The same address as Express gives in `request.ip`.
+        address: proxyAddress(request, (_address, hopIndex) => hopIndex < settings.TRUST_PROXY),
         clock,
         logger,
         handleFrame,

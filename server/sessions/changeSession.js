@@ -37,7 +37,8 @@ export async function finishSession(db, session, now, preferredFilmId) {
   const standings = await getFilmStandings(db, session.filmIds, userIds);
   const results = computeResults(session, standings, preferredFilmId);
   await markSessionFinished(db, session.id, results, now);
-  await requestRescoring(db, userIds);
+  const memberIds = session.participants.filter(({ isGuest }) => !isGuest).map(({ id }) => id);
+  await requestRescoring(db, memberIds);
   return { ...session, state: 'finished', results, endedAt: now };
 }
 

@@ -1,8 +1,9 @@
-import { createGuessLimit } from '../platform/codes.js';
+import { ADDRESS_WRONG_CODE_LIMIT, createGuessLimit } from '../platform/codes.js';
 import { createDeadlineJob } from './deadlines.js';
 import { createRooms } from './rooms.js';
 import { createSessionRoutes } from './routes.js';
 import { createSessionSocketHandlers } from './socket.js';
+import { transferSessions } from './transfer.js';
 import { createUptimeMonitor } from './uptimeMonitor.js';
 import { createVoteBatcher } from './voteBatcher.js';
 
@@ -14,8 +15,17 @@ export function createSessionsFeature(serverContext) {
     voteBatcher: createVoteBatcher(serverContext.db, rooms),
     uptimeMonitor: createUptimeMonitor(serverContext),
     limitGuesses: createGuessLimit(serverContext.db, 'session-code'),
+    limitAddressGuesses: createGuessLimit(
+      serverContext.db,
+      'session-code-address',
+      ADDRESS_WRONG_CODE_LIMIT,
+    ),
   };
   return {
+    services: {
+      limitAddressGuesses: context.limitAddressGuesses,
+      transferSessions: (guestId, userId) => transferSessions(context, guestId, userId),
+    },
     routes: createSessionRoutes(context),
     ...createSessionSocketHandlers(context),
     jobs: [createDeadlineJob(context)],

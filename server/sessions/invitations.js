@@ -1,5 +1,5 @@
 import { AppError } from '../../rules/errors.js';
-import { findParticipant, MAX_PARTICIPANTS } from '../../rules/sessions.js';
+import { findParticipant, getUserSummary, MAX_PARTICIPANTS } from '../../rules/sessions.js';
 import { consumeInvitationLimit, exhaustInvitationLimit } from '../people/invitationLimit.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
@@ -16,9 +16,9 @@ export async function sendInvitations(db, session, inviterId, inviteeIds, now) {
     now,
   );
   const invitedIds = await insertInvitations(db, session.id, inviterId, allowedIds);
-  const { id, handle, photoUrl } = findParticipant(session, inviterId);
+  const inviter = getUserSummary(findParticipant(session, inviterId));
   const { id: sessionId, code, kind } = session;
-  const invitation = { sessionId, code, kind, inviter: { id, handle, photoUrl } };
+  const invitation = { sessionId, code, kind, inviter };
   await notifyUsers(db, invitedIds, { type: 'sessionInvitation', invitation });
 }
 

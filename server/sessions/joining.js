@@ -1,7 +1,9 @@
 import { parseCode } from '../../rules/codes.js';
 import { AppError } from '../../rules/errors.js';
+import { chooseUniqueName } from '../../rules/guests.js';
 import { findParticipant, isSessionOpen, MAX_PARTICIPANTS } from '../../rules/sessions.js';
 import { findCodeOwnerId, findPartner } from '../couples/queries.js';
+import { findGuestName, updateGuestName } from '../people/queries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
@@ -20,13 +22,28 @@ async function isVisibleToNewcomer(db, session, userId) {
   return session.participants.every((participant) => participant.id === partner?.id);
 }
 
-async function addParticipant(db, session, userId, { isConnected, now }) {
+/** Throws unless `session` is open to `userId` and has room for them. */
+export async function requireAdmission(db, session, userId, now) {
   if (!(await isVisibleToNewcomer(db, session, userId))) throw createNotFoundError();
   requireOpenSession(session, now);
   // Dropped participants count towards the limit, because they can come back.
   if (session.participants.length >= MAX_PARTICIPANTS) throw new AppError('session_full');
+}
+
+/** Renames a guest whose name someone in the room already has. */
+async function ensureUniqueName(db, { participants }, userId) {
+  const name = await findGuestName(db, userId);
+  if (!name) return;
+  const takenNames = participants.flatMap((participant) => participant.name ?? []);
+  const uniqueName = chooseUniqueName(name, takenNames);
+  if (uniqueName !== name) await updateGuestName(db, userId, uniqueName);
+}
+
+async function addParticipant(db, session, userId, { isConnected, now }) {
+  await requireAdmission(db, session, userId, now);
   await requireSessionAllowance(db, userId, now);
 
+  await ensureUniqueName(db, session, userId);
   await insertParticipant(db, session.id, userId, { isConnected, now });
   await deleteInvitation(db, session.id, userId);
   await touchSession(db, session.id, now);
@@ -63,13 +80,18 @@ async function createUnknownCodeError({ db, clock }, userId, code) {
   return createNotFoundError(ownerId && { coupleCode: code });
 }
 
+/** @param {{ userId: string, isConnected: boolean, isGuest: boolean, address: string }} joiner */
 export async function joinSessionByCode(context, codeText, joiner) {
   const code = parseCode(codeText);
   const found = await findSessionByCode(context.db, joiner.userId, code);
   // A participant's reconnect is no guess, so wrong codes never lock anyone out of their own room.
   if (found?.isParticipant) return joinSession(context, found.id, joiner);
-  return context.limitGuesses(joiner.userId, async () => {
-    if (!found) throw await createUnknownCodeError(context, joiner.userId, code);
-    return joinSession(context, found.id, joiner);
-  });
+
+  const guessCode = () =>
+    context.limitGuesses(joiner.userId, async () => {
+      if (!found) throw await createUnknownCodeError(context, joiner.userId, code);
+      return joinSession(context, found.id, joiner);
+    });
+  // One person can create many guests, so a limit per guest alone would not stop guessing.
+  return joiner.isGuest ? context.limitAddressGuesses(joiner.address, guessCode) : guessCode();
 }

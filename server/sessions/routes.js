@@ -74,7 +74,9 @@ export function createSessionRoutes(context) {
     '/sessions/join',
     respondWithSession((request, userId) => {
       const { code } = parseInput(codeEntrySchema, request.body);
-      return joinSessionByCode(context, code, { userId, isConnected: false });
+      const { isGuest } = request.user;
+      const joiner = { userId, isGuest, address: request.ip, isConnected: false };
+      return joinSessionByCode(context, code, joiner);
     }),
   );
 

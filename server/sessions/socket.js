@@ -56,7 +56,8 @@ export function createSessionSocketHandlers(context) {
 
   async function handleJoin(connection, frame) {
     const { code } = parseInput(codeEntrySchema, frame);
-    const joiner = { userId: connection.userId, isConnected: true };
+    const { userId, isGuest, address } = connection;
+    const joiner = { userId, isGuest, address, isConnected: true };
     await enterRoom(connection, await joinSessionByCode(context, code, joiner));
   }
 

@@ -1,14 +1,16 @@
 import { buildJoinPath } from '../../rules/codes.js';
-import { countVotes, findParticipant, getParticipantStatus } from '../../rules/sessions.js';
+import {
+  countVotes,
+  findParticipant,
+  getParticipantStatus,
+  getUserSummary,
+} from '../../rules/sessions.js';
 import { computeTally, countVerdictsByFilm, rankByVerdicts } from '../../rules/tally.js';
 
 function buildParticipantView(session, participant) {
-  const { id, handle, photoUrl, dropped } = participant;
   return {
-    id,
-    handle,
-    photoUrl,
-    dropped,
+    ...getUserSummary(participant),
+    dropped: participant.dropped,
     status: getParticipantStatus(session, participant),
     votedCount: countVotes(participant),
   };

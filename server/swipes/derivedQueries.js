@@ -27,24 +27,27 @@ export async function replaceFilmStates(db, userId, filmIds, states) {
 
 /**
  * Applies `{ filmId, loves, hates }` deltas, each -1, 0 or 1, to the films' totals and to the
- * user's taste profile. Every delta counts as one swipe towards the user's next rescoring.
+ * user's taste profile. Every delta counts as one swipe towards the user's next rescoring. For a
+ * guest it writes nothing, which keeps guests out of every count and match.
  */
 export async function applyVerdictDeltas(db, userId, deltas) {
   await db.query({
     name: 'apply-verdict-deltas',
     text: `
-      WITH deltas AS (
+      WITH member AS (
+        SELECT id FROM users WHERE id = $1 AND NOT is_guest
+      ), deltas AS (
         SELECT *, 2 * (SELECT ordinal FROM films WHERE id = "filmId") AS hate_code
         FROM json_to_recordset($2) AS delta ("filmId" text, loves integer, hates integer)
         WHERE loves <> 0 OR hates <> 0
       ), totals AS (
         INSERT INTO film_total_deltas (film_id, loves, hates)
-        SELECT "filmId", loves, hates FROM deltas
+        SELECT "filmId", loves, hates FROM deltas, member
       ), profile AS (
         INSERT INTO taste_profiles AS stored (user_id, change_count, verdict_codes)
-        VALUES ($1, $3, ARRAY(
+        SELECT id, $3, ARRAY(
           SELECT hate_code + (loves = 1)::integer FROM deltas WHERE 1 IN (loves, hates)
-        ))
+        ) FROM member
         ON CONFLICT (user_id) DO UPDATE SET
           changed_in = excluded.changed_in,
           change_count = stored.change_count + $3,

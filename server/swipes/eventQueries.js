@@ -52,6 +52,15 @@ export async function deleteSourceEvents(db, userId, { source, sourceId }) {
   return rows.map((row) => row.film_id);
 }
 
+/** Gives all events of one user to another, and returns their film ids. */
+export async function reassignSwipeEvents(db, fromUserId, toUserId) {
+  const { rows } = await db.query(
+    'UPDATE swipe_events SET user_id = $2 WHERE user_id = $1 RETURNING film_id',
+    [fromUserId, toUserId],
+  );
+  return rows.map((row) => row.film_id);
+}
+
 export async function listSourceIds(db, userId, source) {
   const { rows } = await db.query(
     'SELECT DISTINCT source_id FROM swipe_events WHERE user_id = $1 AND source = $2',

@@ -13,6 +13,7 @@ import {
   listLiveEvents,
   listSourceIds,
   lockSwipeLog,
+  reassignSwipeEvents,
   undoSwipeEvents,
 } from './eventQueries.js';
 
@@ -77,6 +78,14 @@ export async function replaceSwipes(db, userId, origin, swipes) {
   const previousFilmIds = await deleteSourceEvents(db, userId, origin);
   await insertSwipeEvents(db, userId, origin, swipes);
   await deriveFilmStates(db, userId, [...previousFilmIds, ...swipes.map((swipe) => swipe.filmId)]);
+}
+
+/** Merges the log of one user into that of another. */
+export async function transferSwipes(db, fromUserId, toUserId) {
+  const userIds = [fromUserId, toUserId].sort();
+  for (const userId of userIds) await lockSwipeLog(db, userId);
+  const filmIds = await reassignSwipeEvents(db, fromUserId, toUserId);
+  for (const userId of userIds) await deriveFilmStates(db, userId, filmIds);
 }
 
 /**

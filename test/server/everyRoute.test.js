@@ -3,9 +3,11 @@ import { after, describe, it } from 'node:test';
 import * as fc from 'fast-check';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { startLocalIdentityProvider } from '../../dev/server/localIdentityProvider.js';
+import { GUEST_FRAME_TYPES, GUEST_ROUTES } from '../../server/guests/access.js';
 import { encodeCursor } from '../../server/http/pagination.js';
 import { buildPath, sendScenarioRequest } from '../support/apiScenario/requests.js';
 import { runApiScenario } from '../support/apiScenario/runApiScenario.js';
+import { openGuestLobby } from '../support/guests.js';
 import { signUpUsers } from '../support/signUp.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -69,6 +71,11 @@ function listRoutes(routerKinds) {
   return routers.flatMap((router) => router.stack.flatMap(listLayerRoutes));
 }
 
+function listFrameRoutes() {
+  const frameTypes = server.features.flatMap((feature) => Object.keys(feature.frames ?? {}));
+  return frameTypes.map((type) => `FRAME ${type}`);
+}
+
 /** Returns copies of `value` in which one part, at any depth, is `replacement`. */
 function replaceEachPart(value, replacement) {
   if (typeof value !== 'object' || value === null) return [];
@@ -97,10 +104,9 @@ const requests = await recordValidRequests();
 
 describe('every route and frame', () => {
   it('is part of the scenario that the tests below use', () => {
-    const frameTypes = server.features.flatMap((feature) => Object.keys(feature.frames ?? {}));
     const expectedRoutes = [
       ...listRoutes(['publicRoutes', 'accountRoutes', 'routes']),
-      ...frameTypes.map((type) => `FRAME ${type}`),
+      ...listFrameRoutes(),
     ];
     assert.deepEqual(
       [...new Set(requests.map(({ route }) => route))].sort(),
@@ -116,6 +122,25 @@ describe('every route and frame', () => {
       };
       await assert.rejects(sendScenarioRequest(request), { status: 401 }, route);
     }
+  });
+
+  it("refuses a guest unless it is on the guests' list", async () => {
+    const { guest } = await openGuestLobby(server);
+    const logoutRoute = 'POST /auth/logout';
+    const routes = [...listRoutes(['accountRoutes', 'routes']), ...listFrameRoutes(), 'FRAME ping'];
+    const openRoutes = [];
+
+    for (const route of [...routes.filter((other) => other !== logoutRoute), logoutRoute]) {
+      const request = requests.find((candidate) => candidate.route === route);
+      const isRefused = await sendScenarioRequest({ ...request, route, user: guest }).then(
+        () => false,
+        (error) => error.status === 403 && error.message === 'Sign up to do that.',
+      );
+      if (!isRefused) openRoutes.push(route);
+    }
+
+    const expectedRoutes = [...GUEST_ROUTES, ...GUEST_FRAME_TYPES.map((type) => `FRAME ${type}`)];
+    assert.deepEqual(openRoutes.sort(), expectedRoutes.sort());
   });
 
   it('answers a wrong value in any field without a server error', async (t) => {

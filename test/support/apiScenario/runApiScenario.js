@@ -1,6 +1,7 @@
 import { makeModerator } from '../../../server/moderation/queries.js';
 import { runAccountSteps, runProfileSteps, runSuspensionSteps } from './accountSteps.js';
 import { runCoupleSteps, runFeedSteps, runMatchSteps, runSessionSteps } from './coreSteps.js';
+import { runGuestSteps } from './guestSteps.js';
 import { runHistoryImportSteps } from './historyImportSteps.js';
 import { runChatSteps, runTakeSteps, runTribeSteps } from './socialSteps.js';
 
@@ -10,6 +11,7 @@ const STEP_GROUPS = [
   runSuspensionSteps,
   runFeedSteps,
   runSessionSteps,
+  runGuestSteps,
   runMatchSteps,
   runCoupleSteps,
   runProfileSteps,
