@@ -36,6 +36,7 @@ for (const intervalMs of DOUBLE_TAP_INTERVALS_MS) {
       await user.swipeFilms(await server.listFilmIds(3), 'save');
       const page = await openApp({ user, path: '/app/profile' });
       await tapTwice(getButton(page, /^Remove /).first(), intervalMs);
+      await page.reload({ waitUntil: 'networkidle' });
       await expect(getButton(page, /^Remove /)).toHaveCount(2);
     });
 
@@ -46,6 +47,7 @@ for (const intervalMs of DOUBLE_TAP_INTERVALS_MS) {
       }
       const page = await openApp({ user: moderator, path: '/app/moderation' });
       await tapTwice(getButton(page, 'Hide').first(), intervalMs);
+      await page.reload({ waitUntil: 'networkidle' });
       await expect(page.getByRole('article')).toHaveCount(1);
     });
 
