@@ -2,10 +2,13 @@ import { isLoveOrHate } from '../../rules/swipes.js';
 import { buildCandidates } from '../decks/candidates.js';
 import { chooseDeck } from '../decks/chooseDeck.js';
 import { listFilmsByIds } from '../films/queries.js';
+import { compareByScore } from '../taste/diversify.js';
 import { listSwipers } from '../taste/queries.js';
 import { findReason } from '../taste/reasons.js';
 
 const SUGGESTION_COUNT = 3;
+// A deck opens with its safest films, and the very first are often just the most acclaimed.
+const SHORTLIST_LENGTH = 8;
 
 function isJudgedOrSeen(state) {
   return Boolean(state) && (state.isSeen || isLoveOrHate(state.verdict));
@@ -46,7 +49,13 @@ export async function suggestFilms({ db, taste }, viewerId, otherId, relations) 
     ({ film }) => !members.some((member) => isJudgedOrSeen(member.films.get(film.id))),
   );
   const { filmIds } = await chooseDeck(tasteIndex, members, candidates, { source: 'feed' });
-  const films = await listFilmsByIds(db, filmIds.slice(0, SUGGESTION_COUNT));
+  const shortlistedIds = filmIds.slice(0, SHORTLIST_LENGTH);
+  const suggestedIds = candidates
+    .filter(({ film }) => shortlistedIds.includes(film.id))
+    .sort(compareByScore)
+    .slice(0, SUGGESTION_COUNT)
+    .map(({ film }) => film.id);
+  const films = await listFilmsByIds(db, suggestedIds);
   return films.map((film) => ({
     film,
     reason: findReason(tasteIndex, viewer, tasteIndex.getFilmById(film.id)),
