@@ -80,3 +80,8 @@ export function chooseHostId(session) {
   if (candidateIds.length === 0 || candidateIds.includes(session.hostId)) return session.hostId;
   return candidateIds[0];
 }
+
+/** A host can remove anyone else, except that a couple session needs both partners. */
+export function canRemoveUser({ kind, hostId }, removerId, userId) {
+  return kind === 'friends' && removerId === hostId && userId !== hostId;
+}

@@ -7,7 +7,7 @@ import {
   MIN_PARTICIPANTS,
 } from '../../rules/sessions.js';
 import { requirePartnerId } from '../couples/actions.js';
-import { dealDeck } from '../decks/dealDeck.js';
+import { dealDeck, previewDeck } from '../decks/dealDeck.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, finishSession } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
@@ -39,27 +39,21 @@ async function requireStartingParticipants(db, session, starterId, now) {
   }
 }
 
-async function buildDeckRequest(db, session) {
-  const { previousSessionId, participants } = session;
-  const previous = previousSessionId && (await findSession(db, previousSessionId));
-  const userIds = participants.map((participant) => participant.id);
-  return { ...getDeckSetup(session), userIds, excludedFilmIds: previous?.filmIds ?? [] };
+function buildDeckRequest(session) {
+  const userIds = session.participants.map((participant) => participant.id);
+  return { ...getDeckSetup(session), userIds };
 }
 
 /** Returns `{ filmCount, toppedUpCount }` for the deck that a start would deal now, or has dealt. */
 export async function previewSessionDeck(context, sessionId, userId) {
-  const { db } = context;
-  const session = await findSession(db, sessionId);
+  const session = await findSession(context.db, sessionId);
   requireParticipant(session, userId);
-  const { filmIds, toppedUpCount } =
-    session.state === 'lobby'
-      ? await dealDeck(db, context, await buildDeckRequest(db, session))
-      : session;
-  return { filmCount: filmIds.length, toppedUpCount };
+  if (session.state === 'lobby') return previewDeck(context.db, context, buildDeckRequest(session));
+  return { filmCount: session.filmIds.length, toppedUpCount: session.toppedUpCount };
 }
 
 async function dealSessionDeck(db, context, session) {
-  const deck = await dealDeck(db, context, await buildDeckRequest(db, session));
+  const deck = await dealDeck(db, context, buildDeckRequest(session));
   if (deck.filmIds.length === 0) {
     throw new AppError('conflict', 'No films are left that fit. Change the setup to wider limits.');
   }

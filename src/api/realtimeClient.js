@@ -3,19 +3,26 @@ import { AppError, UNAUTHORIZED_CLOSE_CODE } from '../../rules/errors.js';
 import { getBackoffDelay } from '../utils/backoff.js';
 
 const PING_INTERVAL_MS = 10_000;
-const REPLY_TIMEOUT_MS = 10_000;
+const STALL_TIMEOUT_MS = 2500;
+const REPLY_TIMEOUT_MS = 8000;
 const MAX_RECONNECT_DELAY_MS = 8000;
 
 /**
  * @typedef {object} RealtimeClient
- * @property {() => 'connecting' | 'open' | 'offline'} getStatus 'connecting' is only the first try.
+ * @property {() => 'connecting' | 'open' | 'stalled' | 'offline'} getStatus 'connecting' is only the
+ *   first try. 'stalled' is an open socket with an overdue reply.
  * @property {(type: string, handler: Function) => () => void} subscribe Listens to a server event,
  *   or to the client's own 'statusChanged' and 'unauthorized'. Returns the unsubscribe function.
  * @property {(frame: object) => Promise<unknown>} request Resolves when the server has committed
  *   the frame. After an `offline` rejection, the frame may or may not have been applied.
+ * @property {() => void} checkConnection Pings the server, unless a request is already pending.
  * @property {() => void} connect Connects now, or checks the open socket. It then stays connected.
  * @property {() => void} disconnect
  */
+
+export function hasOpenSocket(status) {
+  return status === 'open' || status === 'stalled';
+}
 
 /** @returns {RealtimeClient} */
 export function createRealtimeClient({ serverUrl, token }) {
@@ -39,6 +46,14 @@ export function createRealtimeClient({ serverUrl, token }) {
     timer = setTimeout(callback, delayMs);
   }
 
+  /** `reply` is an `ack` or an `error` event. */
+  function settleRequest(requestId, reply) {
+    const { onReply, timers } = pendingRequests.get(requestId);
+    pendingRequests.delete(requestId);
+    timers.forEach((requestTimer) => clearTimeout(requestTimer));
+    onReply?.(reply);
+  }
+
   function disconnect() {
     clearTimeout(timer);
     if (socket) {
@@ -52,8 +67,9 @@ export function createRealtimeClient({ serverUrl, token }) {
       socket = null;
     }
     setStatus('offline');
-    for (const { reject } of pendingRequests.values()) reject(new AppError('offline'));
-    pendingRequests.clear();
+    for (const requestId of [...pendingRequests.keys()]) {
+      settleRequest(requestId, { type: 'error', code: 'offline' });
+    }
   }
 
   function handleFailure() {
@@ -62,29 +78,38 @@ export function createRealtimeClient({ serverUrl, token }) {
     failureCount += 1;
   }
 
-  function sendPing() {
-    socket.send(JSON.stringify({ type: 'ping' }));
-    setTimer(handleFailure, REPLY_TIMEOUT_MS);
+  // A connection can die without closing, which only a missing reply reveals.
+  function sendFrame(frame, onReply) {
+    requestCount += 1;
+    const requestId = String(requestCount);
+    const timers = [
+      setTimeout(setStatus, STALL_TIMEOUT_MS, 'stalled'),
+      setTimeout(handleFailure, REPLY_TIMEOUT_MS),
+    ];
+    pendingRequests.set(requestId, { onReply, timers });
+    socket.send(JSON.stringify({ ...frame, requestId }));
+  }
+
+  function checkConnection() {
+    if (status === 'open' && pendingRequests.size === 0) sendFrame({ type: 'ping' });
   }
 
   function handleEvent({ requestId, ...event }) {
-    setTimer(sendPing, PING_INTERVAL_MS);
-    const pendingRequest = pendingRequests.get(requestId);
-    pendingRequests.delete(requestId);
-    if (!pendingRequest) emitter.emit(event.type, event);
-    else if (event.type === 'error') pendingRequest.reject(AppError.fromJSON(event));
-    else pendingRequest.resolve(event.result);
+    setTimer(checkConnection, PING_INTERVAL_MS);
+    if (pendingRequests.has(requestId)) settleRequest(requestId, event);
+    else emitter.emit(event.type, event);
+    if (status === 'stalled' && pendingRequests.size === 0) setStatus('open');
   }
 
   function connect() {
-    if (status === 'open') sendPing();
+    checkConnection();
     if (socket) return;
 
     socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`, ['bearer', token]);
     setTimer(handleFailure, REPLY_TIMEOUT_MS);
     socket.onopen = () => {
       failureCount = 0;
-      setTimer(sendPing, PING_INTERVAL_MS);
+      setTimer(checkConnection, PING_INTERVAL_MS);
       setStatus('open');
     };
     socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
@@ -94,12 +119,11 @@ export function createRealtimeClient({ serverUrl, token }) {
     };
   }
 
-  function request(frame) {
-    if (status !== 'open') return Promise.reject(new AppError('offline'));
-    requestCount += 1;
-    const requestId = String(requestCount);
-    socket.send(JSON.stringify({ ...frame, requestId }));
-    return new Promise((resolve, reject) => pendingRequests.set(requestId, { resolve, reject }));
+  async function request(frame) {
+    if (!hasOpenSocket(status)) throw new AppError('offline');
+    const reply = await new Promise((resolve) => sendFrame(frame, resolve));
+    if (reply.type === 'error') throw AppError.fromJSON(reply);
+    return reply.result;
   }
 
   function subscribe(type, handler) {
@@ -107,5 +131,5 @@ export function createRealtimeClient({ serverUrl, token }) {
     return () => emitter.off(type, handler);
   }
 
-  return { getStatus: () => status, subscribe, request, connect, disconnect };
+  return { getStatus: () => status, subscribe, request, checkConnection, connect, disconnect };
 }

@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAccount } from '../context/AccountContext';
 import { RealtimeProvider } from '../context/RealtimeContext';
 import { SwipeQueueProvider } from '../context/SwipeQueueContext';
+import { VoteQueueProvider } from '../context/VoteQueueContext';
 import ProfileSetupScreen from '../screens/account/ProfileSetupScreen';
 import AppNavigator from './AppNavigator';
 
@@ -11,9 +12,11 @@ export default function SignedInApp() {
   return (
     <RealtimeProvider>
       <SwipeQueueProvider>
-        <GestureHandlerRootView>
-          <AppNavigator />
-        </GestureHandlerRootView>
+        <VoteQueueProvider>
+          <GestureHandlerRootView>
+            <AppNavigator />
+          </GestureHandlerRootView>
+        </VoteQueueProvider>
       </SwipeQueueProvider>
     </RealtimeProvider>
   );

@@ -30,6 +30,7 @@ import JoinLinkScreen from '../screens/sessions/JoinLinkScreen';
 import NewSessionScreen from '../screens/sessions/NewSessionScreen';
 import SessionInviteScreen from '../screens/sessions/SessionInviteScreen';
 import SessionScreen from '../screens/sessions/SessionScreen';
+import SessionSetupScreen from '../screens/sessions/SessionSetupScreen';
 import SessionsScreen from '../screens/sessions/SessionsScreen';
 import ModerationScreen from '../screens/takes/ModerationScreen';
 import VaultScreen from '../screens/takes/VaultScreen';
@@ -92,6 +93,7 @@ export const SCREENS = [
     options: { gestureEnabled: false },
   },
   { name: 'SessionInvite', path: 'app/session/:sessionId/invite', component: SessionInviteScreen },
+  { name: 'SessionSetup', path: 'app/session/:sessionId/setup', component: SessionSetupScreen },
   { name: 'Couple', path: 'app/couple', component: CoupleScreen },
 
   { name: 'FindTribes', path: 'app/tribes/find', component: FindTribesScreen },

@@ -11,6 +11,17 @@ export async function readStoredValue(key) {
   }
 }
 
+/** Returns the values of all keys that start with `keyPrefix`. */
+export async function readStoredValues(keyPrefix) {
+  try {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    return (await Promise.all(keys.map(readStoredValue))).filter((value) => value !== null);
+  } catch (error) {
+    console.warn(`Cannot list the storage keys that start with "${keyPrefix}".`, error);
+    return [];
+  }
+}
+
 /** Stores `value` as JSON. null removes the key. */
 export async function writeStoredValue(key, value) {
   try {

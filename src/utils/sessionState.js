@@ -1,3 +1,6 @@
+import { CLOSEST_CALL_COUNT } from '../../rules/sessionResults.js';
+import { countVerdictsByFilm, rankByVerdicts } from '../../rules/tally.js';
+
 export function findFilm({ films }, filmId) {
   return films.find((film) => film.id === filmId);
 }
@@ -9,6 +12,24 @@ export function findFilms(session, filmIds) {
 /** Returns the participants of a finished session who gave `filmId` the `verdict`. */
 export function listVoters({ participants, results }, filmId, verdict) {
   return participants.filter(({ id }) => results.votes[id][filmId] === verdict);
+}
+
+/** Returns the participants, other than `viewerId`, whose votes the session is waiting for. */
+export function listAwaitedParticipants({ participants }, viewerId) {
+  return participants.filter(
+    ({ id, status }) => id !== viewerId && ['here', 'away'].includes(status),
+  );
+}
+
+/** Returns the ids of the best films, other than the pick, that not everyone loved. */
+export function listClosestCallIds({ filmIds, participants, results }) {
+  const { loved, closestCalls, pick, votes } = results;
+  if (closestCalls.length > 0) return closestCalls.filter((filmId) => filmId !== pick);
+  const voters = participants.map(({ id }) => ({ votes: votes[id] }));
+  return rankByVerdicts(countVerdictsByFilm({ filmIds, participants: voters }))
+    .map((counts) => counts.filmId)
+    .filter((filmId) => filmId !== pick && !loved.includes(filmId))
+    .slice(0, CLOSEST_CALL_COUNT);
 }
 
 /** Responses and events can cross, so the higher version wins. A tally has no `films`. */

@@ -10,7 +10,7 @@ export function formatNames(users, limit = users.length) {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
-export function listSetupLabels({ source, genre, maxRuntime, maxRating }) {
+export function listSetupLabels({ source, genre, maxRuntime, maxRating, rewatches }) {
   const sourceLabels = {
     feed: 'Picked for your tastes',
     watchlists: 'From your watchlists',
@@ -18,22 +18,29 @@ export function listSetupLabels({ source, genre, maxRuntime, maxRating }) {
   };
   return [
     sourceLabels[source],
+    rewatches ? 'Rewatches too' : 'New to us',
     maxRuntime && `Up to ${formatRuntime(maxRuntime)}`,
     maxRating && `Rated up to ${maxRating}`,
   ].filter(Boolean);
 }
 
-/** Says how the deck differs from what was asked for, or returns an empty string. */
-export function describeDeck({ source, filmIds, toppedUpCount }) {
+/** Says how the deck will differ from what was asked for, or returns an empty string. */
+export function describeDeckPreview({ source }, { filmCount, toppedUpCount }) {
+  if (filmCount === 0) return 'No films are left that fit these limits.';
   const origin = source === 'genre' ? 'other genres' : 'outside your watchlists';
   return [
-    filmIds.length < DECK_SIZE &&
-      `Only ${formatCount(filmIds.length, 'film fits', 'films fit')} your limits.`,
-    toppedUpCount > 0 &&
-      `${formatCount(toppedUpCount, 'film comes', 'films come')} from ${origin}.`,
+    filmCount < DECK_SIZE &&
+      `Only ${formatCount(filmCount, 'film fits', 'films fit')} these limits.`,
+    toppedUpCount > 0 && `${formatCount(toppedUpCount, 'film')} will come from ${origin}.`,
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Returns the mark of the card at `index` if it is from outside the source. Those come last. */
+export function getTopUpNote({ source, films, toppedUpCount }, index) {
+  if (index < films.length - toppedUpCount) return undefined;
+  return source === 'genre' ? 'From another genre' : 'Not on your watchlists';
 }
 
 export function describeLoves(loveCount, participantCount) {
@@ -41,14 +48,15 @@ export function describeLoves(loveCount, participantCount) {
   return loveCount === 2 ? 'You both loved it' : `All ${NUMBER_WORDS[loveCount]} of you loved it`;
 }
 
-export function describeCouplePick({ pick, pickReason, votes }, me, partner) {
+export function describeCouplePick({ pick, pickReason, votes, loved, closestCalls }, me, partner) {
   if (pickReason === 'loveAndLove') return 'You both loved it.';
   const phrases = { love: 'loved it', hate: 'hated it', skip: 'skipped it' };
   const describeVote = (user) => phrases[votes[user.id][pick]] ?? 'didn’t vote on it';
-  return (
-    'No film won you both, so this is the smallest clash: ' +
-    `you ${describeVote(me)} and ${formatHandle(partner)} ${describeVote(partner)}.`
-  );
+  const verdicts = `${describeVote(me)} and ${formatHandle(partner)} ${describeVote(partner)}.`;
+  const isBestRanked = pick === (loved[0] ?? closestCalls[0] ?? pick);
+  return isBestRanked
+    ? `No film won you both, so this is the smallest clash: you ${verdicts}`
+    : `You ${verdicts}`;
 }
 
 export function describeTasteWinner({ winnerId }, partner) {

@@ -52,6 +52,7 @@ async function listScreens(server, user) {
     [`/app/session/${active.id}`, 'Film 1 of 20'],
     [`/app/session/${finished.id}`, 'You both loved it'],
     [`/join/${lobby.code}`, 'In the room'],
+    [`/app/session/${lobby.id}/setup`, 'Rewatches too'],
     [`/app/session/${lobby.id}/invite`, contact.handle],
     ['/app/couple', contact.handle],
     ['/app/tribes/find', 'members'],

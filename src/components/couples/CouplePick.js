@@ -5,6 +5,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { describeCouplePick } from '../../utils/sessionText';
 import Poster from '../films/Poster';
+import ChosenTag from '../sessions/ChosenTag';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
@@ -22,6 +23,7 @@ export default function CouplePick({ session, film }) {
       >
         <Poster film={film} width={posterWidth} style={styles.poster} />
       </Touchable>
+      {session.chosenAt && <ChosenTag film={film} chosenAt={session.chosenAt} />}
       <Text variant="display" align="center" role="heading" aria-level={2}>
         {film.title}
       </Text>

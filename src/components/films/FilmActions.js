@@ -8,17 +8,12 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-function ActionToggle({ action, isActive, onPress }) {
+function ActionButton({ action, isActive, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   const { label, icon, color } = ACTION_STYLES[action];
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isActive}
-      onPress={onPress}
-      style={[styles.toggle, isActive && { backgroundColor: colors[color] }]}
-    >
+    <Touchable {...props} style={[styles.toggle, isActive && { backgroundColor: colors[color] }]}>
       <Icon icon={icon} color={isActive ? 'background' : color} />
       <Text variant="button" color={isActive ? 'background' : 'text'} maxFontSizeMultiplier={1.2}>
         {label}
@@ -27,8 +22,11 @@ function ActionToggle({ action, isActive, onPress }) {
   );
 }
 
-/** Sets or clears the user's verdict on a film, its save, and whether they have seen it. */
-export default function FilmActions({ film }) {
+/**
+ * Sets or clears the user's verdict on a film, its save, and whether they have seen it. With
+ * `onVote(action)`, every button but Save casts a session vote instead.
+ */
+export default function FilmActions({ film, onVote }) {
   const { recordChange } = useSwipeRecorder();
   const toggles = [
     { action: 'love', reverseAction: 'clear', isActive: film.myVerdict === 'love' },
@@ -39,14 +37,20 @@ export default function FilmActions({ film }) {
 
   return (
     <Row>
-      {toggles.map(({ action, reverseAction, isActive }) => (
-        <ActionToggle
-          key={action}
-          action={action}
-          isActive={isActive}
-          onPress={() => recordChange(film, isActive ? reverseAction : action)}
-        />
-      ))}
+      {toggles.map(({ action, reverseAction, isActive }) =>
+        onVote && action !== 'save' ? (
+          <ActionButton key={action} action={action} onPress={() => onVote(action)} />
+        ) : (
+          <ActionButton
+            key={action}
+            action={action}
+            role="checkbox"
+            aria-checked={isActive}
+            isActive={isActive}
+            onPress={() => recordChange(film, isActive ? reverseAction : action)}
+          />
+        ),
+      )}
     </Row>
   );
 }

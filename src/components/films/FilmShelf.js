@@ -1,10 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import Section from '../ui/Section';
 import FilmTile from './FilmTile';
 
-/** A titled row of films, which scrolls past its parent's padding. */
-export default function FilmShelf({ title, films, getCaption }) {
+/** A titled row of films, which scrolls past its parent's padding. `renderAction` goes under each. */
+export default function FilmShelf({ title, films, getCaption, renderAction }) {
   return (
     <Section title={title}>
       <ScrollView
@@ -14,7 +14,10 @@ export default function FilmShelf({ title, films, getCaption }) {
         contentContainerStyle={styles.listContent}
       >
         {films.map((film) => (
-          <FilmTile key={film.id} film={film} caption={getCaption?.(film)} style={styles.tile} />
+          <View key={film.id} style={styles.item}>
+            <FilmTile film={film} caption={getCaption?.(film)} />
+            {renderAction?.(film)}
+          </View>
         ))}
       </ScrollView>
     </Section>
@@ -24,5 +27,5 @@ export default function FilmShelf({ title, films, getCaption }) {
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { width: 104 },
+  item: { width: 104, justifyContent: 'space-between', gap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useOpenFilm } from '../../hooks/films/useFilm';
 import { ACTION_STYLES } from '../../theme/swipeActions';
 import { sizes, spacing } from '../../theme/tokens';
 import { findFilm, listVoters } from '../../utils/sessionState';
+import { formatNames } from '../../utils/sessionText';
 import Poster from '../films/Poster';
 import Icon from '../ui/Icon';
 import Panel from '../ui/Panel';
@@ -10,41 +11,52 @@ import Row from '../ui/Row';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import AvatarRow from './AvatarRow';
+import PickButton from './PickButton';
 
-const SHOWN_CLASH_COUNT = 3;
 const SIDE_LABELS = { love: 'Loved by', hate: 'Hated by' };
+
+function Side({ verdict, users }) {
+  const names = formatNames(users);
+  return (
+    <Row accessible role="group" aria-label={`${SIDE_LABELS[verdict]} ${names}`}>
+      <Icon icon={ACTION_STYLES[verdict].icon} color={verdict} size={sizes.smallIcon} />
+      <Text variant="small" style={styles.text}>
+        {names}
+      </Text>
+    </Row>
+  );
+}
 
 function Clash({ session, film }) {
   const openFilm = useOpenFilm();
   return (
-    <Touchable onPress={() => openFilm(film)}>
-      <Panel style={styles.clash}>
-        <Poster film={film} width={40} />
-        <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={2}>
+    <Panel style={styles.clash}>
+      <Row wrap>
+        <Touchable onPress={() => openFilm(film)} style={styles.film}>
+          <Poster film={film} width={32} />
+          <Text variant="heading" numberOfLines={2} style={styles.text}>
             {film.title}
           </Text>
-          <Row wrap style={styles.sides}>
-            {Object.entries(SIDE_LABELS).map(([verdict, label]) => (
-              <Row key={verdict} style={styles.side}>
-                <Icon icon={ACTION_STYLES[verdict].icon} color={verdict} size={sizes.smallIcon} />
-                <AvatarRow label={label} users={listVoters(session, film.id, verdict)} />
-              </Row>
-            ))}
-          </Row>
-        </View>
-      </Panel>
-    </Touchable>
+        </Touchable>
+        {film.id !== session.results.pick && (
+          <PickButton sessionId={session.id} film={film} variant="text" style={styles.button} />
+        )}
+      </Row>
+      <View style={styles.sides}>
+        {Object.keys(SIDE_LABELS).map((verdict) => (
+          <Side key={verdict} verdict={verdict} users={listVoters(session, film.id, verdict)} />
+        ))}
+      </View>
+    </Panel>
   );
 }
 
 export default function ClashList({ session }) {
-  const filmIds = session.results.clashes.slice(0, SHOWN_CLASH_COUNT);
-  if (filmIds.length === 0) return null;
+  const { clashes } = session.results;
+  if (clashes.length === 0) return null;
   return (
-    <Section title={filmIds.length === 1 ? 'Biggest clash' : 'Biggest clashes'}>
-      {filmIds.map((filmId) => (
+    <Section title={clashes.length === 1 ? 'Biggest clash' : 'Biggest clashes'}>
+      {clashes.map((filmId) => (
         <Clash key={filmId} session={session} film={findFilm(session, filmId)} />
       ))}
     </Section>
@@ -52,8 +64,15 @@ export default function ClashList({ session }) {
 }
 
 const styles = StyleSheet.create({
-  clash: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
-  sides: { columnGap: spacing.lg, rowGap: spacing.xs },
-  side: { maxWidth: '100%' },
+  clash: { gap: spacing.sm, padding: spacing.md },
+  film: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+  button: { paddingHorizontal: spacing.xs },
+  sides: { gap: spacing.xs },
 });

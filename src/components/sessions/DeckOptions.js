@@ -15,6 +15,10 @@ const SOURCE_OPTIONS = [
   { value: 'watchlists', label: 'Watchlists', hint: 'Your watchlists merged, shared films first.' },
   { value: 'genre', label: 'Genre', hint: 'The best of one genre for your tastes.' },
 ];
+const REWATCH_OPTIONS = [
+  { value: false, label: 'New to us', hint: 'Leaves out films that any of you has seen.' },
+  { value: true, label: 'Rewatches too', hint: 'Up to half can be films that you’ve seen.' },
+];
 const GENRE_OPTIONS = GENRES.map((value) => ({ value, label: value }));
 const RATING_OPTIONS = [NO_LIMIT, ...RATING_LIMITS.map((value) => ({ value, label: value }))];
 const RUNTIME_OPTIONS = [
@@ -22,7 +26,7 @@ const RUNTIME_OPTIONS = [
   ...[90, 120, 150].map((value) => ({ value, label: formatRuntime(value) })),
 ];
 
-/** Edits `setup`, which is `{ source, genre, maxRuntime, maxRating }`. */
+/** Edits `setup`, which is `{ source, genre, maxRuntime, maxRating, rewatches }`. */
 export default function DeckOptions({ setup, onChange }) {
   function renderChoice(field, title, options) {
     const hint = options.find((option) => option.value === setup[field])?.hint;
@@ -47,6 +51,7 @@ export default function DeckOptions({ setup, onChange }) {
     <>
       {renderChoice('source', 'Films from', SOURCE_OPTIONS)}
       {setup.source === 'genre' && renderChoice('genre', 'Which genre?', GENRE_OPTIONS)}
+      {renderChoice('rewatches', 'Seen before', REWATCH_OPTIONS)}
       {renderChoice('maxRuntime', 'Longest running time', RUNTIME_OPTIONS)}
       {renderChoice('maxRating', 'Highest age rating', RATING_OPTIONS)}
     </>

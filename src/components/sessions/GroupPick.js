@@ -9,6 +9,7 @@ import Poster from '../films/Poster';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import AvatarRow from './AvatarRow';
+import ChosenTag from './ChosenTag';
 
 const SHORT_TITLE_LENGTH = 20;
 const LONG_TITLE_LENGTH = 36;
@@ -26,9 +27,13 @@ export default function GroupPick({ session, film }) {
     <Touchable onPress={() => openFilm(film)} style={styles.pick}>
       <Poster film={film} width="38%" style={styles.poster} />
       <View style={styles.texts}>
-        <Text variant="label" color="accent">
-          Tonight’s film
-        </Text>
+        {session.chosenAt ? (
+          <ChosenTag film={film} chosenAt={session.chosenAt} style={styles.tag} />
+        ) : (
+          <Text variant="label" color="accent">
+            Tonight’s film
+          </Text>
+        )}
         <Text variant={getTitleVariant(film.title, isCompact)}>{film.title}</Text>
         <Text variant="small" color="muted" style={styles.facts}>
           {listFilmFacts(film).join(' · ')}
@@ -46,5 +51,6 @@ const styles = StyleSheet.create({
   pick: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   poster: { borderRadius: radii.md },
   texts: { flex: 1, gap: spacing.xs },
+  tag: { alignSelf: 'flex-start', maxWidth: '100%' },
   facts: { marginBottom: spacing.xs },
 });

@@ -1,7 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { findFilm } from '../../utils/sessionState';
 import { formatNames } from '../../utils/sessionText';
 import CouplePick from '../couples/CouplePick';
 import TasteScores from '../couples/TasteScores';
+import FilmLinks from '../films/FilmLinks';
+import FilmReason from '../films/FilmReason';
 import Text from '../ui/Text';
 import ClashList from './ClashList';
 import GroupPick from './GroupPick';
@@ -17,21 +21,31 @@ export default function Results({ session }) {
   const unfinished = session.participants.filter(({ votedCount }) => votedCount < filmCount);
 
   return (
+    // The key scrolls back to the top when the pick changes.
     <ResultsFrame
+      key={pick?.id}
       title={isCouple ? 'Tonight’s pick' : 'Results'}
-      sessionId={session.id}
+      session={session}
       pick={pick}
     >
-      {pick && <Pick session={session} film={pick} />}
+      {pick && (
+        <View style={styles.pick}>
+          <Pick session={session} film={pick} />
+          <FilmReason film={pick} align={isCouple ? 'center' : 'left'} />
+          <FilmLinks film={pick} />
+        </View>
+      )}
       {isCouple && <TasteScores session={session} />}
       <RunnersUp session={session} />
-      <ClashList session={session} />
-      <PairAgreements session={session} />
+      {session.results.pairs.length > 0 && <PairAgreements session={session} />}
       {unfinished.length > 0 && (
         <Text variant="small" color="muted">
           {`${formatNames(unfinished)} didn’t vote on all ${filmCount} films.`}
         </Text>
       )}
+      <ClashList session={session} />
     </ResultsFrame>
   );
 }
+
+const styles = StyleSheet.create({ pick: { gap: spacing.md } });

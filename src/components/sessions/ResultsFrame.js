@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { buildPickShareMessage } from '../../../rules/films.js';
 import { useSwipeRecorder } from '../../context/SwipeQueueContext';
 import { useFilm } from '../../hooks/films/useFilm';
 import { useOpenSession } from '../../hooks/sessions/useOpenSession';
 import { useContinueSession } from '../../hooks/sessions/useSession';
-import { showToast } from '../../services/toasts';
-import { playSuccessFeedback } from '../../utils/feedback';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { shareText } from '../../utils/shareText';
 import PosterBackdrop from '../films/PosterBackdrop';
 import Screen from '../layout/Screen';
@@ -17,6 +16,7 @@ import StatusMessage from '../states/StatusMessage';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
+import PickButton from './PickButton';
 import SessionError from './SessionError';
 
 function PickActions({ film }) {
@@ -34,35 +34,17 @@ function PickActions({ film }) {
       <IconButton
         icon={Share}
         label="Share the pick"
-        onPress={() =>
-          shareText(`Tonight’s film is ${film.title} (${film.year}). We picked it on Thumbwar.`)
-        }
+        onPress={() => shareText(buildPickShareMessage(film))}
       />
     </>
   );
 }
 
-function NextSteps({ sessionId, pick }) {
+function NextSteps({ session, pick }) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const openSession = useOpenSession();
   const continuation = useContinueSession((lobby) => openSession(lobby.id));
-  const { recordChange } = useSwipeRecorder();
-  const [isWatching, setIsWatching] = useState(false);
-
-  function startWatching() {
-    recordChange(pick, 'seen', 'unsave');
-    setIsWatching(true);
-    playSuccessFeedback();
-    showToast(`Enjoy ${pick.title}! It won’t be dealt to you again.`);
-  }
-
-  const mainAction =
-    pick && !isWatching
-      ? {
-          label: 'Let’s watch',
-          onPress: startWatching,
-        }
-      : { label: 'Done', onPress: () => navigation.goBack() };
 
   return (
     <>
@@ -71,24 +53,39 @@ function NextSteps({ sessionId, pick }) {
         <Button
           label="20 more"
           variant={pick ? 'secondary' : 'primary'}
+          disabled={!isOnline}
           isLoading={continuation.isPending}
-          onPress={() => continuation.mutate(sessionId)}
+          onPress={() => continuation.mutate(session.id)}
           style={styles.button}
         />
-        <Button {...mainAction} variant={pick ? 'primary' : 'secondary'} style={styles.button} />
+        {pick && !session.chosenAt ? (
+          <PickButton
+            sessionId={session.id}
+            film={pick}
+            aria-label="Let’s watch"
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            label="Done"
+            variant={pick ? 'primary' : 'secondary'}
+            onPress={() => navigation.goBack()}
+            style={styles.button}
+          />
+        )}
       </Row>
     </>
   );
 }
 
 /** The screen around a session's results, with what can be done with the `pick`, if there is one. */
-export default function ResultsFrame({ title, sessionId, pick, children }) {
+export default function ResultsFrame({ title, session, pick, children }) {
   return (
     <Screen
       title={title}
       actions={pick && <PickActions film={pick} />}
       backdrop={<PosterBackdrop film={pick} />}
-      footer={<NextSteps sessionId={sessionId} pick={pick} />}
+      footer={<NextSteps session={session} pick={pick} />}
       scrolls
     >
       {!pick && (

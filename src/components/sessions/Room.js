@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findParticipant, VOTE_VERDICTS } from '../../../rules/sessions.js';
+import { findParticipant } from '../../../rules/sessions.js';
 import { useAccount } from '../../context/AccountContext';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
 import { useOpenFilm } from '../../hooks/films/useFilm';
@@ -11,6 +11,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { showToast } from '../../services/toasts';
 import { spacing } from '../../theme/tokens';
 import { describeFilm, formatHandle } from '../../utils/format';
+import { getTopUpNote } from '../../utils/sessionText';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import PosterBackdrop from '../films/PosterBackdrop';
 import HeaderButton from '../layout/HeaderButton';
@@ -23,28 +24,46 @@ import LeaveGuard from './LeaveGuard';
 import ProgressStrip from './ProgressStrip';
 import RoomBanner from './RoomBanner';
 import RoomNotice from './RoomNotice';
+import RoomTitle from './RoomTitle';
 import TallyBar from './TallyBar';
 import WaitingView from './WaitingView';
 
-const VOTE_LABELS = { love: 'Love', hate: 'Hate', skip: 'Not tonight' };
+const VOTE_LABELS = { love: 'Love', hate: 'Hate', skip: 'Not tonight', seen: 'Seen it' };
+const VOTE_ACTIONS = Object.keys(VOTE_LABELS);
 
-const buildCard = (film) => ({ film, description: describeFilm(film), labels: VOTE_LABELS });
-const renderCard = ({ film }) => <FilmCard film={film} />;
+const renderCard = ({ film, note }) => <FilmCard film={film} note={note} />;
+
+function useCards({ source, films, toppedUpCount }) {
+  return useMemo(
+    () =>
+      films.map((film, index) => {
+        const note = getTopUpNote({ source, films, toppedUpCount }, index);
+        const description = [describeFilm(film), note].filter(Boolean).join(' ');
+        return { film, note, description, labels: VOTE_LABELS };
+      }),
+    [source, films, toppedUpCount],
+  );
+}
 
 export default function Room({ session, connection }) {
   const isHost = useAccount().user.id === session.hostId;
   const isCompact = useIsCompact();
-  const openFilm = useOpenFilm();
+  const openFilm = useOpenFilm({ sessionId: session.id });
   const ending = useEndSession();
-  const { topIndex, castVote, undoVote } = useVoting(session);
+  const voting = useVoting(session);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const stackRef = useRef(null);
   const { films } = session;
-  const cards = useMemo(() => films.map(buildCard), [films]);
+  const { topIndex } = voting;
+  const cards = useCards(session);
   const topFilm = films[topIndex];
   const hasVotesLeft = Boolean(topFilm);
   const isEnabled = connection.isReady;
-  const endSession = (filmId) => ending.mutate({ sessionId: session.id, filmId });
+
+  async function endSession(filmId) {
+    await voting.sendVotesNow();
+    ending.mutate({ sessionId: session.id, filmId });
+  }
 
   usePosterPrefetch(films);
   useRealtimeEvent('participantDropped', (event) => {
@@ -54,7 +73,7 @@ export default function Room({ session, connection }) {
 
   return (
     <Screen
-      title={topFilm ? `Film ${topIndex + 1} of ${films.length}` : 'All done'}
+      title={<RoomTitle topIndex={topIndex} filmCount={films.length} />}
       actions={
         isHost && (
           <HeaderButton
@@ -76,15 +95,15 @@ export default function Room({ session, connection }) {
             ref={stackRef}
             cards={cards}
             topIndex={topIndex}
-            actions={VOTE_VERDICTS}
+            actions={VOTE_ACTIONS}
             isEnabled={isEnabled}
             renderCard={renderCard}
-            onSwipe={({ film }, verdict) => castVote(film.id, verdict)}
+            onSwipe={({ film }, action) => voting.castVote(film.id, action)}
             onPress={({ film }) => openFilm(film)}
           >
-            {topFilm && <DetailButton film={topFilm} />}
+            {topFilm && <DetailButton film={topFilm} sessionId={session.id} />}
           </CardStack>
-          {!topFilm && <WaitingView session={session} />}
+          {!topFilm && <WaitingView session={session} voting={voting} />}
         </View>
         <RoomNotice
           session={session}
@@ -94,10 +113,11 @@ export default function Room({ session, connection }) {
         />
         <SwipeControls
           labels={VOTE_LABELS}
+          hasCaptions
           canSwipe={isEnabled && hasVotesLeft}
           canUndo={isEnabled && topIndex > 0}
-          onSwipe={(verdict) => stackRef.current.swipe(verdict)}
-          onUndo={undoVote}
+          onSwipe={(action) => stackRef.current.swipe(action)}
+          onUndo={voting.undoVote}
         />
       </View>
       <LeaveGuard hasVotesLeft={hasVotesLeft} onLeave={connection.leave} />

@@ -1,14 +1,26 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { isAccessError } from '../../../rules/errors.js';
 import { spacing } from '../../theme/tokens';
 import OfflineBanner from '../states/OfflineBanner';
 import SocketBanner from '../states/SocketBanner';
 import Button from '../ui/Button';
+import InlineError from '../ui/InlineError';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** Says why input is off. `connection` comes from useRoomConnection(). */
+/** Says what is wrong with the connection to a room. `connection` comes from useRoomConnection(). */
 export default function RoomBanner({ connection }) {
-  if (connection.isRetrying) return <OfflineBanner isDisconnected detail="reconnecting…" />;
+  const { error } = connection;
+  if (isAccessError(error)) {
+    return (
+      <View style={styles.banner}>
+        <InlineError message={error.message} />
+      </View>
+    );
+  }
+  if (error && error.code !== 'offline') {
+    return <OfflineBanner isDisconnected isServerAtFault detail="trying again…" />;
+  }
   if (!connection.hasLeft) return <SocketBanner />;
   return (
     <Row role="alert" justify="space-between" style={styles.banner}>

@@ -5,10 +5,12 @@ import UnlimitedSessionsButton from './UnlimitedSessionsButton';
 /** A refused session request. At the free limit, it also offers the plan that has none. */
 export default function SessionError({ error }) {
   const currentError = useCurrentError(error);
+  // With a `userId`, the limit is another participant's.
+  const isOwnLimit = currentError?.code === 'limit_reached' && !currentError.details.userId;
   return (
     <>
       <InlineError message={currentError?.message} />
-      {currentError?.code === 'limit_reached' && <UnlimitedSessionsButton />}
+      {isOwnLimit && <UnlimitedSessionsButton />}
     </>
   );
 }

@@ -1,27 +1,30 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { radii, spacing } from '../../theme/tokens';
-import { findFilms } from '../../utils/sessionState';
+import { findFilms, listAwaitedParticipants } from '../../utils/sessionState';
 import { formatNames } from '../../utils/sessionText';
 import FilmShelf from '../films/FilmShelf';
+import Button from '../ui/Button';
 import Panel from '../ui/Panel';
 import Text from '../ui/Text';
-import ParticipantBar from './ParticipantBar';
-import PersonRow from './PersonRow';
+import ParticipantProgress from './ParticipantProgress';
 
 const NAME_LIMIT = 2;
-const STATUS_PROPS = {
-  done: { status: 'Done', statusColor: 'love' },
-  away: { status: 'Away' },
-  dropped: { status: 'Left', isAbsent: true },
-};
 
-/** Takes the place of the cards for whoever finishes first. */
-export default function WaitingView({ session }) {
+function describeWait(awaited, isHoldingVote) {
+  if (awaited.length > 0) return `Waiting for ${formatNames(awaited, NAME_LIMIT)}.`;
+  return isHoldingVote
+    ? 'Results in a moment. Undo now if that last one was a slip.'
+    : 'Working out the results.';
+}
+
+/** Replaces the cards after the last vote. `voting` comes from useVoting(). */
+export default function WaitingView({ session, voting }) {
   const { user } = useAccount();
-  const others = session.participants.filter(({ id }) => id !== user.id);
-  const awaited = others.filter(({ status }) => status === 'here' || status === 'away');
-  const finished = others.filter((participant) => !awaited.includes(participant));
+  const awaited = listAwaitedParticipants(session, user.id);
+  const finished = session.participants.filter(
+    (participant) => participant.id !== user.id && !awaited.includes(participant),
+  );
   return (
     <Panel style={styles.panel}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
@@ -30,20 +33,14 @@ export default function WaitingView({ session }) {
             Your votes are in
           </Text>
           <Text color="muted" align="center">
-            {awaited.length > 0
-              ? `Waiting for ${formatNames(awaited, NAME_LIMIT)}.`
-              : 'Working out the results.'}
+            {describeWait(awaited, voting.isHoldingVote)}
           </Text>
         </View>
+        {voting.isHoldingVote && (
+          <Button label="See results now" variant="secondary" onPress={voting.sendVotesNow} />
+        )}
         {[...awaited, ...finished].map((participant) => (
-          <PersonRow
-            key={participant.id}
-            user={participant}
-            status={`${participant.votedCount} of ${session.filmIds.length}`}
-            {...STATUS_PROPS[participant.status]}
-          >
-            <ParticipantBar session={session} participant={participant} height={6} />
-          </PersonRow>
+          <ParticipantProgress key={participant.id} session={session} participant={participant} />
         ))}
         {session.everyoneLoves.length > 0 && (
           <View style={styles.shortlist}>

@@ -6,8 +6,8 @@ import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
 /** Lies over the top card, as a CardStack's child, so that a keyboard can open Film detail too. */
-export default function DetailButton({ film }) {
-  const openFilm = useOpenFilm();
+export default function DetailButton({ film, sessionId }) {
+  const openFilm = useOpenFilm({ sessionId });
   return (
     <Touchable
       aria-label={`About ${film.title}`}

@@ -3,7 +3,6 @@ import OfflineBanner from './OfflineBanner';
 
 /** The offline banner of screens that need the socket. */
 export default function SocketBanner() {
-  return (
-    <OfflineBanner isDisconnected={useRealtimeStatus() === 'offline'} detail="reconnecting…" />
-  );
+  const isDisconnected = ['stalled', 'offline'].includes(useRealtimeStatus());
+  return <OfflineBanner isDisconnected={isDisconnected} detail="reconnecting…" />;
 }

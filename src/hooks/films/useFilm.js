@@ -26,14 +26,17 @@ export function useFilm(filmId) {
   return { data: film && applyEntriesToFilm(film, entries), error, isError, refetch };
 }
 
-/** Returns a function that opens Film detail at once, on what the caller knows of the film. */
-export function useOpenFilm() {
+/**
+ * Returns a function that opens Film detail at once, on what the caller knows of the film. With
+ * `sessionId`, the verdict buttons there vote in that session.
+ */
+export function useOpenFilm({ sessionId } = {}) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   return function openFilm(film) {
     const queryKey = getFilmKey(film.id);
     queryClient.setQueryData(queryKey, (detail) => ({ ...film, ...detail }), { updatedAt: 0 });
-    navigation.navigate('Film', { filmId: film.id });
+    navigation.navigate('Film', { filmId: film.id, ...(sessionId && { sessionId }) });
   };
 }
 

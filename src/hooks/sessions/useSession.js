@@ -1,11 +1,16 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { getDeckSetup } from '../../../rules/sessions.js';
 import {
+  changeDeckSetup,
   continueSession,
   createSession,
   endSession,
+  fetchDeckPreview,
   fetchSession,
   inviteToSession,
   joinSession,
+  pickFilm,
+  removeParticipant,
   startSession,
 } from '../../api/sessions';
 import { useApi } from '../../context/AccountContext';
@@ -40,6 +45,17 @@ export function useSession(sessionId) {
   });
 }
 
+/** The `{ filmCount, toppedUpCount }` that a lobby's deck would have, or undefined until known. */
+export function useDeckPreview(session) {
+  const api = useApi();
+  const userIds = session.participants.map((participant) => participant.id);
+  return useQuery({
+    queryKey: ['deckPreview', session.id, getDeckSetup(session), userIds],
+    queryFn: () => fetchDeckPreview(api, session.id),
+    placeholderData: keepPreviousData,
+  }).data;
+}
+
 /** `onSuccess(session)` also runs if an event of the change has unmounted the caller first. */
 function useSessionMutation(sendRequest, { onSuccess, showsErrorInline = true } = {}) {
   const api = useApi();
@@ -62,3 +78,8 @@ export const useInviteToSession = (onSuccess) => useSessionMutation(inviteToSess
 export const useStartSession = () => useSessionMutation(startSession);
 export const useEndSession = (onSuccess) =>
   useSessionMutation(endSession, { onSuccess, showsErrorInline: false });
+export const useChangeDeckSetup = (onSuccess) => useSessionMutation(changeDeckSetup, { onSuccess });
+export const useRemoveParticipant = () =>
+  useSessionMutation(removeParticipant, { showsErrorInline: false });
+export const usePickFilm = (onSuccess) =>
+  useSessionMutation(pickFilm, { onSuccess, showsErrorInline: false });

@@ -1,43 +1,48 @@
-import { useState } from 'react';
-import { useRealtime } from '../../context/RealtimeContext';
-import { reportFrameError } from './useRoomConnection';
+import { useStore } from 'zustand';
+import { useAccount } from '../../context/AccountContext';
+import { useVoteQueue } from '../../context/VoteQueueContext';
+import { listAwaitedParticipants } from '../../utils/sessionState';
 
-function findTopIndex({ filmIds, myVotes, version }, sentFrames) {
+function findTopIndex({ id, filmIds, myVotes, version }, entries) {
   const votedIds = new Set(Object.keys(myVotes));
-  for (const { type, filmId } of sentFrames.filter((frame) => frame.version > version)) {
-    if (type === 'vote') votedIds.add(filmId);
-    else votedIds.delete(filmId);
+  for (const { frame, version: entryVersion = Infinity } of entries) {
+    if (frame.sessionId !== id || entryVersion <= version) continue;
+    if (frame.type === 'vote') votedIds.add(frame.filmId);
+    else votedIds.delete(frame.filmId);
   }
   const index = filmIds.findIndex((filmId) => !votedIds.has(filmId));
   return index === -1 ? filmIds.length : index;
 }
 
-/**
- * The top card follows the votes in `session`, plus the sent frames that its version does not yet
- * include. A frame that fails is forgotten, so a vote lost with the connection brings its card back.
- */
+/** The top card follows the votes in `session`, plus the queued ones that its version lacks. */
 export function useVoting(session) {
-  const realtime = useRealtime();
-  const [sentFrames, setSentFrames] = useState([]);
-  const topIndex = findTopIndex(session, sentFrames);
+  const { user } = useAccount();
+  const queue = useVoteQueue();
+  const { id: sessionId, filmIds } = session;
+  const topIndex = useStore(queue.store, ({ entries }) => findTopIndex(session, entries));
+  const heldEntry = useStore(queue.store, ({ entries }) =>
+    entries.find(({ frame, isHeld }) => isHeld && frame.sessionId === sessionId),
+  );
 
-  async function sendFrame(frame) {
-    const pending = { ...frame, version: Infinity };
-    setSentFrames((frames) => [...frames, pending]);
-    try {
-      const { version } = await realtime.request({ ...frame, sessionId: session.id });
-      setSentFrames((frames) =>
-        frames.map((sent) => (sent === pending ? { ...frame, version } : sent)),
-      );
-    } catch (error) {
-      setSentFrames((frames) => frames.filter((sent) => sent !== pending));
-      reportFrameError(error);
-    }
+  /** `action` is a verdict, or 'seen'. */
+  function castVote(filmId, action) {
+    const vote = action === 'seen' ? { verdict: 'skip', isSeen: true } : { verdict: action };
+    // The server cannot undo the vote that finishes the session, so that one waits on the device.
+    const isHeld =
+      filmId === filmIds.at(-1) && listAwaitedParticipants(session, user.id).length === 0;
+    queue.addFrame({ type: 'vote', sessionId, filmId, ...vote }, { isHeld });
+  }
+
+  function undoVote() {
+    if (heldEntry) queue.discardEntry(heldEntry);
+    else queue.addFrame({ type: 'unvote', sessionId, filmId: filmIds[topIndex - 1] });
   }
 
   return {
     topIndex,
-    castVote: (filmId, verdict) => sendFrame({ type: 'vote', filmId, verdict }),
-    undoVote: () => sendFrame({ type: 'unvote', filmId: session.filmIds[topIndex - 1] }),
+    isHoldingVote: Boolean(heldEntry),
+    castVote,
+    undoVote,
+    sendVotesNow: queue.releaseEntries,
   };
 }

@@ -8,6 +8,7 @@ import QueueBanner from '../../components/feed/QueueBanner';
 import PosterBackdrop from '../../components/films/PosterBackdrop';
 import Logo from '../../components/layout/Logo';
 import Screen from '../../components/layout/Screen';
+import OpenSessionBanner from '../../components/sessions/OpenSessionBanner';
 import SwipeControls from '../../components/stack/SwipeControls';
 import IconButton from '../../components/ui/IconButton';
 import VaultButton from '../../components/vault/VaultButton';
@@ -44,7 +45,12 @@ export default function FeedScreen() {
       title={HEADER_TITLE}
       actions={HEADER_ACTIONS}
       backdrop={<PosterBackdrop film={topCard?.film} isVivid />}
-      banner={<QueueBanner />}
+      banner={
+        <>
+          <QueueBanner />
+          <OpenSessionBanner />
+        </>
+      }
     >
       <View style={styles.content}>
         <FeedStack ref={stackRef} feed={feed} />

@@ -9,6 +9,7 @@ import PosterBackdrop from '../../components/films/PosterBackdrop';
 import PreviousFilm from '../../components/films/PreviousFilm';
 import VerdictSplit from '../../components/films/VerdictSplit';
 import Screen from '../../components/layout/Screen';
+import FilmVote from '../../components/sessions/FilmVote';
 import QueryView from '../../components/states/QueryView';
 import FilmTakes from '../../components/takes/FilmTakes';
 import Panel from '../../components/ui/Panel';
@@ -18,7 +19,7 @@ import Text from '../../components/ui/Text';
 import { useFilm } from '../../hooks/films/useFilm';
 import { spacing } from '../../theme/tokens';
 
-function FilmSummary({ film }) {
+function FilmSummary({ film, sessionId }) {
   return (
     <View style={styles.summary}>
       <Row gap="lg">
@@ -36,7 +37,7 @@ function FilmSummary({ film }) {
         </View>
       </Row>
       {Boolean(film.synopsis) && <Text>{film.synopsis}</Text>}
-      <FilmActions film={film} />
+      {sessionId ? <FilmVote sessionId={sessionId} film={film} /> : <FilmActions film={film} />}
       <FilmLinks film={film} />
       <LoveChance film={film} />
       <FilmCredits film={film} />
@@ -54,7 +55,7 @@ export default function FilmScreen({ route }) {
       <QueryView query={query} subject="this film">
         {(film) => (
           <>
-            <FilmSummary film={film} />
+            <FilmSummary film={film} sessionId={route.params.sessionId} />
             <Section title="Everyone’s verdict">
               <Panel>
                 <QueryView query={countsQuery} subject="the verdicts">

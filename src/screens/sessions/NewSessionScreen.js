@@ -31,6 +31,7 @@ function SessionSetup({ isCouple, inviteeQuery }) {
     genre: user.genres[0],
     maxRuntime: null,
     maxRating: null,
+    rewatches: false,
   });
 
   const footer = (

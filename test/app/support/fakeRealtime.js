@@ -8,6 +8,7 @@ export function createFakeRealtime() {
   return {
     getStatus: () => status,
     request: jest.fn(async () => undefined),
+    checkConnection() {},
     connect() {},
     disconnect() {},
 

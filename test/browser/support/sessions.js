@@ -36,3 +36,7 @@ export async function enterSessionCode(page, code) {
   await page.getByLabel('Session code').fill(code);
   await getButton(page, 'Join').tap();
 }
+
+export async function getVotes(player) {
+  return (await player.getSession()).myVotes;
+}
