@@ -81,7 +81,7 @@ export function chooseHostId(session) {
   return candidateIds[0];
 }
 
-/** A host can remove anyone else, except that a couple session needs both partners. */
-export function canRemoveUser({ kind, hostId }, removerId, userId) {
-  return kind === 'friends' && removerId === hostId && userId !== hostId;
+/** Only a host can, and a couple session needs both partners. */
+export function canRemoveOthers({ kind, hostId }, userId) {
+  return kind === 'friends' && userId === hostId;
 }

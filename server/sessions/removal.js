@@ -1,5 +1,5 @@
 import { AppError } from '../../rules/errors.js';
-import { canRemoveUser, findParticipant } from '../../rules/sessions.js';
+import { canRemoveOthers, findParticipant } from '../../rules/sessions.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireHost, requireOpenSession } from './guards.js';
@@ -13,7 +13,7 @@ export function removeFromSession(context, sessionId, hostId, userId) {
   return changeSession(context, sessionId, async (db, session) => {
     requireHost(session, hostId);
     requireOpenSession(session, context.clock.now());
-    if (!canRemoveUser(session, hostId, userId)) {
+    if (userId === hostId || !canRemoveOthers(session, hostId)) {
       throw new AppError('forbidden', 'Leave or end the session instead.');
     }
     const isInvitee = session.invitees.some((invitee) => invitee.id === userId);

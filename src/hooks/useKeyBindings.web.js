@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 function isHandledElsewhere(event) {
   const hasModifier = event.altKey || event.ctrlKey || event.metaKey;
@@ -9,17 +9,22 @@ function isHandledElsewhere(event) {
 /** Calls `handlersByKey[event.key]` for key presses while the screen is focused. */
 export function useKeyBindings(handlersByKey) {
   const navigation = useNavigation();
+  // Not useEffectEvent(), which React 19.2 never updates in a memo() component.
+  const handlersRef = useRef(handlersByKey);
 
-  const handleKeyDown = useEffectEvent((event) => {
-    const handler = handlersByKey[event.key];
-    if (!handler || !navigation.isFocused() || isHandledElsewhere(event)) return;
-    event.preventDefault();
-    if (!event.repeat) handler();
+  useLayoutEffect(() => {
+    handlersRef.current = handlersByKey;
   });
 
   useEffect(() => {
-    const listener = (event) => handleKeyDown(event);
-    window.addEventListener('keydown', listener);
-    return () => window.removeEventListener('keydown', listener);
-  }, []);
+    function handleKeyDown(event) {
+      const handler = handlersRef.current[event.key];
+      if (!handler || !navigation.isFocused() || isHandledElsewhere(event)) return;
+      event.preventDefault();
+      if (!event.repeat) handler();
+    }
+
+    window.addEventListener('keydown', handleKeyDown);
+    return () => window.removeEventListener('keydown', handleKeyDown);
+  }, [navigation]);
 }

@@ -1,10 +1,13 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import Section from '../ui/Section';
 import FilmTile from './FilmTile';
 
+const TILE_WIDTH = 104;
+
 /** A titled row of films, which scrolls past its parent's padding. `renderAction` goes under each. */
 export default function FilmShelf({ title, films, getCaption, renderAction }) {
+  const width = TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
   return (
     <Section title={title}>
       <ScrollView
@@ -14,7 +17,7 @@ export default function FilmShelf({ title, films, getCaption, renderAction }) {
         contentContainerStyle={styles.listContent}
       >
         {films.map((film) => (
-          <View key={film.id} style={styles.item}>
+          <View key={film.id} style={[styles.item, { width }]}>
             <FilmTile film={film} caption={getCaption?.(film)} />
             {renderAction?.(film)}
           </View>
@@ -27,5 +30,5 @@ export default function FilmShelf({ title, films, getCaption, renderAction }) {
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  item: { width: 104, justifyContent: 'space-between', gap: spacing.sm },
+  item: { justifyContent: 'space-between', gap: spacing.sm },
 });

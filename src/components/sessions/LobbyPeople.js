@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { canRemoveUser, MAX_PARTICIPANTS, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
-import { useAccount } from '../../context/AccountContext';
+import { MAX_PARTICIPANTS, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
 import HeaderButton from '../layout/HeaderButton';
 import Section from '../ui/Section';
 import PersonRow from './PersonRow';
 import RemovalDialog from './RemovalDialog';
+import RemoveButton from './RemoveButton';
 
 function getStatusProps({ id, status, declined }, hostId, limitedUserId) {
   if (!status) return { status: declined ? 'Declined' : 'Invited', isAbsent: true };
@@ -20,7 +20,6 @@ function getStatusProps({ id, status, declined }, hostId, limitedUserId) {
 /** The participants and invitees. `limitedUserId` is one whose free limit refused the start. */
 export default function LobbyPeople({ session, limitedUserId }) {
   const navigation = useNavigation();
-  const viewerId = useAccount().user.id;
   const [removal, setRemoval] = useState({ isVisible: false });
   const { id, kind, hostId, participants, invitees } = session;
   const capacity = kind === 'couple' ? MIN_PARTICIPANTS : MAX_PARTICIPANTS;
@@ -40,7 +39,7 @@ export default function LobbyPeople({ session, limitedUserId }) {
           key={user.id}
           user={user}
           {...getStatusProps(user, hostId, limitedUserId)}
-          onRemove={canRemoveUser(session, viewerId, user.id) ? confirmRemoval : undefined}
+          action={<RemoveButton session={session} user={user} onPress={confirmRemoval} />}
         />
       ))}
       <RemovalDialog

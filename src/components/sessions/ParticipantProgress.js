@@ -8,13 +8,13 @@ const STATUS_PROPS = {
 };
 
 /** A participant of an active session, by name, with how far they are through the deck. */
-export default function ParticipantProgress({ session, participant, onRemove }) {
+export default function ParticipantProgress({ session, participant, action }) {
   return (
     <PersonRow
       user={participant}
       status={`${participant.votedCount} of ${session.filmIds.length}`}
       {...STATUS_PROPS[participant.status]}
-      onRemove={onRemove}
+      action={action}
     >
       <ParticipantBar session={session} participant={participant} height={6} />
     </PersonRow>

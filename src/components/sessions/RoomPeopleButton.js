@@ -1,15 +1,14 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { canRemoveUser, MAX_PARTICIPANTS } from '../../../rules/sessions.js';
-import { useAccount } from '../../context/AccountContext';
+import { MAX_PARTICIPANTS } from '../../../rules/sessions.js';
 import Dialog from '../dialogs/Dialog';
 import IconButton from '../ui/IconButton';
 import ParticipantProgress from './ParticipantProgress';
 import RemovalDialog from './RemovalDialog';
+import RemoveButton from './RemoveButton';
 
 /** Opens the list of the room's participants, from which the host can remove one. */
 export default function RoomPeopleButton({ session, style }) {
-  const viewerId = useAccount().user.id;
   const [openDialog, setOpenDialog] = useState(null);
   const [userToRemove, setUserToRemove] = useState(null);
   const { participants, code } = session;
@@ -41,7 +40,7 @@ export default function RoomPeopleButton({ session, style }) {
             key={participant.id}
             session={session}
             participant={participant}
-            onRemove={canRemoveUser(session, viewerId, participant.id) ? selectUser : undefined}
+            action={<RemoveButton session={session} user={participant} onPress={selectUser} />}
           />
         ))}
       </Dialog>

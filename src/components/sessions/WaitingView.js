@@ -13,9 +13,7 @@ const NAME_LIMIT = 2;
 
 function describeWait(awaited, isHoldingVote) {
   if (awaited.length > 0) return `Waiting for ${formatNames(awaited, NAME_LIMIT)}.`;
-  return isHoldingVote
-    ? 'Results in a moment. Undo now if that last one was a slip.'
-    : 'Working out the results.';
+  return isHoldingVote ? 'The results come in a moment.' : 'Working out the results.';
 }
 
 /** Replaces the cards after the last vote. `voting` comes from useVoting(). */
