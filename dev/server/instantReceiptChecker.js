@@ -1,15 +1,18 @@
-import { addMilliseconds, DAY_MS } from '../../rules/time.js';
+import { DAY_MS } from '../../rules/time.js';
 
 const ENTITLEMENT_DAYS = 30;
+const RECEIPT_PATTERN = /^(?<productId>premium|couple):\d{1,18}:(?<purchaseTime>\d{13})$/;
 
-/** A ReceiptChecker that accepts "PRODUCT_ID:USER_ID", as dev/app/instantBilling.js writes it. */
-export function createInstantReceiptChecker(clock) {
-  return {
-    async verifyReceipt(receipt) {
-      const productId = receipt.match(/^(premium|couple):\d{1,18}$/)?.[1];
-      if (!productId) return null;
-      const expiresAt = addMilliseconds(clock.now(), ENTITLEMENT_DAYS * DAY_MS);
-      return { productId, transactionId: receipt, expiresAt };
-    },
-  };
+export function buildReceipt(productId, userId, purchasedAt) {
+  return `${productId}:${userId}:${purchasedAt.getTime()}`;
 }
+
+/** A ReceiptChecker that accepts whatever buildReceipt() returns. */
+export const instantReceiptChecker = {
+  async verifyReceipt(receipt) {
+    const fields = receipt.match(RECEIPT_PATTERN)?.groups;
+    if (!fields) return null;
+    const expiresAt = new Date(Number(fields.purchaseTime) + ENTITLEMENT_DAYS * DAY_MS);
+    return { productId: fields.productId, transactionId: receipt, expiresAt };
+  },
+};

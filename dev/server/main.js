@@ -11,7 +11,7 @@ import { openDemoDatabase } from './demoDatabase.js';
 import { seedDemoData, signInDemoPlayers } from './demoData.js';
 import { startDemoPlayers } from './demoPlayers.js';
 import { createDevFeature } from './devFeature.js';
-import { createInstantReceiptChecker } from './instantReceiptChecker.js';
+import { instantReceiptChecker } from './instantReceiptChecker.js';
 import { startLocalIdentityProvider } from './localIdentityProvider.js';
 import { createMailbox } from './mailbox.js';
 
@@ -33,7 +33,7 @@ const server = await createServer({
   clock: systemClock,
   logger: createLogger('warn'),
   mailer: createMailbox(),
-  receiptChecker: createInstantReceiptChecker(systemClock),
+  receiptChecker: instantReceiptChecker,
   extraFeatures: [createDevFeature, createExpoRedirectFeature],
 });
 const serverUrl = `http://127.0.0.1:${await server.listen(DEV_PORTS.server)}`;

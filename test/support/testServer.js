@@ -1,4 +1,4 @@
-import { createInstantReceiptChecker } from '../../dev/server/instantReceiptChecker.js';
+import { instantReceiptChecker } from '../../dev/server/instantReceiptChecker.js';
 import { createMailbox } from '../../dev/server/mailbox.js';
 import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { grantEntitlement } from '../../server/billing/actions.js';
@@ -30,7 +30,7 @@ export async function startTestServer({ databaseUrl, environment = {}, ...parts 
       DATABASE_URL,
     },
     logger: createLogger('error'),
-    receiptChecker: createInstantReceiptChecker(clock),
+    receiptChecker: instantReceiptChecker,
     ...parts,
     clock,
     mailer,

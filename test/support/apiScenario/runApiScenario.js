@@ -1,3 +1,4 @@
+import { buildReceipt } from '../../../dev/server/instantReceiptChecker.js';
 import { makeModerator } from '../../../server/moderation/queries.js';
 import { runAccountSteps, runProfileSteps, runSuspensionSteps } from './accountSteps.js';
 import { runCoupleSteps, runFeedSteps, runMatchSteps, runSessionSteps } from './coreSteps.js';
@@ -39,7 +40,7 @@ export async function runApiScenario({ server, clients, send }) {
       [friend, 'premium'],
     ]) {
       await call(buyer, 'POST /billing/receipts', {
-        body: { receipt: `${productId}:${buyer.id}` },
+        body: { receipt: buildReceipt(productId, buyer.id, server.clock.now()) },
       });
     }
     for (const runSteps of STEP_GROUPS) await runSteps({ call, server, user, friend, stranger });
