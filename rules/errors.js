@@ -8,7 +8,7 @@ const ERRORS = {
   premium_required: { status: 403, message: 'That comes with Premium.' },
   couple_pass_required: { status: 403, message: 'That comes with the Couple Pass.' },
   limit_reached: { status: 403, message: "You've reached the limit of your plan." },
-  billing_unavailable: { status: 403, message: "Plans can't be bought in this build." },
+  billing_unavailable: { status: 403, message: "Plans aren't sold here." },
   account_suspended: { status: 403, message: 'This account has been suspended.' },
   deletion_pending: { status: 403, message: 'This account is being deleted.' },
   not_found: { status: 404, message: "We couldn't find that." },

@@ -1,4 +1,5 @@
 import { createAccountsFeature } from './accounts/index.js';
+import { createAdRoutes } from './ads/routes.js';
 import { createBillingFeature } from './billing/index.js';
 import { createBlockRoutes } from './blocks/routes.js';
 import { createCatalogueFeature } from './catalogue/index.js';
@@ -67,6 +68,7 @@ export const FEATURE_FACTORIES = {
   vault: (context) => ({ routes: createVaultRoutes(context) }),
   chat: createChatFeature,
   tribes: createTribesFeature,
+  ads: (context) => ({ routes: createAdRoutes(context) }),
   moderation: (context) => ({ routes: createModerationRoutes(context) }),
   deletion: createDeletionFeature,
 };

@@ -4,7 +4,7 @@ import { PERIOD_DAYS } from '../../rules/vault.js';
 import { buildPage, buildSinglePage } from '../http/pagination.js';
 import { getPlanLimits } from '../people/plans.js';
 import { listTakesByIds } from '../takes/queries.js';
-import { rankFilms, rankTakes } from './queries.js';
+import { markVaultOpened, rankFilms, rankTakes } from './queries.js';
 
 /** Returns as much of a ranking as the viewer's plan allows. `loadRows` runs the ranking's query. */
 async function loadRankingPage(
@@ -14,6 +14,7 @@ async function loadRankingPage(
   loadRows,
 ) {
   const now = clock.now();
+  await markVaultOpened(db, viewerId);
   const { vaultEntries } = await getPlanLimits(db, viewerId, now);
   if (Number.isFinite(vaultEntries)) {
     if (genre || period || cursor) {

@@ -57,3 +57,10 @@ export async function rankFilms(db, { viewerId, genre, since, cursor = [], limit
   );
   return rows;
 }
+
+export async function markVaultOpened(db, userId) {
+  await db.query(
+    'UPDATE users SET has_opened_vault = true WHERE id = $1 AND NOT has_opened_vault',
+    [userId],
+  );
+}

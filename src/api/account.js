@@ -14,6 +14,8 @@ export const revokeToken = (api) => api.post('/auth/logout');
 
 export const fetchAccount = (api) => api.get('/me');
 
+export const fetchActivity = (api) => api.get('/me/activity');
+
 export const updateProfile = (api, changes) => api.patch('/me', changes);
 
 export const requestNonce = (api, provider) => api.post('/auth/nonce', { provider });

@@ -1,4 +1,4 @@
-import { FILMS_PER_AD, isAdAfter } from '../../rules/ads.js';
+import { isAdAfter } from '../../rules/ads.js';
 import { describeFilm } from './format';
 
 export const FILM_LABELS = { love: 'Love', hate: 'Hate', save: 'Save', skip: 'Skip' };
@@ -15,20 +15,19 @@ function buildFilmCard(film, filmCount) {
   };
 }
 
-function buildAdCard(adSlot, filmCount) {
-  const ad = adSlot.getAd(filmCount / FILMS_PER_AD - 1);
+function buildAdCard(ad, filmCount) {
   return { filmCount, ad, description: `Ad. ${ad.headline} ${ad.body}`, labels: {} };
 }
 
 /**
- * Returns the stack's cards: the films, with ads among them unless `adSlot` is null.
+ * Returns the stack's cards: the films, with ads among them unless `getAd` is null.
  * A card's `filmCount` is the number of film cards before it, earlier runs of the app included.
  */
-export function buildFeedCards({ films, earlierFilmCount, adSlot }) {
+export function buildFeedCards({ films, earlierFilmCount, getAd }) {
   const cards = [];
   for (let index = 0; index <= films.length; index += 1) {
     const filmCount = earlierFilmCount + index;
-    if (adSlot && isAdAfter(filmCount)) cards.push(buildAdCard(adSlot, filmCount));
+    if (getAd && isAdAfter(filmCount)) cards.push(buildAdCard(getAd(filmCount), filmCount));
     if (index < films.length) cards.push(buildFilmCard(films[index], filmCount));
   }
   return cards;

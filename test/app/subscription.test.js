@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
 import { buildList, buildUser } from './support/samples';
@@ -34,6 +35,23 @@ describe('the Subscription screen', () => {
     rest.routes['GET /me'] = PREMIUM_USER;
     await pressButton('Restore purchases');
     expect(await screen.findByText(/^Premium is active until/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Subscription screen without a billing vendor', () => {
+  it('starts a mail to the operator that names the plan and the handle', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    const routes = { 'GET /config': { contactEmail: 'hello@example.com' } };
+    await renderApp({ path: '/app/subscription?productId=couple', routes });
+    await pressButton('Ask for Couple Pass');
+    expect(decodeURIComponent(openUrl.mock.lastCall[0])).toBe(
+      'mailto:hello@example.com?subject=Thumbwar: Couple Pass for @sam',
+    );
+  });
+
+  it('says whom to ask when the contact is unknown', async () => {
+    await renderApp({ path: '/app/subscription' });
+    expect(await screen.findByText(/Ask whoever runs this Thumbwar/)).toBeOnTheScreen();
   });
 });
 

@@ -21,22 +21,18 @@ test('the count towards an ad survives a restart', async ({ server, openApp }) =
 
 test('an ad records nothing, and undo passes over it', async ({ server, openApp }) => {
   const { page, user, films } = await swipeToFirstAd({ server, openApp });
-  await dragCard(page, { y: -180 });
+  // Chromium sends no click for a tap that closely follows a fast drag.
+  await dragCard(page, { y: -180, durationMs: 4000 });
   await getButton(page, 'Undo').tap();
   await expectTopCard(page, films[14].title);
   await expect.poll(() => listStoredSwipes(server, user)).toHaveLength(14);
 });
 
-test('an ad opens its plan, which the production build cannot sell', async ({
-  server,
-  openApp,
-}) => {
+test('where no plan is sold, the first ad leads to a free session', async ({ server, openApp }) => {
   const { page } = await swipeToFirstAd({ server, openApp });
   await expectNoSeriousAxeFindings(page);
-  await getButton(page, 'See Couple Pass').tap();
-  await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Couple Pass');
-  await expect(getVisibleText(page, 'Plans can’t be bought in this build.')).toBeVisible();
-  await expect(getButton(page, /^Get /)).toHaveCount(0);
+  await getButton(page, 'Start a session').tap();
+  await expect(getButton(page, 'Create session')).toBeEnabled();
 });
 
 test.describe('with a billing service', () => {
@@ -52,5 +48,16 @@ test.describe('with a billing service', () => {
     await expect(getCardStack(page)).not.toHaveAccessibleName(/^Ad\. /);
     await dragCard(page, { x: 180 });
     await expect.poll(() => listStoredSwipes(server, user)).toHaveLength(16);
+  });
+
+  test('a purchase can be restored on a second device', async ({ server, openApp }) => {
+    const device = { user: await server.signUp(), path: '/app/subscription' };
+    const firstPage = await openApp(device);
+    await getButton(firstPage, 'Get Premium').tap();
+    await expect(getVisibleText(firstPage, 'Premium is active')).toBeVisible();
+
+    const secondPage = await openApp(device);
+    await getButton(secondPage, 'Restore purchases').tap();
+    await expect(getVisibleText(secondPage, 'Your purchases are restored.')).toBeVisible();
   });
 });

@@ -88,7 +88,7 @@ test('there is no test login', async ({ server, openApp }) => {
 test('there is no free purchase', async ({ server, openApp }) => {
   const user = await server.signUp();
   const page = await openApp({ user, path: '/app/subscription' });
-  await expect(getVisibleText(page, 'Plans can’t be bought in this build.')).toBeVisible();
+  await expect(getVisibleText(page, 'Plans aren’t sold here.')).toBeVisible();
   await expect(getButton(page, 'Get Premium')).toHaveCount(0);
 
   const purchase = user.post('/billing/receipts', { receipt: `premium:${user.id}` });

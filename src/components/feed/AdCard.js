@@ -12,11 +12,11 @@ import Text from '../ui/Text';
 function AdCard({ ad }) {
   const isCompact = useIsCompact();
   return (
-    <LinearGradient colors={ad.gradient} style={styles.card}>
+    <LinearGradient colors={ad.art.gradient} style={styles.card}>
       <Tag label="Ad" isOverlay style={styles.tag} />
-      <PosterFan sources={ad.posters}>
+      <PosterFan sources={ad.art.posters}>
         <View style={[styles.emblem, isCompact && styles.compactEmblem]}>
-          <Icon icon={ad.icon} color="onPrimary" size={isCompact ? sizes.icon : 28} />
+          <Icon icon={ad.art.icon} color="onPrimary" size={isCompact ? sizes.icon : 28} />
         </View>
       </PosterFan>
       <Text variant={isCompact ? 'title' : 'display'} style={styles.headline}>

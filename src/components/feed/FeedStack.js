@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SWIPE_ACTIONS } from '../../../rules/swipes.js';
+import { useOpenAd } from '../../hooks/feed/useAds';
 import { useOpenFilm } from '../../hooks/films/useFilm';
 import CardStack from '../stack/CardStack';
 import DetailButton from '../stack/DetailButton';
@@ -17,12 +17,12 @@ function renderCard({ ad, film, note }) {
 
 /** The feed's cards, and its loading or error state when they have run out. */
 export default function FeedStack({ ref, feed }) {
-  const navigation = useNavigation();
+  const openAd = useOpenAd();
   const openFilm = useOpenFilm();
   const topCard = feed.cards[feed.topIndex];
 
   function openCard({ ad, film }) {
-    if (ad) navigation.navigate('Subscription', { productId: ad.productId });
+    if (ad) openAd(ad);
     else openFilm(film);
   }
 

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, shadows } from '../../theme/tokens';
-import { POSTER_ASPECT_RATIO } from './Poster';
+import Poster, { POSTER_ASPECT_RATIO } from './Poster';
 
 const TILT_DEGREES = 11;
 // Fractions of one poster's width or height.
@@ -10,7 +10,10 @@ const HORIZONTAL_STEP = 0.74;
 const VERTICAL_STEP = 0.06;
 const TILT_MARGIN = 0.3;
 
-/** Bundled posters, fanned out as large as the free space allows, with `children` on top. */
+/**
+ * Posters, fanned out as large as the free space allows, with `children` on top. Each of `sources`
+ * is a bundled image, or `{ film }`.
+ */
 export default function PosterFan({ sources, children }) {
   const [area, setArea] = useState({ width: 0, height: 0 });
   const widthInPosters = 1 + (sources.length - 1) * HORIZONTAL_STEP + TILT_MARGIN;
@@ -35,7 +38,11 @@ export default function PosterFan({ sources, children }) {
     <View aria-hidden style={styles.area} onLayout={(event) => setArea(event.nativeEvent.layout)}>
       {sources.map((source, index) => (
         <View key={index} style={[styles.poster, getPosterStyle(index)]}>
-          <Image source={source} accessibilityLabel="" style={styles.image} />
+          {source.film ? (
+            <Poster film={source.film} style={styles.image} />
+          ) : (
+            <Image source={source} accessibilityLabel="" style={styles.image} />
+          )}
         </View>
       ))}
       <View style={styles.overlay}>{children}</View>

@@ -1,16 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { shouldShowAds } from '../../../rules/plans.js';
 import { SECOND_MS } from '../../../rules/time.js';
 import { useAccount } from '../../context/AccountContext';
-import { useServices } from '../../context/ServicesContext';
 import { useSwipeQueue, useSwipeRecorder } from '../../context/SwipeQueueContext';
 import { createFeedDeck, PREFETCH_COUNT } from '../../services/feedDeck';
 import { subscribeToResume } from '../../services/queryClient';
 import { buildFeedCards, findTopIndex } from '../../utils/feedCards';
 import { useFilmListPrefetch } from '../films/useFilmLists';
 import { usePosterPrefetch } from '../films/usePosterPrefetch';
+import { useAds } from './useAds';
 
 const RETRY_INTERVAL_MS = 4 * SECOND_MS;
 
@@ -44,14 +43,13 @@ export function useFeed() {
   const { films, position, earlierFilmCount, dismissedAdFilmCount } = state;
   const recorder = useSwipeRecorder();
   const lastSwipe = useStore(recorder.store, ({ history }) => history.at(-1));
-  const { adSlot } = useServices();
-  const hasAds = shouldShowAds(useAccount().user);
+  const swipedFilmCount = earlierFilmCount + position;
+  const { getAd, isLoading: isLoadingAds } = useAds(swipedFilmCount);
 
   const cards = useMemo(
-    () => buildFeedCards({ films, earlierFilmCount, adSlot: hasAds ? adSlot : null }),
-    [films, earlierFilmCount, adSlot, hasAds],
+    () => (isLoadingAds ? [] : buildFeedCards({ films, earlierFilmCount, getAd })),
+    [films, earlierFilmCount, getAd, isLoadingAds],
   );
-  const swipedFilmCount = earlierFilmCount + position;
   usePosterPrefetch(films.slice(position, position + PREFETCH_COUNT + 1));
   useFilmListPrefetch(films.length > 0);
 
@@ -59,7 +57,7 @@ export function useFeed() {
     cards,
     topIndex: findTopIndex(cards, { swipedFilmCount, dismissedAdFilmCount }),
     /** Changes whenever cards are removed, which the stack needs a remount for. */
-    stackKey: `${state.generation} ${hasAds}`,
+    stackKey: `${state.generation} ${Boolean(getAd)}`,
     isFirstCard: swipedFilmCount === 0,
     lastSwipe,
     error: state.error,

@@ -1,11 +1,11 @@
 import { PRODUCT_IDS } from '../../../rules/plans.js';
 import PlanPanel from '../../components/billing/PlanPanel';
+import PlanRequestNotice from '../../components/billing/PlanRequestNotice';
 import PurchaseOutcome from '../../components/billing/PurchaseOutcome';
 import Screen from '../../components/layout/Screen';
 import QueryView from '../../components/states/QueryView';
 import Button from '../../components/ui/Button';
-import Text from '../../components/ui/Text';
-import { useProducts, useRestorePurchases } from '../../hooks/useBilling';
+import { useCanBuyPlans, useProducts, useRestorePurchases } from '../../hooks/useBilling';
 
 function RestoreButton() {
   const restore = useRestorePurchases();
@@ -22,24 +22,16 @@ function RestoreButton() {
   );
 }
 
-function Footer({ products }) {
-  if (products.length > 0) return <RestoreButton />;
-  return (
-    <Text color="muted" align="center">
-      Plans can’t be bought in this build.
-    </Text>
-  );
-}
-
 export default function SubscriptionScreen({ route }) {
   const query = useProducts();
-  const productIds =
-    route.params?.productId === 'couple' ? [...PRODUCT_IDS].reverse() : PRODUCT_IDS;
+  const canBuyPlans = useCanBuyPlans();
+  const requestedId = route.params?.productId;
+  const productIds = requestedId === 'couple' ? [...PRODUCT_IDS].reverse() : PRODUCT_IDS;
 
   return (
     <Screen
       title="Subscription"
-      footer={query.data && <Footer products={query.data} />}
+      footer={canBuyPlans ? <RestoreButton /> : <PlanRequestNotice productId={requestedId} />}
       scrolls
       isTextOnly
     >

@@ -48,9 +48,11 @@ const LISTS = [
   },
 ];
 
-export default function VaultScreen() {
+/** Takes the optional param `list`. */
+export default function VaultScreen({ route }) {
   const isPremium = useAccount().user.tier === 'premium';
-  const [list, setList] = useState(LISTS[0].value);
+  const initialList = LISTS.find(({ value }) => value === route.params?.list) ?? LISTS[0];
+  const [list, setList] = useState(initialList.value);
   const [chosenFilters, setFilters] = useState({});
   const filters = isPremium ? chosenFilters : {};
   const query = useVault(list, filters);

@@ -1,12 +1,10 @@
 import Crown from 'lucide-react-native/icons/crown';
 
 const FIXED_AD = {
-  productId: 'premium',
   headline: 'A fixed ad.',
   body: 'Always the same.',
-  gradient: ['#000000', '#000000'],
-  posters: [],
-  icon: Crown,
+  action: { label: 'See Premium', screen: 'Subscription' },
+  art: { gradient: ['#000000', '#000000'], posters: [], icon: Crown },
 };
 
 export const fixedAdSlot = { getAd: () => FIXED_AD };

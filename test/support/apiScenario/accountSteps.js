@@ -49,6 +49,7 @@ export async function runProfileSteps({ call, user, friend, stranger }) {
   await call(user, 'PATCH /me', { body: { handle, genres, photoUrl: url, bannerUrl: url } });
   await call(friend, 'GET /people/:userId', { params: { userId: user.id } });
   await call(user, 'GET /contacts');
+  await call(user, 'GET /me/activity');
 
   const params = { userId: stranger.id };
   await call(user, 'PUT /blocks/:userId', { params });
