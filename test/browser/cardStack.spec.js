@@ -97,6 +97,24 @@ test("a drag that starts on an ad's button swipes the ad", async ({ server, open
   await expect(getButton(page, /^About /)).toBeVisible();
 });
 
+test('a button that is tapped just after a flick counts', async ({ server, openApp }) => {
+  const { page, films } = await openFeed({ server, openApp });
+  const { x, y } = await getCenter(getCardStack(page));
+  const moves = [1, 2, 3, 4, 5].map((step) => ({
+    type: 'touchMove',
+    point: { x: x + 30 * step, y },
+    timeMs: 16 * step,
+  }));
+  await playTouchEvents(page, [
+    { type: 'touchStart', point: { x, y }, timeMs: 0 },
+    ...moves,
+    { type: 'touchEnd', timeMs: 85 },
+    { type: 'touchStart', point: await getCenter(getButton(page, 'Hate')), timeMs: 300 },
+    { type: 'touchEnd', timeMs: 340 },
+  ]);
+  await expectTopCard(page, films[2].title);
+});
+
 test('the mouse swipes in all four directions', async ({ server, openApp }) => {
   const { page, user } = await openFeed({ server, openApp }, { hasTouch: false });
   for (const [x, y] of [

@@ -7,6 +7,7 @@ import { CARD_EXIT_DURATION_MS } from '../../theme/tokens';
 import { playSwipeFeedback } from '../../utils/feedback';
 import CardCarousel from './CardCarousel';
 import CardOverlay from './CardOverlay';
+import { preventFling } from './preventFling';
 import { useStackGesture } from './useStackGesture';
 import { useStackMotion } from './useStackMotion';
 
@@ -102,7 +103,7 @@ export default function CardStack({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.container} onLayout={handleLayout}>
+      <View ref={preventFling} collapsable={false} style={styles.container} onLayout={handleLayout}>
         <View
           testID="card-stack"
           style={styles.fill}
