@@ -21,8 +21,7 @@ test('the count towards an ad survives a restart', async ({ server, openApp }) =
 
 test('an ad records nothing, and undo passes over it', async ({ server, openApp }) => {
   const { page, user, films } = await swipeToFirstAd({ server, openApp });
-  // Chromium sends no click for a tap that closely follows a fast drag.
-  await dragCard(page, { y: -180, durationMs: 4000 });
+  await dragCard(page, { y: -180 });
   await getButton(page, 'Undo').tap();
   await expectTopCard(page, films[14].title);
   await expect.poll(() => listStoredSwipes(server, user)).toHaveLength(14);
