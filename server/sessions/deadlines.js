@@ -24,13 +24,15 @@ function getCutoff({ uptimeMonitor }, now, timeoutMs) {
 }
 
 /** A session that fails is tried again in the next run, and does not hold up the others. */
+function logFailure({ logger }, sessionId, change) {
+  return change.catch((error) =>
+    logger.error({ err: error, sessionId }, 'Cannot enforce the deadlines of a session'),
+  );
+}
+
 async function changeEachSession(context, sessionIds, applyChange) {
   for (const sessionId of new Set(sessionIds)) {
-    try {
-      await changeSession(context, sessionId, applyChange);
-    } catch (error) {
-      context.logger.error({ err: error, sessionId }, 'Cannot enforce the deadlines of a session');
-    }
+    await logFailure(context, sessionId, changeSession(context, sessionId, applyChange));
   }
 }
 
@@ -41,7 +43,10 @@ async function renewLeases(context, now) {
   const seenBefore = addMilliseconds(now, -LEASE_RENEWAL_AGE_MS);
   // A participant is wrongly marked as away after their older socket closes on another server.
   const awayKeys = await renewParticipantLeases(context.db, keys, { now, seenBefore });
-  for (const key of awayKeys) await setConnected(context, key, { isConnected: true, seenAt: now });
+  const presence = { isConnected: true, seenAt: now };
+  for (const key of awayKeys) {
+    await logFailure(context, key.sessionId, setConnected(context, key, presence));
+  }
 }
 
 /** Takes a row of listOverdueParticipants(), and returns the event for the room. */

@@ -91,6 +91,14 @@ describe('in an active session', () => {
     assert.deepEqual((await third.getSession()).everyoneLoves, []);
   });
 
+  it('the open list tells someone who left from someone who timed out', async () => {
+    await second.socket.request({ type: 'leave' });
+    await disconnectPlayer(third);
+    await server.advanceTime(2 * MINUTE_MS);
+    const hasLeft = async (user) => (await user.get('/sessions?state=open')).items[0].hasLeft;
+    assert.deepEqual([await hasLeft(second), await hasLeft(third)], [true, false]);
+  });
+
   it('a dropped host hands over to the earliest to have joined', async () => {
     await disconnectPlayer(host);
     await server.advanceTime(2 * MINUTE_MS);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import SessionLoading from '../../components/sessions/SessionLoading';
 import { useJoinSession } from '../../hooks/sessions/useSession';
 
-/** Where a shared link lands: it takes a seat, and then gives way to the session. */
+/** The target of a shared link. It joins the session, and is then replaced by its screen. */
 export default function JoinLinkScreen({ navigation, route }) {
   const { code } = route.params;
   const { mutate: joinSession, error } = useJoinSession(({ id }) =>
