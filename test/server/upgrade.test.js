@@ -12,7 +12,11 @@ import { startTestServer } from '../support/testServer.js';
 
 const readFixture = (name) =>
   readFile(new URL(`../fixtures/release-1/${name}`, import.meta.url), 'utf8');
-const { savedAt, users: expectedUsers } = JSON.parse(await readFixture('responses.json'));
+const {
+  savedAt,
+  users: expectedUsers,
+  otherResponses,
+} = JSON.parse(await readFixture('responses.json'));
 
 /** Resolves to a client for each of `expectedUsers`. `onEnd` registers the clean-up. */
 async function openReleaseDatabase(onEnd) {
@@ -77,6 +81,12 @@ for (const [index, expected] of expectedUsers.entries()) {
     });
   });
 }
+
+describe('after the upgrade, the first user gets the same answer', () => {
+  for (const [path, expected] of Object.entries(otherResponses)) {
+    it(`from GET ${path}`, async () => assertUnchanged(await users[0].get(path), expected));
+  }
+});
 
 describe('the upgraded swipe log', () => {
   it('gives the same states when they are derived again', async (t) => {
