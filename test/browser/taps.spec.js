@@ -1,5 +1,6 @@
 import { signUpUsers } from '../support/signUp.js';
 import { postTake, sendReport, signUpModerator } from '../support/takes.js';
+import { createTribe } from '../support/tribes.js';
 import { expectTopCard, getCardStack } from './support/cardStack.js';
 import { listStoredSwipes, openFeed, pressKeyRepeatedly } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
@@ -57,6 +58,17 @@ for (const intervalMs of DOUBLE_TAP_INTERVALS_MS) {
       await tapTwice(getButton(page, /^Create/), intervalMs);
       await expect(page).toHaveURL(/\/app\/session\//);
       expect((await user.get('/sessions')).items).toHaveLength(1);
+    });
+
+    test('plan one watch party', async ({ server, openApp }) => {
+      const user = await server.signUp();
+      const tribe = await createTribe(user);
+      const page = await openApp({ user, path: `/app/tribes/${tribe.id}/parties/new` });
+      await page.getByRole('textbox', { name: 'Film title' }).fill('Jaws');
+      await page.getByRole('button', { name: 'Jaws 1975' }).tap();
+      await tapTwice(getButton(page, 'Plan watch party'), intervalMs);
+      await expect(getButton(page, 'Plan watch party')).toBeHidden();
+      expect((await user.get(`/tribes/${tribe.id}/parties`)).items).toHaveLength(1);
     });
 
     test('leave the dialog that they open on screen', async ({ server, openApp }) => {

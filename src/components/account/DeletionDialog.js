@@ -1,14 +1,26 @@
+import { useState } from 'react';
 import { createDeletionSchema } from '../../../rules/schemas/accounts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import FormDialog from '../dialogs/FormDialog';
 import FormField from '../ui/FormField';
 
-export default function DeletionDialog({ handle, isVisible, onSubmit, onClose }) {
+/** Calls `onConfirm({ handle })` once it is hidden, because a deletion replaces the screen. */
+export default function DeletionDialog({ handle, isVisible, onConfirm, onClose }) {
+  const [confirmation, setConfirmation] = useState(null);
   const form = useSchemaForm({
     schema: createDeletionSchema(handle),
     defaultValues: { handle: '' },
-    onSubmit,
+    onSubmit(values) {
+      setConfirmation(values);
+      onClose();
+    },
   });
+
+  function handleHidden() {
+    form.reset();
+    setConfirmation(null);
+    if (confirmation) onConfirm(confirmation);
+  }
 
   return (
     <FormDialog
@@ -17,11 +29,9 @@ export default function DeletionDialog({ handle, isVisible, onSubmit, onClose })
       message={`This can’t be undone. To confirm, type your handle: ${handle}`}
       submitLabel="Delete for good"
       cancelLabel="Keep my account"
-      isSubmitting={form.isSubmitting}
-      error={form.formError}
       onSubmit={form.submit}
       onClose={onClose}
-      onHidden={form.reset}
+      onHidden={handleHidden}
     >
       <FormField
         control={form.control}

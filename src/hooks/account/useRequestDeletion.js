@@ -12,7 +12,6 @@ function useDeletionMutation(mutationFn, onRequested) {
       onRequested();
       showToast(`Your data will be deleted on ${formatDate(purgeAt)}.`);
     },
-    meta: { showsErrorInline: true },
   });
 }
 

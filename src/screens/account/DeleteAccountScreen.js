@@ -41,7 +41,12 @@ export default function DeleteAccountScreen() {
     <Screen
       title="Delete my data"
       footer={
-        <Button label="Delete my data" variant="danger" onPress={() => setIsConfirming(true)} />
+        <Button
+          label="Delete my data"
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={() => setIsConfirming(true)}
+        />
       }
       scrolls
       isTextOnly
@@ -60,7 +65,7 @@ export default function DeleteAccountScreen() {
       <DeletionDialog
         handle={handle}
         isVisible={isConfirming}
-        onSubmit={deletion.mutateAsync}
+        onConfirm={deletion.mutate}
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

@@ -19,7 +19,12 @@ export default function SuspendedScreen({ handle, deletionToken, onDismiss }) {
   const footer = (
     <>
       <Button label="Use another account" variant="secondary" onPress={onDismiss} />
-      <Button label="Delete my data" variant="text" onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Delete my data"
+        variant="text"
+        isLoading={deletion.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
     </>
   );
 
@@ -35,7 +40,7 @@ export default function SuspendedScreen({ handle, deletionToken, onDismiss }) {
       <DeletionDialog
         handle={handle}
         isVisible={isConfirming}
-        onSubmit={deletion.mutateAsync}
+        onConfirm={deletion.mutate}
         onClose={() => setIsConfirming(false)}
       />
     </Screen>
