@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { needsProfile } from './rules/accounts.js';
 import AppFrame from './src/components/layout/AppFrame';
 import CrashBoundary from './src/components/layout/CrashBoundary';
 import { AccountProvider, useAccount } from './src/context/AccountContext';
@@ -8,7 +9,7 @@ import { ServicesProvider } from './src/context/ServicesContext';
 import { useNetworkRefresh } from './src/hooks/useNetworkRefresh';
 import { usePendingLink } from './src/navigation/pendingLink';
 import SignedInApp from './src/navigation/SignedInApp';
-import WelcomeScreen from './src/screens/account/WelcomeScreen';
+import SignedOutApp from './src/navigation/SignedOutApp';
 import { hideSplashScreen, keepSplashScreen } from './src/services/splashScreen';
 
 keepSplashScreen();
@@ -17,8 +18,8 @@ function AccountGate() {
   const { user } = useAccount();
   useLayoutEffect(hideSplashScreen, []);
   useNetworkRefresh();
-  usePendingLink({ isBlocked: !user?.handle });
-  return user ? <SignedInApp /> : <WelcomeScreen />;
+  usePendingLink({ isBlocked: !user || needsProfile(user) });
+  return user ? <SignedInApp /> : <SignedOutApp />;
 }
 
 /** @param {{ services: import('./src/services/createServices').Services }} props */

@@ -27,10 +27,15 @@ function extractCode(text, pattern) {
   return codes.length === 1 ? codes[0].toUpperCase() : null;
 }
 
+/** Returns what a join link in `text` gives as its code, valid or not, or null without such a link. */
+export function parseJoinLink(text) {
+  return text.match(JOIN_LINK_PATTERN)?.[1].toUpperCase() ?? null;
+}
+
 /** Returns the session or couple code in typed text, a link or a message, or null if it has none. */
 export function parseCode(text) {
   const cleanedText = cleanIdentifier(text);
-  return extractCode(cleanedText.match(JOIN_LINK_PATTERN)?.[1] ?? cleanedText, CODE_PATTERN);
+  return extractCode(parseJoinLink(cleanedText) ?? cleanedText, CODE_PATTERN);
 }
 
 /** Returns the sign-in code in typed text or in a line of the email, or null if it has none. */

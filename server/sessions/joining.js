@@ -75,7 +75,8 @@ export function joinSession(context, sessionId, { userId, isConnected }) {
 }
 
 /** Couple codes look like session codes, so the error names `code` as `coupleCode` if it is one. */
-async function createUnknownCodeError({ db, clock }, userId, code) {
+async function createUnknownCodeError({ db, clock }, { userId, isGuest }, code) {
+  if (isGuest) return createNotFoundError();
   const ownerId = await findCodeOwnerId(db, userId, code, clock.now());
   return createNotFoundError(ownerId && { coupleCode: code });
 }
@@ -89,7 +90,7 @@ export async function joinSessionByCode(context, codeText, joiner) {
 
   const guessCode = () =>
     context.limitGuesses(joiner.userId, async () => {
-      if (!found) throw await createUnknownCodeError(context, joiner.userId, code);
+      if (!found) throw await createUnknownCodeError(context, joiner, code);
       return joinSession(context, found.id, joiner);
     });
   // One person can create many guests, so a limit per guest alone would not stop guessing.

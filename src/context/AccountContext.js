@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useMemo, useState } from 'react';
 import { revokeToken } from '../api/account';
-import { useStoredState } from '../hooks/useStoredState';
-import { resetLocation } from '../navigation/resetLocation';
+import { useStoredLogin } from '../hooks/account/useStoredLogin';
+import { setInitialPath } from '../navigation/initialPath';
 import { createQueryClient } from '../services/queryClient';
 import { useServices } from './ServicesContext';
 
@@ -15,23 +15,28 @@ function QueryCacheProvider({ children }) {
 
 export function AccountProvider({ children }) {
   const { createApi } = useServices();
-  const [login, setLogin] = useStoredState('login', null);
+  const [storedLogin, setLogin] = useStoredLogin();
+  const [endedGuestToken, setEndedGuestToken] = useState(null);
+  const login = storedLogin?.token === endedGuestToken ? null : storedLogin;
+  const isGuest = login?.user.isGuest;
   const token = login?.token;
 
   const actions = useMemo(() => {
     // A late response to an earlier token must not touch the current login.
     const replaceOwnLogin = (newLogin) =>
       setLogin((current) => (current?.token === token ? newLogin : current));
-    const api = createApi({ token, onUnauthorized: () => replaceOwnLogin(null) });
+    // A guest's token ends when they sign in from another tab, whose new login must stay stored.
+    const onUnauthorized = () => (isGuest ? setEndedGuestToken(token) : replaceOwnLogin(null));
+    const api = createApi({ token, onUnauthorized });
 
     function signOut() {
       revokeToken(api).catch((error) => console.warn('Cannot revoke the token.', error));
-      resetLocation();
+      setInitialPath('/');
       replaceOwnLogin(null);
     }
 
     return { api, signIn: setLogin, signOut, setUser: (user) => replaceOwnLogin({ token, user }) };
-  }, [createApi, setLogin, token]);
+  }, [createApi, setLogin, token, isGuest]);
 
   const account = useMemo(() => ({ ...actions, ...login }), [actions, login]);
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import MembersOnly from '../components/guests/MembersOnly';
 import NewMatchNotice from '../components/matches/NewMatchNotice';
 import InvitationOverlay from '../components/sessions/InvitationOverlay';
 import TribeSync from '../components/tribes/TribeSync';
@@ -10,8 +11,8 @@ import { useServices } from '../context/ServicesContext';
 import { useAccountSync } from '../hooks/account/useAccountSync';
 import { palettes } from '../theme/tokens';
 import { createLinking } from './linking';
-import { SCREENS } from './routes';
 import TabNavigator from './TabNavigator';
+import { useAccountRoutes } from './useAccountRoutes';
 
 const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => 'Thumbwar' };
@@ -33,7 +34,8 @@ function StackScene({ navigation, children }) {
 export default function AppNavigator() {
   const { serverUrl } = useServices();
   const { scheme } = useAppearance();
-  const [linking] = useState(() => createLinking(serverUrl));
+  const routes = useAccountRoutes();
+  const [linking] = useState(() => createLinking(serverUrl, routes));
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   useAccountSync();
 
@@ -44,12 +46,14 @@ export default function AppNavigator() {
         screenLayout={(props) => <StackScene {...props} />}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {SCREENS.map(({ name, component, options }) => (
+        {routes.screens.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
-      <NewMatchNotice />
-      <TribeSync />
+      <MembersOnly>
+        <NewMatchNotice />
+        <TribeSync />
+      </MembersOnly>
       <InvitationOverlay />
     </NavigationContainer>
   );

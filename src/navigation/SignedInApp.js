@@ -1,4 +1,5 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { needsProfile } from '../../rules/accounts.js';
 import { useAccount } from '../context/AccountContext';
 import { RealtimeProvider } from '../context/RealtimeContext';
 import { SwipeQueueProvider } from '../context/SwipeQueueContext';
@@ -8,7 +9,7 @@ import AppNavigator from './AppNavigator';
 
 export default function SignedInApp() {
   const { user } = useAccount();
-  if (!user.handle) return <ProfileSetupScreen />;
+  if (needsProfile(user)) return <ProfileSetupScreen />;
   return (
     <RealtimeProvider>
       <SwipeQueueProvider>

@@ -5,13 +5,17 @@ import { readStoredValue, writeStoredValue } from '../services/storage';
 
 const STORAGE_KEY = 'pendingLink';
 
+export function storePendingLink(url) {
+  writeStoredValue(STORAGE_KEY, url);
+}
+
 /** Stores a link that arrives before sign-in, because the phone may end the app meanwhile. */
 export function usePendingLink({ isBlocked }) {
   const url = useLinkingURL();
   useEffect(() => {
     // Android also delivers the result of a social sign-in as a link.
     const isDestination = url && !url.startsWith(SIGN_IN_RETURN_URLS.native);
-    if (isBlocked && isDestination) writeStoredValue(STORAGE_KEY, url);
+    if (isBlocked && isDestination) storePendingLink(url);
     // The navigator has handled the link, which must not open again for the next account.
     if (!isBlocked) clearInitialURL();
   }, [isBlocked, url]);

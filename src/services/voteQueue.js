@@ -13,11 +13,21 @@ const MAX_RETRY_DELAY_MS = 8000;
  * @property {number} [version] Once it is acknowledged, the session's first version with it.
  */
 
+const getKeyPrefix = (userId) => `voteQueue:${userId}:`;
+const getStorageKey = (userId, { queue }) => `${getKeyPrefix(userId)}${queue.id}:${queue.sequence}`;
 const isUnacknowledged = (entry) => entry.version === undefined;
 
 /** True unless sending the frame again can succeed. */
 function isRefusal({ status }) {
   return status >= 400 && status < 500 && status !== 429;
+}
+
+/** Gives a guest's unsent votes to the account that they have signed in to. */
+export async function transferStoredVotes(guestId, userId) {
+  for (const frame of await readStoredValues(getKeyPrefix(guestId))) {
+    await writeStoredValue(getStorageKey(userId, frame), frame);
+    await writeStoredValue(getStorageKey(guestId, frame), null);
+  }
 }
 
 /**
@@ -26,8 +36,7 @@ function isRefusal({ status }) {
  * cannot overwrite each other.
  */
 export function createVoteQueue({ realtime, userId }) {
-  const keyPrefix = `voteQueue:${userId}:`;
-  const getKey = ({ queue }) => `${keyPrefix}${queue.id}:${queue.sequence}`;
+  const getKey = (frame) => getStorageKey(userId, frame);
   const queueId = createUuid();
   const store = createStore(() => ({ entries: [], error: null }));
   let sequence = 0;
@@ -98,7 +107,7 @@ export function createVoteQueue({ realtime, userId }) {
 
   /** Puts the frames that an earlier run of the app left in storage before those of this run. */
   async function loadStoredEntries() {
-    const frames = await readStoredValues(keyPrefix);
+    const frames = await readStoredValues(getKeyPrefix(userId));
     frames.sort((a, b) =>
       a.queue.id === b.queue.id ? a.queue.sequence - b.queue.sequence : a.at.localeCompare(b.at),
     );

@@ -1,6 +1,7 @@
-/** A deleted or suspended account has no handle. */
-export function formatHandle(user) {
-  return user.handle ? `@${user.handle}` : 'Former member';
+/** Returns a member's "@handle" or a guest's name. A closed account has neither. */
+export function formatHandle({ handle, name, isGuest }) {
+  if (handle) return `@${handle}`;
+  return name ?? (isGuest ? 'Former guest' : 'Former member');
 }
 
 export function formatCount(count, singular, plural = `${singular}s`) {

@@ -7,8 +7,8 @@ import { enterCode } from './support/signIn';
 const JOIN_PATH = '/join/K7M4XQ';
 const JOIN_ROUTE = 'POST /sessions/join';
 
-function renderSignedOutApp(path) {
-  return renderApp({
+async function renderSignInForm(path) {
+  const app = await renderApp({
     user: null,
     path,
     routes: {
@@ -18,6 +18,8 @@ function renderSignedOutApp(path) {
       'GET /me': buildUser(),
     },
   });
+  if (path) await pressButton('Sign in instead');
+  return app;
 }
 
 async function signUp() {
@@ -30,23 +32,23 @@ async function signUp() {
 
 describe('a join link that is opened while signed out', () => {
   it('joins the session after sign-up', async () => {
-    const { rest } = await renderSignedOutApp(JOIN_PATH);
+    const { rest } = await renderSignInForm(JOIN_PATH);
     await signUp();
     await waitFor(() => expect(rest.listBodies(JOIN_ROUTE)).toEqual([{ code: 'K7M4XQ' }]));
   });
 
   it('joins the session although the app restarts before sign-up', async () => {
-    await renderSignedOutApp(JOIN_PATH);
+    await renderSignInForm(JOIN_PATH);
     await screen.findByLabelText('Email');
     await screen.unmountAsync();
 
-    const { rest } = await renderSignedOutApp();
+    const { rest } = await renderSignInForm();
     await signUp();
     await waitFor(() => expect(rest.listBodies(JOIN_ROUTE)).toEqual([{ code: 'K7M4XQ' }]));
   });
 
   it('does not open again at the next launch', async () => {
-    const firstLaunch = await renderSignedOutApp(JOIN_PATH);
+    const firstLaunch = await renderSignInForm(JOIN_PATH);
     await signUp();
     await waitFor(() => expect(firstLaunch.rest.listBodies(JOIN_ROUTE)).toHaveLength(1));
     await screen.unmountAsync();

@@ -86,6 +86,7 @@ describe('the Welcome screen', () => {
 
   it('names the session whose link opened the app', async () => {
     await renderWelcome({}, { path: '/join/abc234' });
+    await pressButton('Sign in instead');
     expect(await screen.findByText(/straight to session ABC234/)).toBeOnTheScreen();
   });
 

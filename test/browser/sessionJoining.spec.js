@@ -18,6 +18,7 @@ test('a link opened signed out survives a reload and ends in that lobby', async 
   const email = 'new@example.com';
   const { session } = await openLobby([await server.signUp({ handle: 'sam' })]);
   const page = await openApp({ path: `/join/${session.code}` });
+  await getButton(page, 'Sign in instead').tap();
   await page.getByLabel('Email', { exact: true }).fill(email);
   await getButton(page, 'Email me a code').tap();
   await expect(page.getByLabel('Six-digit code')).toBeVisible();

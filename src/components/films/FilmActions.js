@@ -3,6 +3,7 @@ import { useSwipeRecorder } from '../../context/SwipeQueueContext';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { ACTION_STYLES } from '../../theme/swipeActions';
 import { radii, spacing } from '../../theme/tokens';
+import MembersOnly from '../guests/MembersOnly';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -41,14 +42,16 @@ export default function FilmActions({ film, onVote }) {
         onVote && action !== 'save' ? (
           <ActionButton key={action} action={action} onPress={() => onVote(action)} />
         ) : (
-          <ActionButton
-            key={action}
-            action={action}
-            role="checkbox"
-            aria-checked={isActive}
-            isActive={isActive}
-            onPress={() => recordChange(film, isActive ? reverseAction : action)}
-          />
+          <MembersOnly key={action}>
+            {' '}
+            <ActionButton
+              action={action}
+              role="checkbox"
+              aria-checked={isActive}
+              isActive={isActive}
+              onPress={() => recordChange(film, isActive ? reverseAction : action)}
+            />
+          </MembersOnly>
         ),
       )}
     </Row>

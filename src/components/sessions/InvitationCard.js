@@ -4,6 +4,7 @@ import { useJoinSession } from '../../hooks/sessions/useSession';
 import { useDeclineInvitation } from '../../hooks/sessions/useSessionLists';
 import { spacing } from '../../theme/tokens';
 import { formatHandle } from '../../utils/format';
+import MembersOnly from '../guests/MembersOnly';
 import PersonMenu from '../people/PersonMenu';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
@@ -32,7 +33,7 @@ export default function InvitationCard({ invitation, action, style }) {
           </Text>
         </View>
         <View style={styles.actions}>
-          <PersonMenu user={inviter} />
+          <MembersOnly>{inviter.handle && <PersonMenu user={inviter} />}</MembersOnly>
           {action}
         </View>
       </Row>

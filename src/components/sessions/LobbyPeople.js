@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { MAX_PARTICIPANTS, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
+import MembersOnly from '../guests/MembersOnly';
 import HeaderButton from '../layout/HeaderButton';
 import Section from '../ui/Section';
 import PersonRow from './PersonRow';
@@ -25,11 +26,14 @@ export default function LobbyPeople({ session, limitedUserId }) {
   const capacity = kind === 'couple' ? MIN_PARTICIPANTS : MAX_PARTICIPANTS;
   const confirmRemoval = (user) => setRemoval({ user, isVisible: true });
   const inviteButton = kind === 'friends' && participants.length < capacity && (
-    <HeaderButton
-      label="Invite"
-      icon={UserPlus}
-      onPress={() => navigation.navigate('SessionInvite', { sessionId: id })}
-    />
+    <MembersOnly>
+      {' '}
+      <HeaderButton
+        label="Invite"
+        icon={UserPlus}
+        onPress={() => navigation.navigate('SessionInvite', { sessionId: id })}
+      />
+    </MembersOnly>
   );
 
   return (

@@ -31,7 +31,8 @@ function listPairRows(session, viewerId) {
 
 function PairRow({ row: { label, agreement, other } }) {
   const navigation = useNavigation();
-  const onPress = other?.handle && (() => navigation.navigate('Match', { userId: other.id }));
+  const hasPairPage = Boolean(useAccount().user.handle && other?.handle);
+  const onPress = hasPairPage && (() => navigation.navigate('Match', { userId: other.id }));
   const Container = onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...(onPress && { onPress })}>

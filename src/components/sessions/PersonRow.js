@@ -22,13 +22,14 @@ export default function PersonRow({
           <Text
             variant="heading"
             color={isAbsent ? 'muted' : 'text'}
-            numberOfLines={1}
+            // The number that tells two guests apart is at the end of the name.
+            numberOfLines={user.isGuest ? undefined : 1}
             style={styles.name}
           >
             {formatHandle(user)}
           </Text>
           <Text variant="smallStrong" color={statusColor}>
-            {status}
+            {user.isGuest ? `Guest · ${status}` : status}
           </Text>
         </Row>
         {children}

@@ -6,6 +6,7 @@ import CouplePick from '../couples/CouplePick';
 import TasteScores from '../couples/TasteScores';
 import FilmLinks from '../films/FilmLinks';
 import FilmReason from '../films/FilmReason';
+import KeepFilmsOffer from '../guests/KeepFilmsOffer';
 import Text from '../ui/Text';
 import ClashList from './ClashList';
 import GroupPick from './GroupPick';
@@ -35,6 +36,7 @@ export default function Results({ session }) {
           <FilmLinks film={pick} />
         </View>
       )}
+      <KeepFilmsOffer sessionId={session.id} />
       {isCouple && <TasteScores session={session} />}
       <RunnersUp session={session} />
       {session.results.pairs.length > 0 && <PairAgreements session={session} />}

@@ -11,6 +11,7 @@ import { useContinueSession } from '../../hooks/sessions/useSession';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { shareText } from '../../utils/shareText';
 import PosterBackdrop from '../films/PosterBackdrop';
+import MembersOnly from '../guests/MembersOnly';
 import Screen from '../layout/Screen';
 import StatusMessage from '../states/StatusMessage';
 import Button from '../ui/Button';
@@ -24,13 +25,16 @@ function PickActions({ film }) {
   const { recordChange } = useSwipeRecorder();
   return (
     <>
-      <IconButton
-        icon={Bookmark}
-        label={isSaved ? 'Remove from watchlist' : 'Save for later'}
-        color={isSaved ? 'accent' : 'muted'}
-        isFilled={isSaved}
-        onPress={() => recordChange(film, isSaved ? 'unsave' : 'save')}
-      />
+      <MembersOnly>
+        {' '}
+        <IconButton
+          icon={Bookmark}
+          label={isSaved ? 'Remove from watchlist' : 'Save for later'}
+          color={isSaved ? 'accent' : 'muted'}
+          isFilled={isSaved}
+          onPress={() => recordChange(film, isSaved ? 'unsave' : 'save')}
+        />
+      </MembersOnly>
       <IconButton
         icon={Share}
         label="Share the pick"

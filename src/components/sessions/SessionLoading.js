@@ -1,30 +1,22 @@
+import { SESSION_REFUSAL_TITLES } from '../../theme/sessionRefusals';
 import Screen from '../layout/Screen';
 import LoadError from '../states/LoadError';
 import Spinner from '../states/Spinner';
 import SessionUnavailable from './SessionUnavailable';
 import UnlimitedSessionsButton from './UnlimitedSessionsButton';
 
-const REFUSAL_TITLES = {
-  session_full: 'No seats left',
-  session_finished: 'You just missed it',
-  limit_reached: 'That’s all for today',
-};
+const NOT_FOUND_MESSAGE = 'It may have expired. Ask for a new code.';
 
 function renderStatus(error, onRetry) {
   if (!error) return <Spinner subject="the session" />;
-  if (error.code === 'not_found') {
-    return (
-      <SessionUnavailable
-        title="Session not found"
-        message="It may have expired. Ask for a new code, or start your own."
-      />
-    );
-  }
-  if (!(error.code in REFUSAL_TITLES)) {
+  if (!(error.code in SESSION_REFUSAL_TITLES)) {
     return <LoadError subject="the session" error={error} onRetry={onRetry} />;
   }
   return (
-    <SessionUnavailable title={REFUSAL_TITLES[error.code]} message={error.message}>
+    <SessionUnavailable
+      title={SESSION_REFUSAL_TITLES[error.code]}
+      message={error.code === 'not_found' ? NOT_FOUND_MESSAGE : error.message}
+    >
       {error.code === 'limit_reached' && <UnlimitedSessionsButton />}
     </SessionUnavailable>
   );

@@ -1,10 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { avatarColors, radii } from '../../theme/tokens';
 import ServerImage from './ServerImage';
 import Text from './Text';
 
 const INITIAL_TO_AVATAR_RATIO = 0.46;
+
+function getInitial({ handle, name }) {
+  const [initial] = splitGraphemes(handle ?? name ?? '');
+  return initial?.toUpperCase() ?? '?';
+}
 
 /** A user's photo, or their initial on a colour that is always the same for them. Decorative. */
 export default function Avatar({ user, size = 44, style }) {
@@ -20,7 +26,7 @@ export default function Avatar({ user, size = 44, style }) {
     >
       {showsInitial && (
         <Text variant="heading" color="onPrimary" allowFontScaling={false} style={initialStyle}>
-          {user.handle?.[0].toUpperCase() ?? '?'}
+          {getInitial(user)}
         </Text>
       )}
       {Boolean(user.photoUrl) && (

@@ -19,12 +19,14 @@ export function useRequestCode() {
   });
 }
 
-export function useSignIn() {
+/** Any `prepareAccount(user)` is awaited before the app switches to that account. */
+export function useSignIn(prepareAccount) {
   const { api, signIn } = useAccount();
   return useMutation({
     mutationFn: (credentials) => submitLogin(api, credentials),
-    onSuccess(login) {
+    async onSuccess(login) {
       writeStoredValue(PENDING_EMAIL_KEY, null);
+      await prepareAccount?.(login.user);
       signIn(login);
     },
     meta: { showsErrorInline: true },

@@ -2,12 +2,12 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { StyleSheet, View } from 'react-native';
 import CodeForm from '../../components/account/CodeForm';
 import EmailForm from '../../components/account/EmailForm';
-import Greeting from '../../components/account/Greeting';
 import OperatorLinks from '../../components/account/OperatorLinks';
 import ProviderButtons from '../../components/account/ProviderButtons';
 import PosterFan from '../../components/films/PosterFan';
 import Logo from '../../components/layout/Logo';
 import Screen from '../../components/layout/Screen';
+import Text from '../../components/ui/Text';
 import { useServices } from '../../context/ServicesContext';
 import { usePendingEmail, useSignIn } from '../../hooks/account/useSignIn';
 import { SAMPLE_POSTERS } from '../../theme/samplePosters';
@@ -20,10 +20,11 @@ const POSTERS = [SAMPLE_POSTERS.alien, SAMPLE_POSTERS.jaws, SAMPLE_POSTERS.barbi
 // In a browser, a provider's popup ends on this screen, and this hands the answer to its opener.
 maybeCompleteAuthSession();
 
-export default function WelcomeScreen() {
+/** Signs up or in. `children` go under the form; for `prepareAccount`, see useSignIn(). */
+export default function WelcomeScreen({ heading, message, prepareAccount, children }) {
   const { SignInFooter } = useServices();
   const [email, setEmail] = usePendingEmail();
-  const signIn = useSignIn();
+  const signIn = useSignIn(prepareAccount);
 
   function resetSignIn() {
     signIn.reset();
@@ -42,7 +43,10 @@ export default function WelcomeScreen() {
         <PosterFan sources={POSTERS} />
       </View>
       <View style={styles.group}>
-        <Greeting />
+        <Text variant="display" role="heading" aria-level={2}>
+          {heading}
+        </Text>
+        <Text color="muted">{message}</Text>
       </View>
       <View style={styles.group}>
         {email === null && (
@@ -54,6 +58,7 @@ export default function WelcomeScreen() {
         {Boolean(email) && (
           <CodeForm email={email} onCredentials={signIn.mutateAsync} onChangeEmail={resetSignIn} />
         )}
+        {children}
         {SignInFooter && <SignInFooter email={email} />}
         <OperatorLinks />
       </View>

@@ -8,6 +8,7 @@ import Poster from '../../components/films/Poster';
 import PosterBackdrop from '../../components/films/PosterBackdrop';
 import PreviousFilm from '../../components/films/PreviousFilm';
 import VerdictSplit from '../../components/films/VerdictSplit';
+import MembersOnly from '../../components/guests/MembersOnly';
 import Screen from '../../components/layout/Screen';
 import FilmVote from '../../components/sessions/FilmVote';
 import QueryView from '../../components/states/QueryView';
@@ -64,7 +65,9 @@ export default function FilmScreen({ route }) {
               </Panel>
             </Section>
             {film.follows && <PreviousFilm film={film.follows} />}
-            <FilmTakes filmId={film.id} />
+            <MembersOnly>
+              <FilmTakes filmId={film.id} />
+            </MembersOnly>
           </>
         )}
       </QueryView>

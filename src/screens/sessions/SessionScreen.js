@@ -39,7 +39,9 @@ export default function SessionScreen({ route }) {
       </Screen>
     );
   }
-  if (!session || error?.code === 'not_found') {
+  // A guest who signs in is sent their finished session without results, as it is no longer theirs.
+  const lacksResults = session?.state === 'finished' && !session.results;
+  if (!session || lacksResults || error?.code === 'not_found') {
     return <SessionLoading error={error} onRetry={refetch} />;
   }
   return <SessionStage key={session.id} session={session} />;

@@ -1,2 +1,0 @@
-/** A phone has no address bar; see resetLocation.web.js. */
-export function resetLocation() {}
