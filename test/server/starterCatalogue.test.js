@@ -6,6 +6,7 @@ import { MAX_CAST_SIZE, MAX_TONE, TONES } from '../../rules/films.js';
 import { GENRES } from '../../rules/genres.js';
 import { createFilmMatcher } from '../../server/catalogue/filmMatcher.js';
 import { loadStarterFilms } from '../../server/catalogue/starterFilms.js';
+import { splitWords } from '../../server/catalogue/titleWords.js';
 import { drawTitle } from '../../server/posters/lettering.js';
 import { posterDesignSchema } from '../support/posterDesigns.js';
 import { getIds } from '../support/tasteFixtures.js';
@@ -67,6 +68,13 @@ describe('the starter catalogue', () => {
     const isValidSequel = (film) =>
       film.follows !== film.id && yearsById.get(film.follows) <= film.year;
     assert.deepEqual(getIds(films.filter((film) => film.follows && !isValidSequel(film))), []);
+  });
+
+  it("spells each person's name in one way", () => {
+    const names = new Set(
+      films.flatMap(({ director, cast = [] }) => [...cast, ...(director?.split(/, | & /) ?? [])]),
+    );
+    assert.deepEqual(listDuplicates([...names].map((name) => splitWords(name).join(''))), []);
   });
 
   it('repeats no synopsis', () => {
