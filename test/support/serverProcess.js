@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -9,12 +10,14 @@ import { startSmtpMailbox } from './smtpMailbox.js';
 import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../../server/main.js', import.meta.url));
+const { scripts } = createRequire(import.meta.url)('../../package.json');
+const NODE_FLAGS = scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const ADMIN_PATH = fileURLToPath(new URL('../../server/admin.js', import.meta.url));
 
 /** Runs what `npm start` runs, as a child process with a real SMTP server. */
 export async function startServerProcess({ databaseUrl, port = 0, environment = {} }) {
   const mailbox = await startSmtpMailbox();
-  const child = spawn(process.execPath, [MAIN_PATH], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, MAIN_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
