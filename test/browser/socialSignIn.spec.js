@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { startLocalIdentityProvider } from '../../dev/server/localIdentityProvider.js';
+import { openGuestLobby } from '../support/guests.js';
 import { startTestServer } from '../support/testServer.js';
 import { test as base, expect } from './support/fixtures.js';
 import { expectNoSeriousAxeFindings, getButton, getHeading, openTab } from './support/locators.js';
@@ -35,6 +36,19 @@ test('a provider signs someone in to the account of their address', async ({ ser
 
   await openTab(page, 'Profile');
   await expect(getHeading(page, '@sam')).toBeVisible();
+});
+
+test('a provider signs a guest in with their session', async ({ server, openApp }) => {
+  const user = await server.signUp();
+  const { session, guest } = await openGuestLobby(server);
+  const page = await openApp({ user: guest, path: '/app/keep-films' });
+
+  const popup = await openProviderPopup(page);
+  await popup.getByLabel('Email').fill(user.email);
+  await getButton(popup, 'Continue').tap();
+
+  await openTab(page, 'Profile');
+  expect((await user.get('/sessions')).items).toMatchObject([{ id: session.id }]);
 });
 
 test('cancelling at the provider returns to the Welcome screen without an error', async ({

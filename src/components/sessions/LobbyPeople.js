@@ -5,6 +5,7 @@ import { MAX_PARTICIPANTS, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
 import MembersOnly from '../guests/MembersOnly';
 import HeaderButton from '../layout/HeaderButton';
 import Section from '../ui/Section';
+import Text from '../ui/Text';
 import PersonRow from './PersonRow';
 import RemovalDialog from './RemovalDialog';
 import RemoveButton from './RemoveButton';
@@ -44,7 +45,13 @@ export default function LobbyPeople({ session, limitedUserId }) {
           user={user}
           {...getStatusProps(user, hostId, limitedUserId)}
           action={<RemoveButton session={session} user={user} onPress={confirmRemoval} />}
-        />
+        >
+          {user.isGuest && (
+            <Text variant="caption" color="muted">
+              Guest
+            </Text>
+          )}
+        </PersonRow>
       ))}
       <RemovalDialog
         session={session}

@@ -21,6 +21,7 @@ export default function PersonRow({
         <Row>
           <Text
             variant="heading"
+            align="left"
             color={isAbsent ? 'muted' : 'text'}
             // The number that tells two guests apart is at the end of the name.
             numberOfLines={user.isGuest ? undefined : 1}
@@ -29,7 +30,7 @@ export default function PersonRow({
             {formatHandle(user)}
           </Text>
           <Text variant="smallStrong" color={statusColor}>
-            {user.isGuest ? `Guest · ${status}` : status}
+            {status}
           </Text>
         </Row>
         {children}
