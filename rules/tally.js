@@ -5,8 +5,13 @@
  */
 export function countVerdictsByFilm({ filmIds, participants }) {
   return filmIds.map((filmId) => {
-    const loves = participants.filter(({ votes }) => votes[filmId] === 'love').length;
-    const hates = participants.filter(({ votes }) => votes[filmId] === 'hate').length;
+    let loves = 0;
+    let hates = 0;
+    for (const { votes } of participants) {
+      const verdict = votes[filmId];
+      if (verdict === 'love') loves += 1;
+      if (verdict === 'hate') hates += 1;
+    }
     const isLovedByAll =
       loves >= 2 &&
       hates === 0 &&

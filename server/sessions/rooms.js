@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findParticipant, isSessionOpen } from '../../rules/sessions.js';
+import { countVerdictsByFilm } from '../../rules/tally.js';
 import { listFilmsByIds } from '../films/queries.js';
 import { findSession } from './queries.js';
 import { buildSessionView } from './view.js';
@@ -36,6 +37,7 @@ export function createRooms({ db: pool, notifications, settings }) {
         connectionsAwaitingFinish: new Set(),
         session: null,
         films: [],
+        filmCounts: [],
         isStale: false,
         taskQueue: Promise.resolve(),
       });
@@ -48,16 +50,20 @@ export function createRooms({ db: pool, notifications, settings }) {
     if (room.films.length === 0 && session.filmIds.length > 0) {
       room.films = await listFilmsByIds(pool, session.filmIds);
     }
-    if (!room.session || session.version > room.session.version) room.session = session;
+    if (room.session && room.session.version >= session.version) return;
+    room.session = session;
+    room.filmCounts = countVerdictsByFilm(session);
   }
 
-  function sendEvents({ session, films, connectionsAwaitingFinish }, connection, events) {
+  function sendEvents(room, connection, events) {
+    const { session, films, filmCounts, connectionsAwaitingFinish } = room;
     const isParticipant = Boolean(findParticipant(session, connection.userId));
     const announcesFinish =
       isParticipant && session.state === 'finished' && connectionsAwaitingFinish.has(connection);
     for (const event of announcesFinish ? [...events, SESSION_FINISHED] : events) {
       const view = buildSessionView(session, connection.userId, {
         films: event.type === 'tally' ? undefined : films,
+        filmCounts,
         publicUrl: settings.PUBLIC_URL,
       });
       connection.send({ ...event, session: view });

@@ -23,12 +23,12 @@ function getVotesByUser({ participants }) {
 
 /**
  * Returns the API's Session as `viewerId` may see it. Until voting is over, it holds nobody else's
- * verdict on a film that the viewer has not voted on.
+ * verdict on a film that the viewer has not voted on. Views for a whole room can share `filmCounts`.
  */
-export function buildSessionView(session, viewerId, { films, publicUrl = '' }) {
+export function buildSessionView(session, viewerId, options) {
+  const { films, publicUrl = '', filmCounts = countVerdictsByFilm(session) } = options;
   const viewer = findParticipant(session, viewerId);
   const myVotes = viewer?.votes ?? {};
-  const filmCounts = countVerdictsByFilm(session);
   const visibleCounts = filmCounts.filter(({ filmId }) => Object.hasOwn(myVotes, filmId));
   const [leader] = rankByVerdicts(visibleCounts);
   return {
