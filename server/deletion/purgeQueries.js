@@ -19,6 +19,7 @@ const PURGE_STATEMENTS = [
   'DELETE FROM couple_codes WHERE user_id = $1',
   'DELETE FROM partners WHERE $1 IN (user_id, partner_id)',
   'DELETE FROM session_invitations WHERE $1 IN (user_id, inviter_id)',
+  'DELETE FROM viewers WHERE user_id = $1',
   'DELETE FROM invitation_counts WHERE $1 IN (inviter_id, invitee_id)',
   'DELETE FROM tribe_invitations WHERE $1 IN (user_id, inviter_id)',
   'DELETE FROM tribe_declines WHERE user_id = $1',

@@ -6,7 +6,7 @@ import { getPlan } from '../people/plans.js';
 import { listRelations } from '../people/queries.js';
 import { getInsights } from './insights.js';
 import { countVerdicts, listMatches } from './queries.js';
-import { compareWithEveryone } from './scoring.js';
+import { compareProfiles } from './scoring.js';
 import { suggestFilms } from './watchTogether.js';
 
 const WITHHELD_COMPARISON = { score: null, overlap: null, isMatch: false, insights: null };
@@ -28,8 +28,8 @@ async function comparePair({ db, clock, taste, rescorer }, viewerId, otherId) {
   await rescorer.rescoreIfStale(viewerId);
   await rescorer.rescoreIfStale(otherId);
   const tasteIndex = await taste.getCurrentIndex(db);
-  const comparison = await compareWithEveryone(tasteIndex, tasteIndex.getProfile(viewerId));
-  const { score, overlap } = comparison.getPair(otherId);
+  const profiles = [viewerId, otherId].map((userId) => tasteIndex.getProfile(userId));
+  const { score, overlap } = compareProfiles(...profiles);
 
   const { tier } = await getPlan(db, viewerId, clock.now());
   return {

@@ -23,6 +23,31 @@ export async function listMatches(db, userId, { after = [null, null, null], limi
   return rows;
 }
 
+/** Returns the partner, then the others from the user's finished sessions, the most frequent first. */
+export async function listCompanions(db, userId, limit) {
+  const { rows } = await db.query(
+    `SELECT ${buildUserSummarySql('users')} AS user, "isPartner", "sessionCount"
+     FROM (
+       SELECT other_id, bool_or(session_id IS NULL) AS "isPartner",
+         count(session_id)::integer AS "sessionCount", max(session_id) AS latest_session_id
+       FROM (
+         SELECT theirs.user_id AS other_id, session_id
+         FROM session_participants mine JOIN session_participants theirs USING (session_id)
+         JOIN sessions ON sessions.id = session_id
+         WHERE mine.user_id = $1 AND theirs.user_id <> $1 AND state = 'finished'
+         UNION ALL SELECT partner_id, NULL FROM partners WHERE user_id = $1
+       ) relations
+       GROUP BY other_id
+     ) companions
+     JOIN users ON users.id = other_id
+     WHERE ${buildVisibleSql('users', '$1')}
+     ORDER BY "isPartner" DESC, "sessionCount" DESC, latest_session_id DESC, other_id
+     LIMIT $2`,
+    [userId, limit],
+  );
+  return rows;
+}
+
 export async function countUnseenMatches(db, userId) {
   // With a join in place of the subquery, the planner scans all users.
   const { rows } = await db.query(

@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { idSchema } from '../../rules/schemas/common.js';
-import { createPageQuerySchema } from '../http/pagination.js';
+import { buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { getMatchesPage, getPairPage } from './actions.js';
+import { listScoredCompanions } from './companions.js';
 import { countUnseenMatches, markMatchesSeen } from './queries.js';
 
 const matchesQuerySchema = createPageQuerySchema(z.tuple([z.number(), z.int32(), idSchema]));
@@ -29,6 +30,10 @@ export function createMatchRoutes(context) {
   router.get('/matches/:userId', async (request, response) => {
     const otherId = parsePathParameter(idSchema, request.params.userId);
     response.json(await getPairPage(context, request.user.id, otherId));
+  });
+
+  router.get('/companions', async (request, response) => {
+    response.json(buildSinglePage(await listScoredCompanions(context, request.user.id)));
   });
 
   return router;

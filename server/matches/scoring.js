@@ -29,6 +29,15 @@ async function countSharedVerdicts(tasteIndex, profile) {
   return { agreementCounts, clashCounts };
 }
 
+/** Returns `{ score, overlap }` for two profiles. */
+export function compareProfiles(profile, other) {
+  const codes = new Set(profile.verdictCodes);
+  const agreementCount = other.verdictCodes.filter((code) => codes.has(code)).length;
+  const clashCount = other.verdictCodes.filter((code) => codes.has(getOppositeCode(code))).length;
+  const overlap = agreementCount + clashCount;
+  return { score: calculateScore(agreementCount, overlap), overlap };
+}
+
 /** Scores `profile` against every user. A pair is `{ otherId, score, overlap }`. */
 export async function compareWithEveryone(tasteIndex, profile) {
   const { profiles } = tasteIndex;

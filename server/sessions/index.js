@@ -1,3 +1,4 @@
+import { Router } from 'express';
 import { ADDRESS_WRONG_CODE_LIMIT, createGuessLimit } from '../platform/codes.js';
 import { createDeadlineJob } from './deadlines.js';
 import { createRooms } from './rooms.js';
@@ -5,6 +6,7 @@ import { createSessionRoutes } from './routes.js';
 import { createSessionSocketHandlers } from './socket.js';
 import { transferSessions } from './transfer.js';
 import { createUptimeMonitor } from './uptimeMonitor.js';
+import { createViewingRoutes } from './viewings/routes.js';
 import { createVoteBatcher } from './voteBatcher.js';
 
 export function createSessionsFeature(serverContext) {
@@ -26,7 +28,7 @@ export function createSessionsFeature(serverContext) {
       limitAddressGuesses: context.limitAddressGuesses,
       transferSessions: (guestId, userId) => transferSessions(context, guestId, userId),
     },
-    routes: createSessionRoutes(context),
+    routes: Router().use(createSessionRoutes(context), createViewingRoutes(context)),
     ...createSessionSocketHandlers(context),
     jobs: [createDeadlineJob(context)],
     start: context.uptimeMonitor.start,

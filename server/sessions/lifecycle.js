@@ -15,6 +15,7 @@ import { requireHost, requireOpenSession, requireParticipant } from './guards.js
 import { storeChosenPick } from './pick.js';
 import { findSession, markSessionActive, markSessionExpired } from './queries.js';
 import { SESSION_CHANGED } from './rooms.js';
+import { clearOrphanedChoices } from './viewings/actions.js';
 
 /** Only the host may start, unless the host has been away for DROP_TIMEOUT_MS. */
 function requireStarter(session, userId, now) {
@@ -79,8 +80,8 @@ export function startSession(context, sessionId, userId) {
 }
 
 /** Finishes an active session, with any `preferredFilmId` as its chosen pick, or cancels a lobby. */
-export function endSession(context, sessionId, userId, preferredFilmId) {
-  return changeSession(context, sessionId, async (db, session) => {
+export async function endSession(context, sessionId, userId, preferredFilmId) {
+  const ended = await changeSession(context, sessionId, async (db, session) => {
     const now = context.clock.now();
     requireHost(session, userId);
     if (!isSessionOpen(session)) return null;
@@ -90,10 +91,13 @@ export function endSession(context, sessionId, userId, preferredFilmId) {
     }
     const finished = await finishSession(db, session, now, preferredFilmId);
     const isChosen = finished.results.pick === preferredFilmId;
+    const choice = { filmId: preferredFilmId, chooserId: userId };
     // Rooms add sessionFinished to the events of whichever change finishes a session.
     return {
       events: [],
-      session: isChosen ? await storeChosenPick(db, finished, preferredFilmId, now) : finished,
+      session: isChosen ? await storeChosenPick(db, finished, choice, now) : finished,
     };
   });
+  if (ended.chosenAt) await clearOrphanedChoices(context, userId);
+  return ended;
 }

@@ -1,4 +1,5 @@
 import { AppError } from '../../rules/errors.js';
+import { getDeckSetup } from '../../rules/sessions.js';
 import { requirePartnerId } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
 import { runIdempotentTransaction } from '../idempotency/actions.js';
@@ -7,6 +8,8 @@ import { insertWithUniqueCode } from '../platform/codes.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
+import { listOpenRepeats, listPlayedGroups } from './groupQueries.js';
+import { isCoupleWithPass } from './groups.js';
 import {
   isExpired,
   requireFinishedSession,
@@ -59,12 +62,17 @@ export async function createSession(context, userId, setup, idempotencyKey) {
     : findSession(context.db, sessionId);
 }
 
+async function lockFinishedSession(db, sessionId, participantId) {
+  const session = await lockSession(db, sessionId);
+  requireParticipant(session, participantId);
+  requireFinishedSession(session);
+  return session;
+}
+
 /** "20 more": the first participant to ask opens the next lobby, and the others join it. */
 export async function continueSession(context, sessionId, userId) {
   const nextSessionId = await runTransaction(context.db, async (db) => {
-    const previous = await lockSession(db, sessionId);
-    requireParticipant(previous, userId);
-    requireFinishedSession(previous);
+    const previous = await lockFinishedSession(db, sessionId, userId);
     const openSessionId = await findOpenNextSessionId(db, sessionId);
     if (openSessionId) return openSessionId;
 
@@ -73,6 +81,24 @@ export async function continueSession(context, sessionId, userId) {
     return openLobby(db, userId, setup, context.clock.now());
   });
   return joinSession(context, nextSessionId, { userId, isConnected: false });
+}
+
+/** "Again": a lobby with a finished session's setup and people. Whoever asks second joins it. */
+export async function repeatSession(context, sessionId, userId) {
+  const lobbyId = await runTransaction(context.db, async (db) => {
+    const now = context.clock.now();
+    const previous = await lockFinishedSession(db, sessionId, userId);
+    const repeats = await listOpenRepeats(db, userId, sessionId);
+    const openRepeat = repeats.find((session) => !isExpired(session, now));
+    if (openRepeat) return openRepeat.id;
+
+    const [{ companions }] = await listPlayedGroups(db, userId, { sessionId, limit: 1 });
+    const inviteeIds = companions.map((companion) => companion.id);
+    const kind = (await isCoupleWithPass(db, userId, inviteeIds, now)) ? 'couple' : 'friends';
+    const setup = { ...getDeckSetup(previous), kind, inviteeIds, repeatedSessionId: sessionId };
+    return openLobby(db, userId, setup, now);
+  });
+  return joinSession(context, lobbyId, { userId, isConnected: false });
 }
 
 export function changeDeckSetup(context, sessionId, userId, setup) {

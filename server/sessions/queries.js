@@ -94,13 +94,14 @@ export async function listOpenCoupleSessions(db, userId) {
 
 /** Returns `{ id }`, or undefined if `code` is taken. */
 export async function insertSession(db, { code, hostId, setup, now }) {
-  const { kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId } = setup;
+  const { kind, source, genre, maxRuntime, maxRating, rewatches } = setup;
+  const originIds = [setup.previousSessionId, setup.repeatedSessionId];
   const { rows } = await db.query(
     `INSERT INTO sessions (code, host_id, kind, source, genre, max_runtime, max_rating,
-       rewatches, previous_session_id, created_at, touched_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10)
+       rewatches, previous_session_id, repeated_session_id, created_at, touched_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11)
      ON CONFLICT (code) DO NOTHING RETURNING id`,
-    [code, hostId, kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId, now],
+    [code, hostId, kind, source, genre, maxRuntime, maxRating, rewatches, ...originIds, now],
   );
   return rows[0];
 }

@@ -15,13 +15,14 @@ import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagin
 import { readIdempotencyKey } from '../idempotency/actions.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
+import { listRecentGroups } from './groups.js';
 import { requireParticipant } from './guards.js';
 import { listInvitations } from './invitationQueries.js';
 import { declineInvitation, inviteToSession } from './invitations.js';
 import { joinSessionByCode } from './joining.js';
 import { endSession, previewSessionDeck, startSession } from './lifecycle.js';
 import { listSessionSummaries } from './listQueries.js';
-import { changeDeckSetup, continueSession, createSession } from './lobbies.js';
+import { changeDeckSetup, continueSession, createSession, repeatSession } from './lobbies.js';
 import { choosePick } from './pick.js';
 import { findSession } from './queries.js';
 import { removeFromSession } from './removal.js';
@@ -135,6 +136,14 @@ export function createSessionRoutes(context) {
   );
 
   router.post(
+    '/sessions/:sessionId/repeat',
+    respondWithSession(async (request, userId) => {
+      await invitationLimit.consume(userId);
+      return repeatSession(context, parseSessionId(request), userId);
+    }),
+  );
+
+  router.post(
     '/sessions/:sessionId/invitations',
     respondWithSession(async (request, userId) => {
       const { inviteeIds } = parseInput(invitationSchema, request.body);
@@ -142,6 +151,10 @@ export function createSessionRoutes(context) {
       return inviteToSession(context, parseSessionId(request), userId, inviteeIds);
     }),
   );
+
+  router.get('/session-groups', async (request, response) => {
+    response.json(buildSinglePage(await listRecentGroups(db, request.user.id)));
+  });
 
   router.get('/session-invitations', async (request, response) => {
     const invitations = await listInvitations(db, request.user.id, MAX_LISTED_INVITATIONS);

@@ -9,6 +9,7 @@ import {
   copyParticipant,
   listReferencingSessionIds,
   transferInvitations,
+  transferViewings,
   updateResults,
 } from './transferQueries.js';
 
@@ -47,4 +48,5 @@ export async function transferSessions(context, guestId, userId) {
       return { events: [SESSION_CHANGED] };
     });
   }
+  await transferViewings(context.db, ids);
 }

@@ -64,6 +64,19 @@ export async function transferInvitations(db, sessionId, { guestId, userId }) {
   );
 }
 
+/** Moves the guest's viewings, except those that `userId` is in already. */
+export async function transferViewings(db, { guestId, userId }) {
+  await db.query(
+    `WITH moved AS (
+       UPDATE viewers SET user_id = $2
+       WHERE user_id = $1 AND viewing_id NOT IN (SELECT viewing_id FROM viewers WHERE user_id = $2)
+       RETURNING viewing_id
+     )
+     UPDATE viewings SET chooser_id = $2 WHERE id IN (TABLE moved) AND chooser_id = $1`,
+    [guestId, userId],
+  );
+}
+
 export async function updateResults(db, sessionId, results) {
   await db.query('UPDATE sessions SET results = $2 WHERE id = $1', [sessionId, results]);
 }

@@ -9,6 +9,7 @@ import { getIds } from '../support/tasteFixtures.js';
 import { createTestClock } from '../support/testClock.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 import { startTestServer } from '../support/testServer.js';
+import { listSharedFilmIds, listViewings } from '../support/viewings.js';
 
 const readFixture = (name) =>
   readFile(new URL(`../fixtures/release-1/${name}`, import.meta.url), 'utf8');
@@ -18,12 +19,16 @@ const {
   otherResponses,
 } = JSON.parse(await readFixture('responses.json'));
 
-/** Resolves to a client for each of `expectedUsers`. `onEnd` registers the clean-up. */
-async function openReleaseDatabase(onEnd) {
+/**
+ * Resolves to a client for each of `expectedUsers`. `onEnd` registers the clean-up, and `extraSql`
+ * runs before the upgrade.
+ */
+async function openReleaseDatabase(onEnd, extraSql = '') {
   const database = await createTestDatabase();
   const client = new pg.Client(database.url);
   await client.connect();
   await client.query(await readFixture('database.sql'));
+  await client.query(extraSql);
   await client.end();
 
   const clock = createTestClock();
@@ -124,5 +129,23 @@ describe('a session that was in mid-deck at the upgrade', () => {
     await host.unvote(filmIds[6]);
     await host.endSession();
     assert.equal((await host.get(`/films/${filmIds[6]}`)).myVerdict, null);
+  });
+});
+
+describe('a pick that one of them chose before the upgrade', () => {
+  const WATCH_PICK_SQL = `INSERT INTO public.watched_films
+    SELECT host_id, results ->> 'pick' FROM public.sessions WHERE state = 'finished'`;
+  const openWithWatchedPick = (t) =>
+    openReleaseDatabase((cleanUp) => t.after(cleanUp), WATCH_PICK_SQL);
+
+  it('counts as watched together', async (t) => {
+    const [user, partner] = await openWithWatchedPick(t);
+    const filmIds = await listSharedFilmIds('watched', user, await partner.get('/me'));
+    assert.deepEqual(filmIds, [expectedUsers[0].sessions[0].results.pick]);
+  });
+
+  it('is not asked about', async (t) => {
+    const [user] = await openWithWatchedPick(t);
+    assert.deepEqual(await listViewings(user), []);
   });
 });

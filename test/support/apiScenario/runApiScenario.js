@@ -5,6 +5,7 @@ import { runCoupleSteps, runFeedSteps, runMatchSteps, runSessionSteps } from './
 import { runGuestSteps } from './guestSteps.js';
 import { runHistoryImportSteps } from './historyImportSteps.js';
 import { runChatSteps, runTakeSteps, runTribeSteps } from './socialSteps.js';
+import { runViewingSteps } from './viewingSteps.js';
 
 // The session comes early, because it makes the users contacts.
 const STEP_GROUPS = [
@@ -13,6 +14,7 @@ const STEP_GROUPS = [
   runFeedSteps,
   runSessionSteps,
   runGuestSteps,
+  runViewingSteps,
   runMatchSteps,
   runCoupleSteps,
   runProfileSteps,
