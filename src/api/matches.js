@@ -1,5 +1,7 @@
 export const fetchMatches = (api, cursor) => api.get('/matches', { params: { cursor } });
 
+export const fetchCompanions = (api) => api.get('/companions');
+
 export const fetchUnseenMatchCount = (api) => api.get('/matches/unseen');
 
 export const markMatchesSeen = (api) => api.post('/matches/seen');

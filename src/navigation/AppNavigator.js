@@ -5,6 +5,7 @@ import MembersOnly from '../components/guests/MembersOnly';
 import NewMatchNotice from '../components/matches/NewMatchNotice';
 import InvitationOverlay from '../components/sessions/InvitationOverlay';
 import TribeSync from '../components/tribes/TribeSync';
+import ViewingSync from '../components/viewings/ViewingSync';
 import { useAppearance } from '../context/AppearanceContext';
 import { ScreenContext } from '../context/ScreenContext';
 import { useServices } from '../context/ServicesContext';
@@ -53,6 +54,7 @@ export default function AppNavigator() {
       <MembersOnly>
         <NewMatchNotice />
         <TribeSync />
+        <ViewingSync />
       </MembersOnly>
       <InvitationOverlay />
     </NavigationContainer>

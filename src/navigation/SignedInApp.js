@@ -3,6 +3,7 @@ import { needsProfile } from '../../rules/accounts.js';
 import { useAccount } from '../context/AccountContext';
 import { RealtimeProvider } from '../context/RealtimeContext';
 import { SwipeQueueProvider } from '../context/SwipeQueueContext';
+import { ViewingProvider } from '../context/ViewingContext';
 import { VoteQueueProvider } from '../context/VoteQueueContext';
 import ProfileSetupScreen from '../screens/account/ProfileSetupScreen';
 import AppNavigator from './AppNavigator';
@@ -14,9 +15,11 @@ export default function SignedInApp() {
     <RealtimeProvider>
       <SwipeQueueProvider>
         <VoteQueueProvider>
-          <GestureHandlerRootView>
-            <AppNavigator />
-          </GestureHandlerRootView>
+          <ViewingProvider>
+            <GestureHandlerRootView>
+              <AppNavigator />
+            </GestureHandlerRootView>
+          </ViewingProvider>
         </VoteQueueProvider>
       </SwipeQueueProvider>
     </RealtimeProvider>

@@ -37,7 +37,7 @@ export function createSwipeRecorder({ queue, queryClient }) {
     /** Emits 'recorded' and 'undone', each with a FilmChange, and 'reset'. */
     events,
 
-    /** Takes FILM_ACTIONS. Without any, the change only enters the history. */
+    /** Takes FILM_ACTIONS, and returns the FilmChange. Without any, it only enters the history. */
     recordChange(film, ...actions) {
       queryClient.setQueryData(getFilmKey(film.id), (cached) => cached ?? film, { updatedAt: 0 });
       const previousFilm = getCurrentFilm(film);
@@ -45,6 +45,7 @@ export function createSwipeRecorder({ queue, queryClient }) {
       const change = { film: getCurrentFilm(film), previousFilm, action: actions[0], entryIds };
       store.setState(({ history }) => ({ history: [...history, change].slice(-MAX_UNDO_COUNT) }));
       events.emit('recorded', change);
+      return change;
     },
 
     undoLastChange() {

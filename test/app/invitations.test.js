@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../rules/errors.js';
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
@@ -19,17 +19,17 @@ const ROUTES = {
   'GET /tribes/invitations': buildList([INVITING_TRIBE]),
   'GET /sessions': buildList([]),
   'GET /couple': { partner: null, couplePass: false, linkCode: null },
-  'GET /session-invitations': buildList([SESSION_INVITATION]),
   'PUT /blocks/2': null,
   'POST /reports': null,
 };
+const SESSION_ROUTES = { ...ROUTES, 'GET /session-invitations': buildList([SESSION_INVITATION]) };
 
 describe.each([
-  ['session', '/app/sessions'],
-  ['Tribe', '/app/tribes'],
-])('a %s invitation', (_kind, path) => {
+  ['session', '/app/sessions', SESSION_ROUTES],
+  ['Tribe', '/app/tribes', ROUTES],
+])('a %s invitation', (_kind, path, routes) => {
   it('lets the invitee block its sender', async () => {
-    const { rest } = await renderApp({ path, routes: ROUTES });
+    const { rest } = await renderApp({ path, routes });
     await pressButton('More about @noor');
     await pressButton('Block');
     await screen.findByText('Block @noor?');
@@ -38,13 +38,30 @@ describe.each([
   });
 
   it('lets the invitee report its sender', async () => {
-    const { rest } = await renderApp({ path, routes: ROUTES });
+    const { rest } = await renderApp({ path, routes });
     await pressButton('More about @noor');
     await pressButton('Report');
     await userEvent.press(await screen.findByRole('radio', { name: 'Spam' }));
     await pressButton('Send report');
     const expected = [{ targetType: 'user', targetId: NOOR.id, reason: 'Spam' }];
     await waitFor(() => expect(rest.listBodies('POST /reports')).toEqual(expected));
+  });
+});
+
+describe('a session invitation that is waiting when the app opens', () => {
+  it('takes no tap as it drops in', async () => {
+    const { rest } = await renderApp({ routes: SESSION_ROUTES });
+    await pressButton('Decline');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(rest.listBodies('DELETE /session-invitations/9')).toHaveLength(0);
+  });
+
+  it('can be put off after 500 ms', async () => {
+    await renderApp({ routes: SESSION_ROUTES });
+    await screen.findByRole('button', { name: 'Accept' });
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    await pressButton('Decide later');
+    expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
   });
 });
 

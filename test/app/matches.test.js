@@ -24,6 +24,30 @@ describe('the Matches tab', () => {
   });
 });
 
+describe('"Your people"', () => {
+  const companion = { user: NOOR, isPartner: false, sessionCount: 8, score: 80, overlap: 10 };
+
+  async function renderMatches(matches) {
+    const routes = {
+      'GET /companions': buildList([companion]),
+      'GET /matches': { ...buildList(matches), verdictCount: 50 },
+      'POST /matches/seen': null,
+    };
+    await renderApp({ path: '/app/matches', routes });
+    await screen.findByText(/^Anyone else who loves/);
+  }
+
+  it('replaces "Nobody shares your taste"', async () => {
+    await renderMatches([]);
+    expect(screen.queryByText(/Nobody shares your taste/)).toBeNull();
+  });
+
+  it('lists someone who is also a match once', async () => {
+    await renderMatches([companion]);
+    expect(screen.getAllByRole('button', { name: /^@noor/ })).toHaveLength(1);
+  });
+});
+
 describe("a pair's page", () => {
   it('gives the reason for a suggestion, also before there is a score', async () => {
     const watchTogether = [{ film: buildFilms(1)[0], reason: 'You both like Drama' }];

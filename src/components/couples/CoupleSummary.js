@@ -4,6 +4,7 @@ import { formatDate, formatHandle } from '../../utils/format';
 import FilmRow from '../films/FilmRow';
 import Icon from '../ui/Icon';
 import Section from '../ui/Section';
+import TonightsFilm from '../viewings/TonightsFilm';
 import PartnerAvatars from './PartnerAvatars';
 
 /** A linked couple and their latest pick. */
@@ -16,6 +17,7 @@ export default function CoupleSummary({ couple: { partner, latestPick }, message
         title={`You & ${formatHandle(partner)}`}
         message={message}
       />
+      <TonightsFilm companionId={partner.id} />
       {latestPick && (
         <Section title="Latest pick">
           <FilmRow

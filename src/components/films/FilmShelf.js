@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import Section from '../ui/Section';
 import FilmTile from './FilmTile';
@@ -6,23 +6,24 @@ import FilmTile from './FilmTile';
 const TILE_WIDTH = 104;
 
 /** A titled row of films, which scrolls past its parent's padding. `renderAction` goes under each. */
-export default function FilmShelf({ title, films, getCaption, renderAction }) {
+export default function FilmShelf({ title, films, getCaption, renderAction, onEndReached }) {
   const width = TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+  const renderItem = ({ item: film }) => (
+    <View style={[styles.item, { width }]}>
+      <FilmTile film={film} caption={getCaption?.(film)} />
+      {renderAction?.(film)}
+    </View>
+  );
   return (
     <Section title={title}>
-      <ScrollView
+      <FlatList
         horizontal
-
+        data={films}
+        renderItem={renderItem}
+        onEndReached={onEndReached}
         style={styles.list}
         contentContainerStyle={styles.listContent}
-      >
-        {films.map((film) => (
-          <View key={film.id} style={[styles.item, { width }]}>
-            <FilmTile film={film} caption={getCaption?.(film)} />
-            {renderAction?.(film)}
-          </View>
-        ))}
-      </ScrollView>
+      />
     </Section>
   );
 }

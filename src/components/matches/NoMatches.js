@@ -6,11 +6,15 @@ import { MIN_OVERLAP } from '../../../rules/matches.js';
 import { spacing } from '../../theme/tokens';
 import StatusMessage from '../states/StatusMessage';
 import ProgressBar from '../ui/ProgressBar';
+import Text from '../ui/Text';
 
 /** The Matches tab's empty state. `verdictCount` is the user's number of loves and hates. */
-export default function NoMatches({ verdictCount }) {
+export default function NoMatches({ verdictCount, hasCompanions }) {
   const navigation = useNavigation();
 
+  if (verdictCount >= MIN_OVERLAP && hasCompanions) {
+    return <Text color="muted">Anyone else who loves and hates what you do will appear here.</Text>;
+  }
   if (verdictCount >= MIN_OVERLAP) {
     return (
       <StatusMessage

@@ -1,37 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import Animated, { SlideInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
 import { useOpenSession } from '../../hooks/sessions/useOpenSession';
-import { useInvitations, useSessionListSync } from '../../hooks/sessions/useSessionLists';
+import { useSessionListSync } from '../../hooks/sessions/useSessionLists';
+import { useUnseenInvitation } from '../../hooks/sessions/useUnseenInvitation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { showToast } from '../../services/toasts';
 import { createStyleHook } from '../../theme/createStyleHook';
-import { radii, shadows, spacing } from '../../theme/tokens';
+import { radii, shadows } from '../../theme/tokens';
 import { playSuccessFeedback } from '../../utils/feedback';
 import { formatHandle } from '../../utils/format';
+import DropIn from '../layout/DropIn';
 import IconButton from '../ui/IconButton';
 import InvitationCard from './InvitationCard';
 
-/** Drops a new invitation in over any screen, until it is answered, put off or withdrawn. */
+/** Drops an invitation in over any screen, until it is answered, put off or withdrawn. */
 export default function InvitationOverlay() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const openSession = useOpenSession();
-  const [sessionId, setSessionId] = useState(null);
-  const invitation = useInvitations().find((candidate) => candidate.sessionId === sessionId);
+  const { invitation, postponeInvitations } = useUnseenInvitation();
 
   useSessionListSync();
   useAnnouncement(invitation && `${formatHandle(invitation.inviter)} invites you to a session`);
-  useRealtimeEvent('sessionInvitation', (event) => {
-    playSuccessFeedback();
-    // The Sessions tab already shows the same card.
-    const isListed = navigation.getCurrentRoute()?.name === 'Sessions';
-    setSessionId(isListed ? null : event.invitation.sessionId);
-  });
+  useRealtimeEvent('sessionInvitation', () => playSuccessFeedback());
   useRealtimeEvent('sessionStarted', (event) => {
     const action = { label: 'Join in', onPress: () => openSession(event.sessionId) };
     showToast('Your session has started', action);
@@ -39,24 +29,16 @@ export default function InvitationOverlay() {
 
   if (!invitation) return null;
   return (
-    <Animated.View
-      key={sessionId}
-      role="alert"
-      entering={SlideInUp}
-      style={[styles.overlay, { top: insets.top + spacing.sm }]}
-    >
+    <DropIn key={invitation.sessionId}>
       <InvitationCard
         invitation={invitation}
-        action={
-          <IconButton icon={X} label="Decide later" isPlain onPress={() => setSessionId(null)} />
-        }
+        action={<IconButton icon={X} label="Decide later" isPlain onPress={postponeInvitations} />}
         style={styles.card}
       />
-    </Animated.View>
+    </DropIn>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  overlay: { position: 'absolute', left: spacing.sm, right: spacing.sm },
   card: { borderRadius: radii.card, borderColor: colors.primary, boxShadow: shadows.card },
 }));

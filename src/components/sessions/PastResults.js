@@ -7,9 +7,10 @@ import Text from '../ui/Text';
 import SessionRow from './SessionRow';
 
 /** The list of finished sessions. `children` go above it, and scroll with it. */
-export default function PastResults({ footer, children }) {
+export default function PastResults({ ref, footer, children }) {
   return (
     <QueryList
+      ref={ref}
       query={useSessionList('finished')}
       subject="your sessions"
       header={

@@ -17,6 +17,7 @@ import StatusMessage from '../states/StatusMessage';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
+import ViewingQuestion from '../viewings/ViewingQuestion';
 import PickButton from './PickButton';
 import SessionError from './SessionError';
 
@@ -92,6 +93,9 @@ export default function ResultsFrame({ title, session, pick, children }) {
       footer={<NextSteps session={session} pick={pick} />}
       scrolls
     >
+      <MembersOnly>
+        <ViewingQuestion />
+      </MembersOnly>
       {!pick && (
         <StatusMessage
           icon={Shuffle}

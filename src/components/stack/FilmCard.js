@@ -78,7 +78,7 @@ function FilmCard({ film, note }) {
           variant={isCompact ? 'small' : 'body'}
           numberOfLines={5}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.mutedText}
+          style={[styles.mutedText, styles.synopsis]}
         >
           {film.synopsis}
         </Text>
@@ -103,7 +103,9 @@ const styles = StyleSheet.create({
   poster: { position: 'absolute', top: 0, width: '100%', aspectRatio: POSTER_ASPECT_RATIO },
   shade: { height: 72 },
   compactShade: { height: 40 },
-  texts: { gap: spacing.sm, padding: spacing.lg + spacing.xs, paddingTop: 0 },
+  // A card that is too short for its text clips the synopsis, and keeps the title.
+  texts: { maxHeight: '100%', gap: spacing.sm, padding: spacing.lg + spacing.xs, paddingTop: 0 },
+  synopsis: { flexShrink: 1 },
   compactTexts: { gap: spacing.xs, padding: spacing.md },
   note: { alignSelf: 'flex-start' },
   text: { color: overlayColors.text },

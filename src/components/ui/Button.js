@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   small: { minHeight: sizes.touchTarget },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

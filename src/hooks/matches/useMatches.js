@@ -1,9 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchMatches, fetchPair, fetchUnseenMatchCount, markMatchesSeen } from '../../api/matches';
+import {
+  fetchCompanions,
+  fetchMatches,
+  fetchPair,
+  fetchUnseenMatchCount,
+  markMatchesSeen,
+} from '../../api/matches';
 import { useApi } from '../../context/AccountContext';
 import { useSwipeQueue } from '../../context/SwipeQueueContext';
+import { getRecoveryInterval } from '../../services/queryClient';
 import { usePagedQuery } from '../usePagedQuery';
 
 const UNSEEN_COUNT_KEY = ['matches', 'unseen'];
@@ -33,6 +40,22 @@ export function useMatches() {
   }, [matches, markSeen]);
 
   return query;
+}
+
+/** "Your people": the partner and everyone from a finished session. */
+export function useCompanions() {
+  const api = useApi();
+  const queue = useSwipeQueue();
+  return useQuery({
+    queryKey: ['matches', 'companions'],
+    async queryFn() {
+      await queue.flushInBackground();
+      return fetchCompanions(api);
+    },
+    enabled: useIsFocused(),
+    staleTime: 0,
+    refetchInterval: getRecoveryInterval,
+  });
 }
 
 export function useUnseenMatchCount() {

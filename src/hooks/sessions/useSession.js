@@ -11,6 +11,7 @@ import {
   joinSession,
   pickFilm,
   removeParticipant,
+  repeatSession,
   startSession,
 } from '../../api/sessions';
 import { useApi } from '../../context/AccountContext';
@@ -74,6 +75,7 @@ export const useCreateSession = (onSuccess) =>
   useSessionMutation(useIdempotentRequest(createSession), { onSuccess });
 export const useJoinSession = (onSuccess) => useSessionMutation(joinSession, { onSuccess });
 export const useContinueSession = (onSuccess) => useSessionMutation(continueSession, { onSuccess });
+export const useRepeatSession = (onSuccess) => useSessionMutation(repeatSession, { onSuccess });
 export const useInviteToSession = (onSuccess) => useSessionMutation(inviteToSession, { onSuccess });
 export const useStartSession = () => useSessionMutation(startSession);
 export const useEndSession = (onSuccess) =>

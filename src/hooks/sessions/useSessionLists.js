@@ -1,7 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { declineInvitation, fetchInvitations, fetchSessions } from '../../api/sessions';
+import {
+  declineInvitation,
+  fetchInvitations,
+  fetchRecentGroups,
+  fetchSessions,
+} from '../../api/sessions';
 import { useApi } from '../../context/AccountContext';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
+import { getRecoveryInterval } from '../../services/queryClient';
 import { usePagedQuery } from '../usePagedQuery';
 
 const LISTS_KEY = ['sessionLists'];
@@ -24,6 +30,16 @@ export function useSessionList(state) {
   return usePagedQuery({
     queryKey: [...LISTS_KEY, state],
     fetchPage: (cursor) => fetchSessions(api, state, cursor),
+  });
+}
+
+/** The latest finished session with each of the last few sets of people. */
+export function useRecentGroups() {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...LISTS_KEY, 'groups'],
+    queryFn: () => fetchRecentGroups(api),
+    refetchInterval: getRecoveryInterval,
   });
 }
 

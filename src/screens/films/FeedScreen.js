@@ -12,6 +12,7 @@ import OpenSessionBanner from '../../components/sessions/OpenSessionBanner';
 import SwipeControls from '../../components/stack/SwipeControls';
 import IconButton from '../../components/ui/IconButton';
 import VaultButton from '../../components/vault/VaultButton';
+import ViewingQuestion from '../../components/viewings/ViewingQuestion';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { sizes, spacing } from '../../theme/tokens';
 import { FILM_LABELS } from '../../utils/feedCards';
@@ -30,9 +31,20 @@ function HeaderActions() {
   );
 }
 
+function Banners() {
+  return (
+    <>
+      <QueueBanner />
+      <OpenSessionBanner />
+      <ViewingQuestion style={styles.question} />
+    </>
+  );
+}
+
 // React skips constant elements, which shortens the render after each swipe.
 const HEADER_TITLE = <Logo />;
 const HEADER_ACTIONS = <HeaderActions />;
+const BANNERS = <Banners />;
 
 export default function FeedScreen() {
   const feed = useFeed();
@@ -45,12 +57,7 @@ export default function FeedScreen() {
       title={HEADER_TITLE}
       actions={HEADER_ACTIONS}
       backdrop={<PosterBackdrop film={topCard?.film} isVivid />}
-      banner={
-        <>
-          <QueueBanner />
-          <OpenSessionBanner />
-        </>
-      }
+      banner={BANNERS}
     >
       <View style={styles.content}>
         <FeedStack ref={stackRef} feed={feed} />
@@ -73,5 +80,6 @@ export default function FeedScreen() {
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  question: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   lastSwipe: { alignItems: 'center', height: sizes.touchTarget },
 });

@@ -11,6 +11,9 @@ import PinnedTake from '../../components/takes/PinnedTake';
 import Button from '../../components/ui/Button';
 import Row from '../../components/ui/Row';
 import Section from '../../components/ui/Section';
+import SharedFilmShelf from '../../components/viewings/SharedFilmShelf';
+import TonightsFilm from '../../components/viewings/TonightsFilm';
+import WantedShelf from '../../components/viewings/WantedShelf';
 import { usePair } from '../../hooks/matches/useMatches';
 
 const INSIGHT_BENEFITS = [
@@ -66,6 +69,13 @@ export default function MatchScreen({ navigation, route }) {
           <>
             <ProfileHeader user={pair.user} />
             <PairSummary pair={pair} />
+            <TonightsFilm companionId={userId} />
+            <WantedShelf companionIds={[userId]} />
+            <SharedFilmShelf
+              title="You’ve watched together"
+              listName="watched"
+              companionIds={[userId]}
+            />
             <PinnedTake user={pair.user} />
             <WatchTogether suggestions={pair.watchTogether} />
             {pair.insights && <Insights insights={pair.insights} user={pair.user} />}
