@@ -7,12 +7,15 @@ import { makeModerator } from '../../server/moderation/queries.js';
 import { buildSwipe } from '../../test/support/apiClient.js';
 import { signUp } from '../../test/support/signUp.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import { seedDemoEvenings } from './demoEvenings.js';
 import { decideVerdict, DEMO_PEOPLE, hasSeenFilm } from './demoPeople.js';
 import { seedDemoTakes } from './demoTakes.js';
 import { seedDemoTribes } from './demoTribes.js';
 
 const WATCHLIST_LENGTH = 12;
 const ENTITLEMENT_DAYS = 365;
+/** For each role, how many demo people have shared earlier evenings with that test login. */
+const COMPANION_COUNTS = { free: 0, premium: 3, couple: 1, moderator: 1 };
 
 /** Has `client` swipe the best-known films as `person` would. */
 async function seedSwipes(client, person, films) {
@@ -57,6 +60,7 @@ export async function seedDemoData(context, serverUrl) {
   }
 
   const testUsers = [];
+  const groups = [];
   for (const [index, { handle, role }] of TEST_LOGINS.entries()) {
     const person = { ...DEMO_PEOPLE[index], handle };
     const user = await signUp(server, { handle, genres: person.likes });
@@ -64,8 +68,11 @@ export async function seedDemoData(context, serverUrl) {
     if (role !== 'free') await seedSwipes(user, person, films);
     await applyRole(context, { user, role, partner: people[index] });
     testUsers.push(user);
+    const companions = people.slice(index, index + COMPANION_COUNTS[role]);
+    if (companions.length > 0) groups.push([user, ...companions]);
   }
 
+  await seedDemoEvenings(context.clock, groups);
   await seedDemoTakes(people);
   await seedDemoTribes({ testUsers, people });
 }

@@ -2,10 +2,10 @@
 import { Router } from 'express';
 import { SIGN_IN_RETURN_URLS } from '../../rules/accounts.js';
 import { createServer } from '../../server/createServer.js';
-import { systemClock } from '../../server/platform/clock.js';
 import { createLogger } from '../../server/platform/logger.js';
 import { closeOnSignal } from '../../server/platform/process.js';
 import { optionalSettingsSchema } from '../../server/settings.js';
+import { createTestClock } from '../../test/support/testClock.js';
 import { DEV_PORTS } from '../ports.js';
 import { openDemoDatabase } from './demoDatabase.js';
 import { seedDemoData, signInDemoPlayers } from './demoData.js';
@@ -30,7 +30,8 @@ const server = await createServer({
     ...optionalSettingsSchema.parse(identityProvider.environment),
     DATABASE_URL: database.url,
   },
-  clock: systemClock,
+  // Seeding sets it back, to play the demo's earlier evenings.
+  clock: createTestClock(),
   logger: createLogger('warn'),
   mailer: createMailbox(),
   receiptChecker: instantReceiptChecker,
