@@ -9,3 +9,5 @@ const nameSchema = createTextSchema({ label: 'Your name', min: 1, max: MAX_GUEST
 export const guestSchema = codeEntrySchema.extend({
   name: z.string('Your name is missing.').overwrite(cleanGuestName).pipe(nameSchema),
 });
+
+export const guestNameSchema = guestSchema.pick({ name: true });

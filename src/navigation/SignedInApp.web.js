@@ -10,18 +10,16 @@ import { usePosterPrefetch } from '../hooks/films/usePosterPrefetch';
 import { preloadFeedDeck } from '../services/feedDeck';
 import { scriptStore } from './signedInScript.web';
 
-const VISIBLE_CARD_COUNT = 2;
-
 // A new release replaces the script, so a retry needs the new page too.
 function reloadPage() {
   if (navigator.onLine) window.location.reload();
 }
 
-/** Loads the feed's first cards and posters beside the script, instead of after it. */
+/** Loads the feed's first cards and its top poster beside the script, instead of after it. */
 function FeedPreloader() {
   const { api, user } = useAccount();
   const [films, setFilms] = useState([]);
-  usePosterPrefetch(films.slice(0, VISIBLE_CARD_COUNT));
+  usePosterPrefetch(films.slice(0, 1));
 
   useEffect(() => {
     const controller = new AbortController();

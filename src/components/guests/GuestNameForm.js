@@ -1,16 +1,14 @@
-import { guestSchema } from '../../../rules/schemas/guests.js';
+import { guestNameSchema } from '../../../rules/schemas/guests.js';
 import { useCreateGuest } from '../../hooks/guests/useGuestJoin';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import Button from '../ui/Button';
 import FormField from '../ui/FormField';
 import InlineError from '../ui/InlineError';
 
-const nameFormSchema = guestSchema.pick({ name: true });
-
 export default function GuestNameForm({ code }) {
   const creation = useCreateGuest();
   const form = useSchemaForm({
-    schema: nameFormSchema,
+    schema: guestNameSchema,
     defaultValues: { name: '' },
     onSubmit: ({ name }) => creation.mutateAsync({ code, name }),
   });
