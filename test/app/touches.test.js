@@ -31,7 +31,7 @@ describe('getCommittedDirection', () => {
 });
 
 describe('the card stack', () => {
-  const getFirstCard = () => screen.getByTestId('card-0', { includeHiddenElements: true });
+  const queryFirstCard = () => screen.queryByTestId('card-0', { includeHiddenElements: true });
 
   beforeEach(async () => {
     await renderApp();
@@ -43,16 +43,16 @@ describe('the card stack', () => {
     expect(await findTopCard('Film 2')).toBeOnTheScreen();
   });
 
-  it('hides a swiped card with a style that is not animated', async () => {
+  it('unmounts a swiped card once it has left', async () => {
     await pressButton('Love');
-    await waitFor(() => expect(getFirstCard()).toHaveStyle({ opacity: 0 }));
+    await waitFor(() => expect(queryFirstCard()).not.toBeOnTheScreen());
   });
 
   it('shows that card again on undo', async () => {
     await pressButton('Love');
-    await waitFor(() => expect(getFirstCard()).toHaveStyle({ opacity: 0 }));
+    await waitFor(() => expect(queryFirstCard()).not.toBeOnTheScreen());
     await pressButton('Undo');
-    await waitFor(() => expect(getFirstCard()).not.toHaveStyle({ opacity: 0 }));
+    await waitFor(() => expect(queryFirstCard()).toBeOnTheScreen());
   });
 });
 

@@ -1,5 +1,6 @@
 import { getCardStack } from './support/cardStack.js';
 import { expect, test } from './support/fixtures.js';
+import { openRoomAsGuest } from './support/sessions.js';
 
 const POSTER_URLS = '**/posters/*';
 
@@ -12,6 +13,24 @@ async function openFirstCard({ server, openApp }, handleRoute) {
   const placeholders = getCardStack(page).getByTestId('poster-placeholder');
   return { page, film, placeholder: placeholders.filter({ hasText: film.title }) };
 }
+
+// Runs in the page. A ResizeObserver reports after a frame's layout and before its paint.
+function recordFirstFrameText() {
+  window.firstFrameText = new Promise((resolve) => {
+    const resizeObserver = new ResizeObserver(([{ target }]) => resolve(target.innerText));
+    new MutationObserver(() => {
+      const stack = document.querySelector('[data-testid="card-stack"]');
+      if (stack) resizeObserver.observe(stack);
+    }).observe(document, { childList: true, subtree: true });
+  });
+}
+
+test("a session's first card is drawn in the room's first frame", async ({ server, openApp }) => {
+  const { page, session } = await openRoomAsGuest(server, openApp, {
+    prepare: (newPage) => newPage.addInitScript(recordFirstFrameText),
+  });
+  expect(await page.evaluate(() => window.firstFrameText)).toContain(session.films[0].title);
+});
 
 test("a card has its title on the poster's colour while the poster loads", async ({
   server,

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedReaction,
@@ -67,23 +67,20 @@ function AnimatedCard({ card, index, motion, renderCard }) {
     transform: [...getDragTransform(x.get(), y.get()), { scale: scale.get() }],
   }));
 
+  if (hasLeft) return null;
   return (
-    <View testID={`card-${index}`} style={[styles.container, hasLeft && styles.hidden]}>
-      <Animated.View style={[styles.card, animatedStyle]}>
-        {renderCard(card)}
-        {Object.entries(card.labels).map(([action, label]) => (
-          <Stamp key={action} action={action} label={label} x={x} y={y} />
-        ))}
-      </Animated.View>
-    </View>
+    <Animated.View testID={`card-${index}`} style={[styles.card, animatedStyle]}>
+      {renderCard(card)}
+      {Object.entries(card.labels).map(([action, label]) => (
+        <Stamp key={action} action={action} label={label} x={x} y={y} />
+      ))}
+    </Animated.View>
   );
 }
 
 export default memo(AnimatedCard);
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  hidden: { opacity: 0 },
   // A layer of its own lets a browser move the card without repainting it.
   card: { flex: 1, willChange: 'transform' },
 });

@@ -9,6 +9,7 @@ import CardCarousel from './CardCarousel';
 import CardOverlay from './CardOverlay';
 import { preventFling } from './preventFling';
 import { useStackGesture } from './useStackGesture';
+import { useStackLayout } from './useStackLayout';
 import { useStackMotion } from './useStackMotion';
 
 /**
@@ -36,13 +37,14 @@ export default function CardStack({
   onPress,
   children,
 }) {
+  const stackViewRef = useRef(null);
   const carouselRef = useRef(null);
-  const [layout, setLayout] = useState(null);
   const motion = useStackMotion(topIndex);
   // The motion's top index as the JavaScript thread knows it, which is current between renders.
   const [reportedIndexStore] = useState(() => createStore(() => topIndex));
   const reportedIndex = useStore(reportedIndexStore);
   const visibleIndex = Math.min(topIndex, cards.length - 1);
+  const { layout, handleLayout } = useStackLayout(stackViewRef, visibleIndex);
   const topCard = cards[topIndex];
 
   function reportSwipe(index, action) {
@@ -61,14 +63,6 @@ export default function CardStack({
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
     if (actionName === 'activate') onPress(topCard);
     else swipe(actionName);
-  }
-
-  // A browser reports a hidden screen as having no size.
-  function handleLayout({ nativeEvent }) {
-    const { width, height } = nativeEvent.layout;
-    if (width > 0) {
-      setLayout({ size: { width, height }, initialIndex: layout?.initialIndex ?? visibleIndex });
-    }
   }
 
   const gesture = useStackGesture({
@@ -105,6 +99,7 @@ export default function CardStack({
     <GestureDetector gesture={gesture}>
       <View ref={preventFling} collapsable={false} style={styles.container} onLayout={handleLayout}>
         <View
+          ref={stackViewRef}
           testID="card-stack"
           style={styles.fill}
           {...(topCard && {
