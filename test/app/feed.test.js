@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../rules/errors.js';
 import { dragCard, findTopCard, layOutCardStack } from './support/cardStack';
 import { pressButton } from './support/pressButton';
@@ -68,6 +68,22 @@ describe('the feed', () => {
     const routeNames = ['GET /me', 'GET /films', 'POST /swipes', 'POST /swipes/lookup'];
     await renderFeed({ routes: Object.fromEntries(routeNames.map((name) => [name, failOffline])) });
     expect(await findTopCard('Film 2')).toBeOnTheScreen();
+  });
+
+  it("requests the last swiped film's counts once", async () => {
+    const film = { ...buildFilms(1)[0], myVerdict: 'love', loves: 3, hates: 1 };
+    const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 200, film));
+    const { rest } = await renderFeed({ routes: { 'GET /films/film-1': respondSlowly } });
+    await pressButton('Love');
+    await screen.findByText('· 75% agree');
+    expect(rest.listBodies('GET /films/film-1')).toHaveLength(1);
+  });
+
+  it('requests no cards while a linked screen covers it', async () => {
+    const { rest } = await renderApp({ path: '/app/credits' });
+    await screen.findByRole('heading', { name: 'Credits' });
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(rest.listBodies('GET /films')).toHaveLength(0);
   });
 
   it('signs the user out on a 401', async () => {

@@ -33,7 +33,7 @@ function describeOutcome(action, { loves, hates } = {}) {
 export default function LastSwipeChip({ film, action = film.myVerdict ?? 'skip' }) {
   const styles = useStyles();
   const openFilm = useOpenFilm();
-  const outcome = describeOutcome(action, useFilm(film.id).data);
+  const outcome = describeOutcome(action, useFilm(film.id, { waitsForQueue: true }).data);
   const { icon, color } = ACTION_STYLES[action] ?? REMOVAL_STYLE;
 
   return (

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { SECOND_MS } from '../../../rules/time.js';
 import { useAccount } from '../../context/AccountContext';
@@ -28,11 +28,13 @@ function useFeedDeck() {
 
   // An empty feed recovers by itself from an outage that no network event announces.
   const isEmpty = useStore(deck.store, ({ films, position }) => position >= films.length);
-  useEffect(() => {
-    if (!isEmpty) return undefined;
-    const timer = setInterval(deck.synchronize, RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [deck, isEmpty]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEmpty) return undefined;
+      const timer = setInterval(deck.synchronize, RETRY_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [deck, isEmpty]),
+  );
 
   return deck;
 }

@@ -10,9 +10,10 @@ import { applyEntriesToFilm } from '../../utils/queuedSwipes';
 
 /**
  * A Film with its counts and the user's state of it, unsent changes included. Until it has loaded,
- * it may lack them.
+ * it may lack them. With `waitsForQueue`, it loads only once its changes are sent, which saves the
+ * second request that a change in flight causes.
  */
-export function useFilm(filmId) {
+export function useFilm(filmId, { waitsForQueue = false } = {}) {
   const api = useApi();
   const entries = useStore(
     useSwipeQueue().store,
@@ -21,6 +22,7 @@ export function useFilm(filmId) {
   const { data, error, isError, refetch } = useQuery({
     queryKey: getFilmKey(filmId),
     queryFn: () => fetchFilm(api, filmId),
+    enabled: !waitsForQueue || entries.length === 0,
   });
   const film = data ?? entries[0]?.film;
   return { data: film && applyEntriesToFilm(film, entries), error, isError, refetch };
