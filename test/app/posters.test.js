@@ -7,7 +7,8 @@ import { buildFilms, buildList } from './support/samples';
 
 const HIDDEN = { includeHiddenElements: true };
 
-const getPoster = () => within(screen.UNSAFE_getByType(Poster));
+// `type` is the component inside memo().
+const getPoster = () => within(screen.UNSAFE_getByType(Poster.type));
 const queryPlaceholder = () => getPoster().queryByTestId('poster-placeholder', HIDDEN);
 const queryImage = () => getPoster().UNSAFE_queryByType(ServerImage);
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { acceptTap } from '../../services/tapGuard';
@@ -31,6 +31,8 @@ export default function Dialog({
 }) {
   const styles = useStyles();
   const pendingActionRef = useRef(null);
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) setHasOpened(true);
 
   function selectAction(action) {
     // The buttons still take presses during the fade-out.
@@ -46,6 +48,8 @@ export default function Dialog({
     action?.onPress();
   }
 
+  // A hidden Modal would render whenever its screen does.
+  if (!hasOpened) return null;
   return (
     <Modal
       isVisible={isVisible}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { palettes, radii } from '../../theme/tokens';
@@ -8,7 +8,7 @@ import PosterPlaceholder from './PosterPlaceholder';
 export const POSTER_ASPECT_RATIO = 2 / 3;
 
 /** A film's poster, `width` wide or sized by `style`, with a placeholder until it is displayed. */
-export default function Poster({ film, width, style, ...imageProps }) {
+function Poster({ film, width, style, ...imageProps }) {
   // Naming the attempt retries a failed poster when the connection returns.
   const attempt = `${film.posterUrl} ${useIsOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState(null);
@@ -31,6 +31,8 @@ export default function Poster({ film, width, style, ...imageProps }) {
     </View>
   );
 }
+
+export default memo(Poster);
 
 const styles = StyleSheet.create({
   poster: { overflow: 'hidden', borderRadius: radii.sm, backgroundColor: palettes.dark.raised },

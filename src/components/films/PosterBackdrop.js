@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../../context/AppearanceContext';
@@ -11,7 +12,7 @@ const SCRIM_OPACITIES = [0.88, 0.92];
 const VIVID_SCRIM_OPACITIES = [0.66, 0.86];
 
 /** The film's poster, blurred and dimmed, as a Screen's `backdrop`. */
-export default function PosterBackdrop({ film, isVivid }) {
+function PosterBackdrop({ film, isVivid }) {
   const { background } = useColors();
   const fadeDurationMs = useReducedMotion() ? 0 : FADE_DURATION_MS;
   const opacities = isVivid ? VIVID_SCRIM_OPACITIES : SCRIM_OPACITIES;
@@ -27,3 +28,5 @@ export default function PosterBackdrop({ film, isVivid }) {
     </View>
   );
 }
+
+export default memo(PosterBackdrop);

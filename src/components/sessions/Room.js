@@ -1,61 +1,39 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findParticipant } from '../../../rules/sessions.js';
 import { useAccount } from '../../context/AccountContext';
 import { useRealtimeEvent } from '../../context/RealtimeContext';
-import { useOpenFilm } from '../../hooks/films/useFilm';
 import { usePosterPrefetch } from '../../hooks/films/usePosterPrefetch';
 import { useEndSession } from '../../hooks/sessions/useSession';
 import { useVoting } from '../../hooks/sessions/useVoting';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { showToast } from '../../services/toasts';
 import { spacing } from '../../theme/tokens';
-import { describeFilm, formatHandle } from '../../utils/format';
-import { getTopUpNote } from '../../utils/sessionText';
+import { formatHandle } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import PosterBackdrop from '../films/PosterBackdrop';
 import HeaderButton from '../layout/HeaderButton';
 import Screen from '../layout/Screen';
-import CardStack from '../stack/CardStack';
-import DetailButton from '../stack/DetailButton';
-import FilmCard from '../stack/FilmCard';
 import SwipeControls from '../stack/SwipeControls';
 import LeaveGuard from './LeaveGuard';
 import ProgressStrip from './ProgressStrip';
 import RoomBanner from './RoomBanner';
 import RoomNotice from './RoomNotice';
+import RoomStack, { VOTE_LABELS } from './RoomStack';
 import RoomTitle from './RoomTitle';
 import TallyBar from './TallyBar';
 import WaitingView from './WaitingView';
 
-const VOTE_LABELS = { love: 'Love', hate: 'Hate', skip: 'Not tonight', seen: 'Seen it' };
-const VOTE_ACTIONS = Object.keys(VOTE_LABELS);
-
-const renderCard = ({ film, note }) => <FilmCard film={film} note={note} />;
-
-function useCards({ source, films, toppedUpCount }) {
-  return useMemo(
-    () =>
-      films.map((film, index) => {
-        const note = getTopUpNote({ source, films, toppedUpCount }, index);
-        const description = [describeFilm(film), note].filter(Boolean).join(' ');
-        return { film, note, description, labels: VOTE_LABELS };
-      }),
-    [source, films, toppedUpCount],
-  );
-}
-
 export default function Room({ session, connection }) {
   const isHost = useAccount().user.id === session.hostId;
   const isCompact = useIsCompact();
-  const openFilm = useOpenFilm({ sessionId: session.id });
   const ending = useEndSession();
   const voting = useVoting(session);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const stackRef = useRef(null);
+  const swipeTopCard = useCallback((action) => stackRef.current.swipe(action), []);
   const { films } = session;
   const { topIndex } = voting;
-  const cards = useCards(session);
   const topFilm = films[topIndex];
   const hasVotesLeft = Boolean(topFilm);
   const isEnabled = connection.isReady;
@@ -89,20 +67,18 @@ export default function Room({ session, connection }) {
     >
       <View style={[styles.content, isCompact && styles.compactContent]}>
         <ProgressStrip session={session} />
-        <TallyBar tally={session.tally} />
+        <TallyBar agreements={session.tally.agreements} clashes={session.tally.clashes} />
         <View style={styles.stack}>
-          <CardStack
+          <RoomStack
             ref={stackRef}
-            cards={cards}
+            sessionId={session.id}
+            source={session.source}
+            films={films}
+            toppedUpCount={session.toppedUpCount}
             topIndex={topIndex}
-            actions={VOTE_ACTIONS}
             isEnabled={isEnabled}
-            renderCard={renderCard}
-            onSwipe={({ film }, action) => voting.castVote(film.id, action)}
-            onPress={({ film }) => openFilm(film)}
-          >
-            {topFilm && <DetailButton film={topFilm} sessionId={session.id} />}
-          </CardStack>
+            onVote={voting.castVote}
+          />
           {!topFilm && <WaitingView session={session} voting={voting} />}
         </View>
         <RoomNotice
@@ -116,7 +92,7 @@ export default function Room({ session, connection }) {
           hasCaptions
           canSwipe={isEnabled && hasVotesLeft}
           canUndo={isEnabled && topIndex > 0}
-          onSwipe={(action) => stackRef.current.swipe(action)}
+          onSwipe={swipeTopCard}
           onUndo={voting.undoVote}
         />
       </View>

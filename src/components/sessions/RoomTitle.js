@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import Text from '../ui/Text';
 
 const MAX_FONT_SCALE = 1.25;
 
 /** The room's question, over the position in the deck. */
-export default function RoomTitle({ topIndex, filmCount }) {
+function RoomTitle({ topIndex, filmCount }) {
   const hasVotesLeft = topIndex < filmCount;
   const textProps = { role: 'heading', numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
@@ -19,3 +20,5 @@ export default function RoomTitle({ topIndex, filmCount }) {
     </>
   );
 }
+
+export default memo(RoomTitle);

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../utils/format';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-export default function TallyBar({ tally: { agreements, clashes } }) {
+function TallyBar({ agreements, clashes }) {
   return (
     <Row>
       <Text variant="smallStrong" color="love">
@@ -23,5 +24,7 @@ export default function TallyBar({ tally: { agreements, clashes } }) {
     </Row>
   );
 }
+
+export default memo(TallyBar);
 
 const styles = StyleSheet.create({ bar: { flex: 1 } });

@@ -13,6 +13,17 @@ import SwipeButton from './SwipeButton';
 
 const BUTTON_DIRECTIONS = ['left', 'down', 'right', 'up'];
 
+const ActionButton = memo(function ActionButton({ action, onSwipe, ...props }) {
+  return (
+    <SwipeButton
+      {...ACTION_STYLES[action]}
+      isLarge={isLoveOrHate(action)}
+      onPress={() => onSwipe(action)}
+      {...props}
+    />
+  );
+});
+
 /**
  * The buttons and keys of a CardStack: Undo, and one for each action in `labels`. A button's
  * position depends only on its direction. `hasCaptions` shows each label under its button.
@@ -36,14 +47,13 @@ function SwipeControls({ labels, hasCaptions, canSwipe, canUndo, onSwipe, onUndo
     const action = getAction(direction);
     if (!action) return <View key={direction} style={{ width: sizes.touchTarget }} />;
     return (
-      <SwipeButton
+      <ActionButton
         key={direction}
-        {...ACTION_STYLES[action]}
+        action={action}
         label={labels[action]}
-        isLarge={isLoveOrHate(action)}
         hasCaption={hasCaptions}
         disabled={!canSwipe}
-        onPress={() => onSwipe(action)}
+        onSwipe={onSwipe}
       />
     );
   }

@@ -1,6 +1,13 @@
+import { Platform } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../../context/AppearanceContext';
+
+// Without the native driver, which a browser lacks, each frame of the animation is a render.
+const ANIMATION_PROPS = Platform.select({
+  web: { animationType: 'timing', animationConfig: { duration: 120 } },
+  default: { useNativeDriver: true },
+});
 
 /** Fills its width. `progress` runs from 0 to 1, and both colours are palette roles. */
 export default function ProgressBar({
@@ -21,6 +28,7 @@ export default function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
       animated={!useReducedMotion()}
+      {...ANIMATION_PROPS}
       progress={progress}
       width={null}
       height={height}

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../context/AccountContext';
 import { useVoteQueue } from '../../context/VoteQueueContext';
@@ -24,14 +25,19 @@ export function useVoting(session) {
     entries.find(({ frame, isHeld }) => isHeld && frame.sessionId === sessionId),
   );
 
+  // The server cannot undo the vote that finishes the session, so that one waits on the device.
+  const isLastVoter = listAwaitedParticipants(session, user.id).length === 0;
+  const finishingFilmId = isLastVoter ? filmIds.at(-1) : null;
+
   /** `action` is a verdict, or 'seen'. */
-  function castVote(filmId, action) {
-    const vote = action === 'seen' ? { verdict: 'skip', isSeen: true } : { verdict: action };
-    // The server cannot undo the vote that finishes the session, so that one waits on the device.
-    const isHeld =
-      filmId === filmIds.at(-1) && listAwaitedParticipants(session, user.id).length === 0;
-    queue.addFrame({ type: 'vote', sessionId, filmId, ...vote }, { isHeld });
-  }
+  const castVote = useCallback(
+    (filmId, action) => {
+      const vote = action === 'seen' ? { verdict: 'skip', isSeen: true } : { verdict: action };
+      const isHeld = filmId === finishingFilmId;
+      queue.addFrame({ type: 'vote', sessionId, filmId, ...vote }, { isHeld });
+    },
+    [queue, sessionId, finishingFilmId],
+  );
 
   function undoVote() {
     if (heldEntry) queue.discardEntry(heldEntry);
