@@ -19,9 +19,9 @@ const FLICK_DURATION_MS = 64;
 
 /** Holds back the feed's next page. The returned function delivers it. */
 async function delayNextPage(page) {
-  const intercepted = new Promise((resolve) =>
-    page.route('**/films?cursor=*', resolve, { times: 1 }),
-  );
+  let holdRoute;
+  const intercepted = new Promise((resolve) => (holdRoute = resolve));
+  await page.route('**/films?cursor=*', holdRoute, { times: 1 });
   return async function deliverPage() {
     const route = await intercepted;
     await route.continue();

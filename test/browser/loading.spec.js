@@ -1,3 +1,4 @@
+import { openLobby } from '../support/sessions.js';
 import { getCardStack } from './support/cardStack.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getVisibleText } from './support/locators.js';
@@ -31,9 +32,10 @@ test('the name is shown in its font before any script has loaded', async ({ open
   await expect.poll(listFontStatuses).toEqual(['loaded']);
 });
 
-test('the form at a join link does not wait for the second script', async ({ openApp }) => {
+test('the form at a join link does not wait for the second script', async ({ server, openApp }) => {
+  const { session } = await openLobby([await server.signUp()]);
   const page = await openApp({ path: null });
-  await openWithPendingRequest(page, '/join/K7M4XQ', SECOND_SCRIPT_URL);
+  await openWithPendingRequest(page, `/join/${session.code}`, SECOND_SCRIPT_URL);
   await page.getByRole('textbox').tap();
   await expect(page.getByRole('textbox')).toBeFocused();
 });
