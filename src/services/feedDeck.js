@@ -40,7 +40,7 @@ export function createFeedDeck({ api, queue, recorder, userId }) {
   }));
   const { getState, setState } = store;
   const topCardChanges = new WeakSet();
-  // A lookup that is in flight may have seen a swipe on these that has since been undone.
+  // A pending lookup may have seen a swipe on these that has since been undone.
   const restoredFilmIds = new Set();
 
   const listUpcomingFilms = () => getState().films.slice(getState().position);

@@ -83,7 +83,7 @@ test('the later of two quick RSVPs wins, also when the earlier is slow', async (
   await page.getByRole('radio', { name: 'No' }).tap();
   await expect(page.getByRole('radio', { name: 'No' })).toBeChecked();
 
-  // Of the requests in flight, the latest always reaches the server first.
+  // Of the pending requests, the latest always reaches the server first.
   for (let count = 0; count < 2; count += 1) {
     await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
     const route = pendingRoutes.pop();

@@ -19,15 +19,15 @@ const RISE_TIMING = { duration: 180 };
 const COVERED_SCALE = 0.95;
 const DEFAULT_EXIT = { direction: 'down', x: 0, y: 0 };
 
-/** The card's offset on one axis: the drag while it is on top, plus its flight out or back. */
+/** The card's offset on one axis: the drag while it is on top, plus its exit or its return. */
 function useCardOffset({ axis, index, motion, exitProgress, exitDistance }) {
   const { topIndex, exits } = motion;
   const drag = axis === 'x' ? motion.dragX : motion.dragY;
   return useDerivedValue(() => {
     const exit = exits.get()[index % EXIT_SLOT_COUNT] ?? DEFAULT_EXIT;
-    const flight = exitProgress.get() * DIRECTION_VECTORS[exit.direction][axis] * exitDistance;
-    if (index < topIndex.get()) return exit[axis] + flight;
-    return index === topIndex.get() ? drag.get() + flight : flight;
+    const exitOffset = exitProgress.get() * DIRECTION_VECTORS[exit.direction][axis] * exitDistance;
+    if (index < topIndex.get()) return exit[axis] + exitOffset;
+    return index === topIndex.get() ? drag.get() + exitOffset : exitOffset;
   });
 }
 

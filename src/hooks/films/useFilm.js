@@ -11,7 +11,7 @@ import { applyEntriesToFilm } from '../../utils/queuedSwipes';
 /**
  * A Film with its counts and the user's state of it, unsent changes included. Until it has loaded,
  * it may lack them. With `waitsForQueue`, it loads only once its changes are sent, which saves the
- * second request that a change in flight causes.
+ * second request that a pending change causes.
  */
 export function useFilm(filmId, { waitsForQueue = false } = {}) {
   const api = useApi();
