@@ -4,7 +4,6 @@ import { isConnectionError } from '../database/errors.js';
 import { runTransaction } from '../database/pool.js';
 import { requestRescoring } from '../matches/rescoringQueries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
-import { replaceSwipes } from '../swipes/swipeLog.js';
 import { createNotFoundError } from './guards.js';
 import { listInvolvedUserIds } from './listQueries.js';
 import {
@@ -16,19 +15,9 @@ import {
   publishNewVersion,
   updateHost,
 } from './queries.js';
-import { listVotesAsSwipes } from './voteQueries.js';
+import { storeVotesAsSwipes } from './voteSwipes.js';
 
 export const SESSION_LIST_CHANGED = { type: 'sessionListChanged' };
-
-/** Runs only at the finish, so that no count, score or suggestion reveals a live vote. */
-async function storeVotesAsSwipes(db, sessionId, userIds) {
-  const sessionSwipes = await listVotesAsSwipes(db, sessionId);
-  // A fixed order keeps two sessions with the same users from deadlocking.
-  for (const userId of userIds.toSorted()) {
-    const swipes = sessionSwipes.filter((swipe) => swipe.userId === userId);
-    await replaceSwipes(db, userId, { source: 'session', sourceId: sessionId }, swipes);
-  }
-}
 
 /** Stores the results of a locked, active session, and returns it as finished. */
 export async function finishSession(db, session, now, preferredFilmId) {
@@ -89,7 +78,7 @@ export async function broadcastAfterCommit(rooms, sessionId, commit) {
  * Changes a session: lock it, write, raise its version, commit, then tell its rooms. Resolves to
  * the session after the change.
  *
- * `applyChange(db, session)` returns null if it wrote nothing, or else `{ events, session }`.
+ * `applyChange(db, session)` returns null for an unchanged session, or else `{ events, session }`.
  * Without `session`, the changed session is loaded again.
  */
 export function changeSession(context, sessionId, applyChange) {

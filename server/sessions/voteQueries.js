@@ -56,13 +56,13 @@ export async function saveQueuePosition(db, { sessionId, userId, queue }) {
   );
 }
 
-/** Returns a session's votes as `{ userId, filmId, action, at }` swipes. "Seen it" gives two. */
-export async function listVotesAsSwipes(db, sessionId) {
+/** Returns a session's votes, the earliest first. */
+export async function listVotes(db, sessionId) {
   const { rows } = await db.query({
-    name: 'list-votes-as-swipes',
+    name: 'list-session-votes',
     text: `
-      SELECT user_id AS "userId", film_id AS "filmId", cast_at AS at,
-        unnest(CASE WHEN is_seen THEN ARRAY[verdict, 'seen'] ELSE ARRAY[verdict] END) AS action
+      SELECT user_id AS "userId", film_id AS "filmId", verdict, is_seen AS "isSeen",
+        cast_at AS "castAt"
       FROM session_votes WHERE session_id = $1 ORDER BY cast_at`,
     values: [sessionId],
   });

@@ -4,6 +4,7 @@ import { broadcastAfterCommit, changeSession } from './changeSession.js';
 import { createNotFoundError } from './guards.js';
 import { TALLY } from './rooms.js';
 import { deleteVote, saveQueuePosition, saveVote } from './voteQueries.js';
+import { storeLateVote } from './voteSwipes.js';
 
 /**
  * @typedef {object} Vote
@@ -20,9 +21,9 @@ import { deleteVote, saveQueuePosition, saveVote } from './voteQueries.js';
 function findRefusal(session, { userId, filmId, queue }) {
   const voter = findParticipant(session, userId);
   if (!voter || session.state === 'expired') return createNotFoundError();
-  if (session.state === 'finished') return new AppError('session_finished');
   if (session.state === 'lobby') return new AppError('conflict', "The session hasn't started yet.");
-  // A queued vote was cast before the drop.
+  // A queued vote was cast before its device knew of the finish or the drop.
+  if (session.state === 'finished' && !queue) return new AppError('session_finished');
   if (voter.dropped && !queue) {
     return new AppError('conflict', 'Rejoin the session to go on voting.');
   }
@@ -53,9 +54,8 @@ function addVote(session, { userId, filmId, verdict }) {
  * `knownSession` may be out of date.
  */
 async function commitOptimistically({ voteBatcher }, knownSession, vote) {
-  if (!knownSession || findRefusal(knownSession, vote) || isDuplicate(knownSession, vote)) {
-    return {};
-  }
+  if (knownSession?.state !== 'active') return {};
+  if (findRefusal(knownSession, vote) || isDuplicate(knownSession, vote)) return {};
   const session = addVote(knownSession, vote);
   const isReplacement = Object.hasOwn(
     findParticipant(knownSession, vote.userId).votes,
@@ -71,8 +71,12 @@ function commitWithLock(context, vote, writeVote) {
     const refusal = findRefusal(session, vote);
     if (refusal) throw refusal;
     if (isDuplicate(session, vote)) return null;
-    await writeVote(db, vote);
     if (vote.queue) await saveQueuePosition(db, vote);
+    if (session.state === 'finished') {
+      await storeLateVote(db, vote);
+      return null;
+    }
+    await writeVote(db, vote);
     return { events: [TALLY] };
   });
 }

@@ -42,12 +42,13 @@ export async function undoSwipeEvents(db, userId, eventIds) {
   return rows;
 }
 
-/** Deletes the events of one source, and returns their film ids. */
-export async function deleteSourceEvents(db, userId, { source, sourceId }) {
+/** Deletes the events of one source, or only those on `filmId`, and returns their film ids. */
+export async function deleteSourceEvents(db, userId, { source, sourceId, filmId = null }) {
   const { rows } = await db.query(
-    `DELETE FROM swipe_events WHERE user_id = $1 AND source = $2 AND source_id = $3
+    `DELETE FROM swipe_events
+     WHERE user_id = $1 AND source = $2 AND source_id = $3 AND ($4::text IS NULL OR film_id = $4)
      RETURNING film_id`,
-    [userId, source, sourceId],
+    [userId, source, sourceId, filmId],
   );
   return rows.map((row) => row.film_id);
 }

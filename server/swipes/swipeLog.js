@@ -72,7 +72,7 @@ export async function appendSwipes(db, userId, swipes, undoIds = []) {
   return [...idsWithoutFilm, ...undoIds.filter((id) => !undoneIds.includes(id))];
 }
 
-/** Makes `swipes` the user's only swipes from `origin`, which is `{ source, sourceId }`. */
+/** Makes `swipes` the user's only swipes from `origin`, which is `{ source, sourceId, filmId? }`. */
 export async function replaceSwipes(db, userId, origin, swipes) {
   await lockSwipeLog(db, userId);
   const previousFilmIds = await deleteSourceEvents(db, userId, origin);

@@ -67,7 +67,7 @@ export function createVoteQueue({ realtime, userId }) {
       writeStoredValue(getKey(frame), null);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      // The session has finished or the user was removed, which its screen shows.
+      // The host has removed the user, which the session's screen shows.
       discardEntry({ frame });
     }
   }

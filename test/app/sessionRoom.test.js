@@ -155,7 +155,7 @@ describe('a vote without an acknowledgement', () => {
   });
 
   it('is not kept once the server has refused it', async () => {
-    await castFailingVote('session_finished');
+    await castFailingVote('not_found');
     expect(listSentFrames(await restartApp(), 'vote')).toEqual([]);
   });
 });

@@ -82,3 +82,47 @@ describe('a queued vote', () => {
     assert.equal((await voter.get(`/films/${filmId}`)).myVerdict, 'hate');
   });
 });
+
+describe('a queue entry that arrives after the finish', () => {
+  const getFilm = () => voter.get(`/films/${filmId}`);
+
+  it("becomes the voter's swipe", async () => {
+    await voter.endSession();
+    await sendEntry(1, { verdict: 'love' });
+    assert.equal((await getFilm()).myVerdict, 'love');
+  });
+
+  it('marks the film seen if it is "Seen it"', async () => {
+    await voter.endSession();
+    await sendEntry(1, { verdict: 'skip', isSeen: true });
+    assert.equal((await getFilm()).isSeen, true);
+  });
+
+  it('removes the swipe of the vote that it withdraws', async () => {
+    await sendEntry(1, { verdict: 'hate' });
+    await voter.endSession();
+    await sendEntry(2, { type: 'unvote' });
+    assert.equal((await getFilm()).myVerdict, null);
+  });
+
+  it('keeps the swipes of the votes on other films', async () => {
+    await sendEntry(1, { verdict: 'hate' });
+    const { filmIds } = await voter.endSession();
+    await sendEntry(2, { filmId: filmIds[1], verdict: 'love' });
+    assert.equal((await getFilm()).myVerdict, 'hate');
+  });
+
+  it('is ignored if it is a copy', async () => {
+    await sendEntry(1, { verdict: 'love' });
+    await sendEntry(2, { verdict: 'hate' });
+    await voter.endSession();
+    await sendEntry(1, { verdict: 'love' });
+    assert.equal((await getFilm()).myVerdict, 'hate');
+  });
+
+  it('leaves the session and its results unchanged', async () => {
+    const expected = await voter.endSession();
+    await sendEntry(1, { verdict: 'love' });
+    assert.deepEqual(await voter.getSession(), expected);
+  });
+});
