@@ -62,7 +62,6 @@ export const FEATURE_FACTORIES = {
   matches: createMatchesFeature,
   couples: (context) => ({ routes: createCoupleRoutes(context) }),
   sessions: createSessionsFeature,
-  guests: createGuestsFeature,
   blocks: (context) => ({ routes: createBlockRoutes(context) }),
   takes: createTakesFeature,
   vault: (context) => ({ routes: createVaultRoutes(context) }),
@@ -71,6 +70,7 @@ export const FEATURE_FACTORIES = {
   ads: (context) => ({ routes: createAdRoutes(context) }),
   moderation: (context) => ({ routes: createModerationRoutes(context) }),
   deletion: createDeletionFeature,
+  guests: createGuestsFeature,
 };
 
 /** @returns {Feature[]} */

@@ -23,6 +23,13 @@ export async function deleteBlock(db, blockerId, blockedId) {
   return rowCount === 1;
 }
 
+export async function listBlockerIds(db, blockedId) {
+  const { rows } = await db.query('SELECT blocker_id FROM blocks WHERE blocked_id = $1', [
+    blockedId,
+  ]);
+  return rows.map((row) => row.blocker_id);
+}
+
 export async function listBlockedUsers(db, blockerId) {
   const { rows } = await db.query(
     `SELECT ${buildUserSummarySql('users')} AS user

@@ -3,7 +3,7 @@
 const PURGE_STATEMENTS = [
   'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
   `UPDATE users SET status = 'deleted', email = NULL, handle = NULL, genres = '{}',
-     photo_url = NULL, banner_url = NULL, is_moderator = false
+     photo_url = NULL, banner_url = NULL, guest_name = NULL, is_moderator = false
    WHERE id = $1`,
   'DELETE FROM tokens WHERE user_id = $1',
   'DELETE FROM identities WHERE user_id = $1',

@@ -2,11 +2,13 @@ import { GUEST_RETENTION_DAYS } from '../../rules/guests.js';
 import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { completeSignIn } from '../accounts/account.js';
 import { findTokenOwner, revokeTokens } from '../accounts/tokens.js';
+import { transferBlocks } from '../blocks/actions.js';
 import { runTransaction } from '../database/pool.js';
+import { purgeUserRows } from '../deletion/purgeQueries.js';
 import { requestRescoring } from '../matches/rescoringQueries.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { transferSwipes } from '../swipes/swipeLog.js';
-import { copyGuestName, insertGuest, markIdleGuestsDeleted, purgeGuestRows } from './queries.js';
+import { copyGuestName, deleteGuestSwipes, insertGuest, listIdleGuestIds } from './queries.js';
 
 /** Returns `{ token, user }`. */
 export async function createGuest({ db, clock }, name) {
@@ -15,14 +17,15 @@ export async function createGuest({ db, clock }, name) {
 }
 
 /**
- * If `token` is a guest's, moves that guest's sessions and swipes to the account `userId`. The token
- * is revoked last, so another sign-in completes a transfer that failed partway.
+ * If `token` is a guest's, moves that guest's blocks, sessions and swipes to the account `userId`.
+ * The token is revoked last, so another sign-in completes a transfer that failed partway.
  */
 export async function transferGuest(context, token, userId) {
   const guest = await findTokenOwner(context, token);
   if (!guest?.isGuest) return;
 
   await copyGuestName(context.db, guest.id, userId);
+  await transferBlocks(context, guest.id, userId);
   await context.transferSessions(guest.id, userId);
   await runTransaction(context.db, async (db) => {
     await transferSwipes(db, guest.id, userId);
@@ -32,10 +35,12 @@ export async function transferGuest(context, token, userId) {
   });
 }
 
-export function purgeIdleGuests({ db: pool, clock }) {
+export async function purgeIdleGuests({ db: pool, clock }) {
   const cutoff = addMilliseconds(clock.now(), -GUEST_RETENTION_DAYS * DAY_MS);
-  return runTransaction(pool, async (db) => {
-    const guestIds = await markIdleGuestsDeleted(db, cutoff);
-    if (guestIds.length > 0) await purgeGuestRows(db, guestIds);
-  });
+  for (const guestId of await listIdleGuestIds(pool, cutoff)) {
+    await runTransaction(pool, async (db) => {
+      await deleteGuestSwipes(db, guestId);
+      await purgeUserRows(db, guestId);
+    });
+  }
 }

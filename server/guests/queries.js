@@ -1,13 +1,3 @@
-// The anonymous users row stays, with its participant rows and votes, so that no results change.
-const PURGE_STATEMENTS = [
-  'DELETE FROM tokens WHERE user_id = ANY($1)',
-  'DELETE FROM swipe_events WHERE user_id = ANY($1)',
-  'DELETE FROM user_films WHERE user_id = ANY($1)',
-  'DELETE FROM blocks WHERE blocked_id = ANY($1)',
-  'DELETE FROM session_invitations WHERE user_id = ANY($1) OR inviter_id = ANY($1)',
-  'DELETE FROM invitation_counts WHERE inviter_id = ANY($1) OR invitee_id = ANY($1)',
-];
-
 /** Returns the new guest's id. */
 export async function insertGuest(db, name, now) {
   const { rows } = await db.query(
@@ -26,18 +16,19 @@ export async function copyGuestName(db, guestId, userId) {
   );
 }
 
-/** Anonymises the guests who have joined no session after `cutoff`, and returns their ids. */
-export async function markIdleGuestsDeleted(db, cutoff) {
+/** Returns the ids of the guests who have joined no session after `cutoff`. */
+export async function listIdleGuestIds(db, cutoff) {
   const { rows } = await db.query(
-    `UPDATE users SET status = 'deleted', guest_name = NULL
+    `SELECT id FROM users
      WHERE is_guest AND status = 'active' AND created_at <= $1
-       AND NOT EXISTS (SELECT FROM session_participants WHERE user_id = users.id AND joined_at > $1)
-     RETURNING id`,
+       AND NOT EXISTS (SELECT FROM session_participants WHERE user_id = users.id AND joined_at > $1)`,
     [cutoff],
   );
   return rows.map((row) => row.id);
 }
 
-export async function purgeGuestRows(db, guestIds) {
-  for (const statement of PURGE_STATEMENTS) await db.query(statement, [guestIds]);
+/** A guest's verdicts are in no total, so unlike a member's they need not outlive the purge. */
+export async function deleteGuestSwipes(db, guestId) {
+  await db.query('DELETE FROM swipe_events WHERE user_id = $1', [guestId]);
+  await db.query('DELETE FROM user_films WHERE user_id = $1', [guestId]);
 }

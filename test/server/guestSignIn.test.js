@@ -192,3 +192,28 @@ describe("signing in with a member's token", () => {
     assert.deepEqual(await listIds(host, '/sessions?state=finished'), [session.id]);
   });
 });
+
+describe('a block on a guest who then signs up', () => {
+  beforeEach(async () => {
+    await prepareResults();
+    await host.put(`/blocks/${guest.id}`);
+    account = await signInFrom(guest);
+    await finishProfile(account);
+  });
+
+  it('keeps the account from messaging the blocker', async () => {
+    await assert.rejects(account.put(`/threads/direct/${host.id}`), { status: 404 });
+  });
+
+  it('is listed once, with the account', async () => {
+    assert.deepEqual(await listIds(host, '/blocks'), [account.id]);
+  });
+});
+
+describe('a block on a guest who then signs in as the blocker', () => {
+  it('is dropped', async () => {
+    await prepareResults();
+    await host.put(`/blocks/${guest.id}`);
+    assert.deepEqual(await listIds(await signInFrom(guest, host.email), '/blocks'), []);
+  });
+});
