@@ -77,3 +77,17 @@ describe('a couple code in the session box', () => {
     expect(await screen.findByLabelText('Partner code')).toHaveDisplayValue('W9P3ZD');
   });
 });
+
+describe("a guest's session invitation", () => {
+  const invitation = { ...SESSION_INVITATION, inviter: { id: '2', name: 'Sam', isGuest: true } };
+  const routes = { ...ROUTES, 'GET /session-invitations': buildList([invitation]) };
+
+  it('lets the invitee block its sender', async () => {
+    const { rest } = await renderApp({ path: '/app/sessions', routes });
+    await pressButton('More about Sam');
+    await pressButton('Block');
+    await screen.findByText('Block Sam?');
+    await pressButton('Block');
+    await waitFor(() => expect(rest.listBodies('PUT /blocks/2')).toHaveLength(1));
+  });
+});

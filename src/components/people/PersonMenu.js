@@ -23,16 +23,16 @@ export default function PersonMenu({ user, onBlocked }) {
       onBlocked?.();
     },
   });
+  const reportItem = { label: 'Report', icon: Flag, onPress: () => setOpenDialog('report') };
+  const blockItem = { label: 'Block', icon: Ban, onPress: () => setOpenDialog('block') };
 
   return (
     <>
       <MenuButton
         label={`More about ${handle}`}
         title={handle}
-        items={[
-          { label: 'Report', icon: Flag, onPress: () => setOpenDialog('report') },
-          { label: 'Block', icon: Ban, onPress: () => setOpenDialog('block') },
-        ]}
+        // Only a profile can be reported, and a guest has none.
+        items={user.handle ? [reportItem, blockItem] : [blockItem]}
       />
       <ReportDialog
         isVisible={openDialog === 'report'}

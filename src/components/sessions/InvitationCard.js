@@ -33,7 +33,9 @@ export default function InvitationCard({ invitation, action, style }) {
           </Text>
         </View>
         <View style={styles.actions}>
-          <MembersOnly>{inviter.handle && <PersonMenu user={inviter} />}</MembersOnly>
+          <MembersOnly>
+            <PersonMenu user={inviter} />
+          </MembersOnly>
           {action}
         </View>
       </Row>
