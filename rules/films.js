@@ -6,6 +6,11 @@ export const MAX_TONE = 9;
 
 const PICK_MESSAGE_PATTERN = /Tonight[’']s film is (.+ \(\d{4}\))\./;
 
+/** Returns the names in a `director` such as "Joel Coen & Ethan Coen". */
+export function splitDirectors(director) {
+  return director ? director.split(/,(?!\s*[JS]r\b)\s*|\s+(?:&|and)\s+/) : [];
+}
+
 export function buildPickShareMessage({ title, year }) {
   return `Tonight’s film is ${title} (${year}). We picked it on Thumbwar.`;
 }

@@ -2,7 +2,7 @@
 import { IMPORT_SOURCE, isImported, resolveFilmState } from './filmState.js';
 import { isLoveOrHate } from './swipes.js';
 
-export const MAX_EXPORT_MEGABYTES = 10;
+const MAX_EXPORT_MEGABYTES = 10;
 export const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1024 * 1024;
 export const EXPORT_TOO_LARGE_MESSAGE = `That file is over ${MAX_EXPORT_MEGABYTES} MB, which is more than we can take.`;
 

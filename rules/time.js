@@ -15,3 +15,11 @@ export function convertDeviceTime(deviceTime, { now, sentAt = now }) {
   const ageMs = Math.max(sentAt - deviceTime, 0);
   return new Date(Math.max(now - ageMs, 0));
 }
+
+/** Returns a duration such as "2 h 5 min", rounded up. */
+export function formatWait(waitMs) {
+  const totalMinutes = Math.ceil(waitMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}

@@ -1,3 +1,4 @@
+import { splitDirectors } from '../../rules/films.js';
 import { buildTitleKey, moveArticleToStart, removeArticle, splitWords } from './titleWords.js';
 
 /**
@@ -45,7 +46,7 @@ function buildKeys({ title, otherTitles = [] }) {
 }
 
 function listPersonKeys({ cast = [], director }) {
-  const names = [...cast, ...(director?.split(/,| and | & /) ?? [])];
+  const names = [...cast, ...splitDirectors(director)];
   return names.map((name) => splitWords(name).join(''));
 }
 

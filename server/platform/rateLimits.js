@@ -1,11 +1,6 @@
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { AppError } from '../../rules/errors.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/time.js';
-
-function formatWait(waitMs) {
-  if (waitMs > HOUR_MS) return `${Math.ceil(waitMs / HOUR_MS)} hours`;
-  return `${Math.ceil(waitMs / MINUTE_MS)} minutes`;
-}
+import { formatWait, MINUTE_MS, SECOND_MS } from '../../rules/time.js';
 
 function createRateLimitError(waitMs) {
   const message =

@@ -1,17 +1,9 @@
 import { AppError } from '../../rules/errors.js';
 import { SESSION_LIMIT_WINDOW_MS } from '../../rules/sessions.js';
-import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
+import { addMilliseconds, formatWait } from '../../rules/time.js';
 import { getPlanLimits } from '../people/plans.js';
 import { lockUser } from '../people/queries.js';
 import { listPlayTimes } from './participantQueries.js';
-
-// The server does not know the user's time zone, so the message gives a duration.
-function formatWait(waitMs) {
-  const totalMinutes = Math.ceil(waitMs / MINUTE_MS);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
-}
 
 /** Locks the user. Returns `{ sessionsPerDay, nextFreeAt }` if they are at their limit, or null. */
 async function findReachedLimit(db, userId, now) {

@@ -1,11 +1,7 @@
+import { splitDirectors } from '../../rules/films.js';
 import { convertAcclaim } from './baselines.js';
 
 const SAMPLE_SIZE = 300;
-
-/** Returns the names in a `director` such as "Joel Coen & Ethan Coen". */
-function splitDirectors(director) {
-  return director ? director.split(/,\s+(?![JS]r\b)|\s+&\s+/) : [];
-}
 
 /** Returns a Map from the id of each film in a series to the id of that series' first film. */
 function findSeriesIds(films) {

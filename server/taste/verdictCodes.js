@@ -12,7 +12,7 @@ export function getOrdinal(code) {
   return code >> 1;
 }
 
-export function isLoveCode(code) {
+function isLoveCode(code) {
   return (code & 1) === 1;
 }
 

@@ -91,7 +91,7 @@ describe('limits by count', () => {
     }
     await assert.rejects(user.swipeFilms([filmIds[0]], 'love'), {
       status: 429,
-      message: 'Too many tries. Try again in 24 hours.',
+      message: 'Too many tries. Try again in 24 h.',
     });
   });
 
