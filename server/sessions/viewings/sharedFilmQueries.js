@@ -35,14 +35,15 @@ const SAVED_FILMS_SQL = `
   GROUP BY film_id HAVING count(*) = cardinality($1)`;
 
 // The films listed at or after the time $3. With $2, it includes those that the whole group has saved.
+// With NOT EXISTS in place of the grouping, the planner reads every viewing again for each film.
 const WANTED_FILMS_SQL = `
-  SELECT * FROM (
-    ${VOTED_FILMS_SQL} UNION ALL SELECT * FROM (${SAVED_FILMS_SQL}) saved WHERE $2
-  ) candidate
-  WHERE listed_at >= $3 AND NOT EXISTS (
-    SELECT FROM (${SHARED_VIEWINGS_SQL}) viewing
-    WHERE viewing.film_id = candidate.film_id AND ends_at >= listed_at
-  )`;
+  SELECT film_id, max(listed_at) AS listed_at FROM (
+    SELECT film_id, NULL AS listed_at, ends_at FROM (${SHARED_VIEWINGS_SQL}) viewing
+    UNION ALL SELECT film_id, listed_at, NULL FROM (${VOTED_FILMS_SQL}) voted
+    UNION ALL SELECT film_id, listed_at, NULL FROM (${SAVED_FILMS_SQL}) saved WHERE $2
+  ) events
+  GROUP BY film_id
+  HAVING max(listed_at) >= $3 AND (max(ends_at) IS NULL OR max(ends_at) < max(listed_at))`;
 
 // $2 is the current time.
 const WATCHED_FILMS_SQL = `
