@@ -3,11 +3,8 @@ import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../../context/AppearanceContext';
 
-// Without the native driver, which a browser lacks, each frame of the animation is a render.
-const ANIMATION_PROPS = Platform.select({
-  web: { animationType: 'timing', animationConfig: { duration: 120 } },
-  default: { useNativeDriver: true },
-});
+// Without the native driver, which a browser lacks, each frame of the animation would be a render.
+const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
 /** Fills its width. `progress` runs from 0 to 1, and both colours are palette roles. */
 export default function ProgressBar({
@@ -27,8 +24,8 @@ export default function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      animated={!useReducedMotion()}
-      {...ANIMATION_PROPS}
+      animated={!useReducedMotion() && HAS_NATIVE_DRIVER}
+      useNativeDriver
       progress={progress}
       width={null}
       height={height}
