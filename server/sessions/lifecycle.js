@@ -17,11 +17,12 @@ import { findSession, markSessionActive, markSessionExpired } from './queries.js
 import { SESSION_CHANGED } from './rooms.js';
 import { clearOrphanedChoices } from './viewings/actions.js';
 
-/** Only the host may start, unless the host has been away for DROP_TIMEOUT_MS. */
-function requireStarter(session, userId, now) {
+/** Only the host may start, unless the host has been away for DROP_TIMEOUT_MS of uptime. */
+function requireStarter({ uptimeMonitor }, session, userId, now) {
   requireParticipant(session, userId);
-  const { isConnected, seenAt } = findParticipant(session, session.hostId);
-  if (isConnected || now - new Date(seenAt) < DROP_TIMEOUT_MS) requireHost(session, userId);
+  const { hasTimedOut, isConnected, seenAt } = findParticipant(session, session.hostId);
+  const awayMs = isConnected ? 0 : Math.min(now - new Date(seenAt), uptimeMonitor.getUptimeMs(now));
+  if (!hasTimedOut && awayMs < DROP_TIMEOUT_MS) requireHost(session, userId);
 }
 
 async function requireStartingParticipants(db, session, starterId, now) {
@@ -64,7 +65,7 @@ async function dealSessionDeck(db, context, session) {
 export function startSession(context, sessionId, userId) {
   return changeSession(context, sessionId, async (db, session) => {
     const now = context.clock.now();
-    requireStarter(session, userId, now);
+    requireStarter(context, session, userId, now);
     requireOpenSession(session, now);
     if (session.state === 'active') return null;
     await requireStartingParticipants(db, session, userId, now);

@@ -4,8 +4,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/time.js';
 import { createLogger } from '../../server/platform/logger.js';
 import { MIN_OUTAGE_MS } from '../../server/sessions/uptimeMonitor.js';
+import { createApiClient } from '../support/apiClient.js';
 import { refuseWrites } from '../support/failingWrites.js';
-import { disconnectPlayer, getStatus, joinAsPlayer, startSession } from '../support/sessions.js';
+import {
+  disconnectPlayer,
+  getStatus,
+  joinAsPlayer,
+  openLobby,
+  startSession,
+} from '../support/sessions.js';
 import { signUpUsers } from '../support/signUp.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { createFrozenClock } from '../support/testClock.js';
@@ -118,5 +125,15 @@ describe('the 60 seconds of a disconnected participant', () => {
     test.after(await refuseWrites(server.db, 'sessions', `id = ${session.id}`));
     await server.advanceTime(61 * SECOND_MS);
     assert.deepEqual([await getStatus(friend), await getStatus(players[1])], ['away', 'dropped']);
+  });
+});
+
+describe("the 60 seconds of a lobby's absent host", () => {
+  it('begin again when a server starts after downtime', async (test) => {
+    const { session: lobby, players } = await openLobby(await signUpUsers(server, 2));
+    await disconnectPlayer(players[0]);
+    clock.advance(10 * MINUTE_MS);
+    const client = createApiClient((await startOtherServer(test)).url, players[1].token);
+    await assert.rejects(client.post(`/sessions/${lobby.id}/start`), { status: 403 });
   });
 });
