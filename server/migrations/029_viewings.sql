@@ -1,9 +1,5 @@
 -- Up Migration
 
--- The finished session whose setup this one repeats through "Again".
-ALTER TABLE sessions ADD COLUMN repeated_session_id bigint REFERENCES sessions;
-CREATE INDEX ON sessions (repeated_session_id) WHERE repeated_session_id IS NOT NULL;
-
 -- A film that some people chose to watch together.
 CREATE TABLE viewings (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

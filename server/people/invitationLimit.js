@@ -1,6 +1,9 @@
 // Anyone can be invited by handle, so each pair of users has a limit for each `kind` of invitation:
 // 'session' or 'tribe'.
-import { addMilliseconds, HOUR_MS } from '../../rules/time.js';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../rules/time.js';
+
+/** For one account's requests that invite anyone. */
+export const INVITATION_REQUEST_LIMIT = { limit: 30, windowMs: 10 * MINUTE_MS };
 
 const MAX_INVITATIONS_PER_WINDOW = 3;
 const WINDOW_MS = 12 * HOUR_MS;

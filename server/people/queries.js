@@ -1,4 +1,4 @@
-import { buildUserSummarySql, buildVisibleSql } from './visibility.js';
+import { buildNotBlockedSql, buildUserSummarySql, buildVisibleSql } from './visibility.js';
 
 const MAX_CONTACTS = 200;
 
@@ -38,6 +38,16 @@ export async function findVisibleUser(db, viewerId, userId) {
     [viewerId, userId],
   );
   return rows[0];
+}
+
+/** Returns those of `userIds` that are active and have no block, either way, with `userId`. */
+export async function filterAvailableUserIds(db, userId, userIds) {
+  const { rows } = await db.query(
+    `SELECT id FROM users
+     WHERE id = ANY($2) AND status = 'active' AND ${buildNotBlockedSql('users.id', '$1')}`,
+    [userId, userIds],
+  );
+  return rows.map((row) => row.id);
 }
 
 /**

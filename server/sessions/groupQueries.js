@@ -3,9 +3,9 @@ import { buildBlockedInSessionSql } from './participantQueries.js';
 
 /**
  * Returns the user's finished sessions, the latest first, each with its setup and `companions`: the
- * other participants who are active and not blocked. With `sessionId`, it returns only that one.
+ * other participants who are active and not blocked.
  */
-export async function listPlayedGroups(db, userId, { sessionId = null, limit }) {
+export async function listPlayedGroups(db, userId, limit) {
   const { rows } = await db.query(
     `SELECT id AS "sessionId", ended_at AS "endedAt", source, genre, max_runtime AS "maxRuntime",
        max_rating AS "maxRating", rewatches,
@@ -15,20 +15,20 @@ export async function listPlayedGroups(db, userId, { sessionId = null, limit }) 
           AND ${buildNotBlockedSql('users.id', '$1')}) AS companions
      FROM (
        SELECT sessions.* FROM session_participants mine JOIN sessions ON sessions.id = mine.session_id
-       WHERE mine.user_id = $1 AND state = 'finished' AND ($2::bigint IS NULL OR session_id = $2)
-       ORDER BY mine.session_id DESC LIMIT $3
+       WHERE mine.user_id = $1 AND state = 'finished'
+       ORDER BY mine.session_id DESC LIMIT $2
      ) played
      ORDER BY id DESC`,
-    [userId, sessionId, limit],
+    [userId, limit],
   );
   return rows;
 }
 
-/** Returns the open sessions that repeat `sessionId` and that `userId` may join, the latest first. */
-export async function listOpenRepeats(db, userId, sessionId) {
+/** Returns the open sessions that follow `sessionId` and that `userId` may join, the latest first. */
+export async function listOpenNextSessions(db, userId, sessionId) {
   const { rows } = await db.query(
     `SELECT id, state, touched_at AS "touchedAt" FROM sessions
-     WHERE repeated_session_id = $2 AND state IN ('lobby', 'active')
+     WHERE previous_session_id = $2 AND state IN ('lobby', 'active')
        AND $1 <> ALL(removed_user_ids) AND NOT ${buildBlockedInSessionSql('sessions.id', '$1')}
      ORDER BY id DESC`,
     [userId, sessionId],

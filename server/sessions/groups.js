@@ -18,7 +18,7 @@ function getGroupKey({ companions }) {
 
 /** Returns the latest finished session of each set of people that the user recently played with. */
 export async function listRecentGroups(db, userId) {
-  const played = await listPlayedGroups(db, userId, { limit: SCANNED_SESSION_COUNT });
+  const played = await listPlayedGroups(db, userId, SCANNED_SESSION_COUNT);
   const keys = played.map(getGroupKey);
   return played
     .filter(({ companions }, index) => companions.length > 0 && keys.indexOf(keys[index]) === index)

@@ -3,12 +3,12 @@ import { getDeckSetup } from '../../rules/sessions.js';
 import { requirePartnerId } from '../couples/actions.js';
 import { runTransaction } from '../database/pool.js';
 import { runIdempotentTransaction } from '../idempotency/actions.js';
-import { lockUser } from '../people/queries.js';
+import { filterAvailableUserIds, lockUser } from '../people/queries.js';
 import { insertWithUniqueCode } from '../platform/codes.js';
 import { notifyUsers } from '../realtime/userEvents.js';
 import { changeSession, SESSION_LIST_CHANGED } from './changeSession.js';
 import { requireSessionAllowance } from './dailyLimit.js';
-import { listOpenRepeats, listPlayedGroups } from './groupQueries.js';
+import { listOpenNextSessions } from './groupQueries.js';
 import { isCoupleWithPass } from './groups.js';
 import {
   isExpired,
@@ -21,7 +21,6 @@ import { sendInvitations } from './invitations.js';
 import { joinSession } from './joining.js';
 import { insertParticipant } from './participantQueries.js';
 import {
-  findOpenNextSessionId,
   findSession,
   insertSession,
   listOpenCoupleSessions,
@@ -62,43 +61,39 @@ export async function createSession(context, userId, setup, idempotencyKey) {
     : findSession(context.db, sessionId);
 }
 
-async function lockFinishedSession(db, sessionId, participantId) {
-  const session = await lockSession(db, sessionId);
-  requireParticipant(session, participantId);
-  requireFinishedSession(session);
-  return session;
-}
-
-/** "20 more": the first participant to ask opens the next lobby, and the others join it. */
-export async function continueSession(context, sessionId, userId) {
+/**
+ * The first participant of a finished session to ask opens a lobby with its setup and people, and
+ * the others join that one. `chooseKind(db, previous, inviteeIds)` returns a new lobby's kind.
+ */
+async function joinNextSession(context, sessionId, userId, chooseKind) {
   const nextSessionId = await runTransaction(context.db, async (db) => {
-    const previous = await lockFinishedSession(db, sessionId, userId);
-    const openSessionId = await findOpenNextSessionId(db, sessionId);
-    if (openSessionId) return openSessionId;
+    const now = context.clock.now();
+    const previous = await lockSession(db, sessionId);
+    requireParticipant(previous, userId);
+    requireFinishedSession(previous);
+    const sessions = await listOpenNextSessions(db, userId, sessionId);
+    const openSession = sessions.find((session) => !isExpired(session, now));
+    if (openSession) return openSession.id;
 
-    const inviteeIds = previous.participants.map((participant) => participant.id);
-    const setup = { ...previous, previousSessionId: sessionId, inviteeIds };
-    return openLobby(db, userId, setup, context.clock.now());
+    const otherIds = previous.participants.map(({ id }) => id).filter((id) => id !== userId);
+    const inviteeIds = await filterAvailableUserIds(db, userId, otherIds);
+    const kind = await chooseKind(db, previous, inviteeIds);
+    const setup = { ...getDeckSetup(previous), kind, inviteeIds, previousSessionId: sessionId };
+    return openLobby(db, userId, setup, now);
   });
   return joinSession(context, nextSessionId, { userId, isConnected: false });
 }
 
-/** "Again": a lobby with a finished session's setup and people. Whoever asks second joins it. */
-export async function repeatSession(context, sessionId, userId) {
-  const lobbyId = await runTransaction(context.db, async (db) => {
-    const now = context.clock.now();
-    const previous = await lockFinishedSession(db, sessionId, userId);
-    const repeats = await listOpenRepeats(db, userId, sessionId);
-    const openRepeat = repeats.find((session) => !isExpired(session, now));
-    if (openRepeat) return openRepeat.id;
+/** "20 more" keeps the session's kind. */
+export function continueSession(context, sessionId, userId) {
+  return joinNextSession(context, sessionId, userId, (_db, previous) => previous.kind);
+}
 
-    const [{ companions }] = await listPlayedGroups(db, userId, { sessionId, limit: 1 });
-    const inviteeIds = companions.map((companion) => companion.id);
-    const kind = (await isCoupleWithPass(db, userId, inviteeIds, now)) ? 'couple' : 'friends';
-    const setup = { ...getDeckSetup(previous), kind, inviteeIds, repeatedSessionId: sessionId };
-    return openLobby(db, userId, setup, now);
-  });
-  return joinSession(context, lobbyId, { userId, isConnected: false });
+/** "Again" can come weeks later, so its kind follows the current link and Couple Pass. */
+export function repeatSession(context, sessionId, userId) {
+  return joinNextSession(context, sessionId, userId, async (db, _previous, inviteeIds) =>
+    (await isCoupleWithPass(db, userId, inviteeIds, context.clock.now())) ? 'couple' : 'friends',
+  );
 }
 
 export function changeDeckSetup(context, sessionId, userId, setup) {

@@ -35,7 +35,7 @@ export async function findSession(db, sessionId) {
       SELECT id, code, host_id AS "hostId", kind, state, version, source, genre,
         max_runtime AS "maxRuntime", max_rating AS "maxRating", rewatches,
         removed_user_ids AS "removedUserIds", chosen_at AS "chosenAt",
-        previous_session_id AS "previousSessionId", to_json(film_ids) AS "filmIds",
+        to_json(film_ids) AS "filmIds",
         topped_up_count AS "toppedUpCount", results, created_at AS "createdAt",
         touched_at AS "touchedAt", ended_at AS "endedAt",
         (${PARTICIPANTS_SQL}) AS participants,
@@ -72,14 +72,6 @@ export async function findSessionByCode(db, userId, code) {
   return rows[0];
 }
 
-export async function findOpenNextSessionId(db, previousSessionId) {
-  const { rows } = await db.query(
-    `SELECT id FROM sessions WHERE previous_session_id = $1 AND state IN ('lobby', 'active')`,
-    [previousSessionId],
-  );
-  return rows[0]?.id;
-}
-
 /** Returns the open couple sessions that `userId` and their current partner have, latest first. */
 export async function listOpenCoupleSessions(db, userId) {
   const { rows } = await db.query(
@@ -94,14 +86,13 @@ export async function listOpenCoupleSessions(db, userId) {
 
 /** Returns `{ id }`, or undefined if `code` is taken. */
 export async function insertSession(db, { code, hostId, setup, now }) {
-  const { kind, source, genre, maxRuntime, maxRating, rewatches } = setup;
-  const originIds = [setup.previousSessionId, setup.repeatedSessionId];
+  const { kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId } = setup;
   const { rows } = await db.query(
     `INSERT INTO sessions (code, host_id, kind, source, genre, max_runtime, max_rating,
-       rewatches, previous_session_id, repeated_session_id, created_at, touched_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11)
+       rewatches, previous_session_id, created_at, touched_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10)
      ON CONFLICT (code) DO NOTHING RETURNING id`,
-    [code, hostId, kind, source, genre, maxRuntime, maxRating, rewatches, ...originIds, now],
+    [code, hostId, kind, source, genre, maxRuntime, maxRating, rewatches, previousSessionId, now],
   );
   return rows[0];
 }

@@ -9,10 +9,10 @@ import {
   sessionEndSchema,
   sessionSetupSchema,
 } from '../../rules/schemas/sessions.js';
-import { MINUTE_MS } from '../../rules/time.js';
 import { listFilmsByIds } from '../films/queries.js';
 import { buildPage, buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
 import { readIdempotencyKey } from '../idempotency/actions.js';
+import { INVITATION_REQUEST_LIMIT } from '../people/invitationLimit.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { listRecentGroups } from './groups.js';
@@ -29,8 +29,6 @@ import { removeFromSession } from './removal.js';
 import { buildSessionView } from './view.js';
 
 const MAX_LISTED_INVITATIONS = 20;
-// An invitation interrupts its recipient, and anyone can be invited by handle.
-const INVITATION_REQUEST_LIMIT = { limit: 30, windowMs: 10 * MINUTE_MS };
 const STATES_BY_FILTER = { open: ['lobby', 'active'], finished: ['finished'] };
 
 const listQuerySchema = createPageQuerySchema(idSchema).extend({

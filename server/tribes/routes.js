@@ -7,9 +7,9 @@ import {
   tribeSchema,
   tribeSearchSchema,
 } from '../../rules/schemas/tribes.js';
-import { MINUTE_MS } from '../../rules/time.js';
 import { buildSinglePage, createPageQuerySchema } from '../http/pagination.js';
 import { readIdempotencyKey } from '../idempotency/actions.js';
+import { INVITATION_REQUEST_LIMIT } from '../people/invitationLimit.js';
 import { parseInput, parsePathParameter } from '../platform/parseInput.js';
 import { createLocalRateLimit } from '../platform/rateLimits.js';
 import { declineTribeInvitation, inviteToTribe } from './invitations.js';
@@ -18,8 +18,6 @@ import { cancelParty, getParties, scheduleParty, setRsvp } from './parties.js';
 import { searchPublicTribes } from './search.js';
 import { listInvitingTribes, listJoinedTribes } from './tribeQueries.js';
 import { getTribe } from './view.js';
-
-const INVITATION_REQUEST_LIMIT = { limit: 30, windowMs: 10 * MINUTE_MS };
 
 const searchQuerySchema = createPageQuerySchema(idSchema).extend({ search: tribeSearchSchema });
 

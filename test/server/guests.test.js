@@ -209,6 +209,12 @@ describe('the purge of guests', () => {
     assert.deepEqual(await host.getSession(), expected);
   });
 
+  it("removes the guest from the host's viewings", async () => {
+    await host.choosePick(session.filmIds[0]);
+    await server.advanceTime(30 * DAY_MS);
+    assert.deepEqual((await host.get('/viewings')).items[0].companions, []);
+  });
+
   it("changes no film's count", async () => {
     const path = `/films/${session.filmIds[0]}`;
     const { loves } = await host.get(path);

@@ -70,6 +70,16 @@ describe('repeating a session', () => {
     assert.equal(lobbies[0].id, lobbies[1].id);
   });
 
+  it('joins the lobby that "20 more" has opened', async () => {
+    const lobby = await friend.post(`/sessions/${session.id}/next`);
+    assert.equal((await repeatSession(user)).id, lobby.id);
+  });
+
+  it('opens the lobby that "20 more" then joins', async () => {
+    const lobby = await repeatSession(user);
+    assert.equal((await friend.post(`/sessions/${session.id}/next`)).id, lobby.id);
+  });
+
   it('opens a new lobby once the first has expired', async () => {
     const expiredLobby = await repeatSession(user);
     server.clock.advance(LOBBY_TIMEOUT_MS);

@@ -2,6 +2,7 @@ import { AppError } from '../../../rules/errors.js';
 import { getViewingEnd } from '../../../rules/viewings.js';
 import { runTransaction } from '../../database/pool.js';
 import { listFilmsByIds } from '../../films/queries.js';
+import { filterAvailableUserIds } from '../../people/queries.js';
 import { notifyUsers } from '../../realtime/userEvents.js';
 import { changeSession } from '../changeSession.js';
 import { markPickChosen } from '../queries.js';
@@ -9,7 +10,6 @@ import { SESSION_CHANGED } from '../rooms.js';
 import {
   deleteReplacedViewings,
   deleteRunningViewing,
-  filterAvailableUserIds,
   insertViewing,
   listOpenViewings,
   listOrphanedChoices,

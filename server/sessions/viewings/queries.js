@@ -14,16 +14,6 @@ export async function lockGroup(db, userIds) {
   ]);
 }
 
-/** Returns those of `userIds` that are active and have no block, either way, with `userId`. */
-export async function filterAvailableUserIds(db, userId, userIds) {
-  const { rows } = await db.query(
-    `SELECT id FROM users
-     WHERE id = ANY($2) AND status = 'active' AND ${buildNotBlockedSql('users.id', '$1')}`,
-    [userId, userIds],
-  );
-  return rows.map((row) => row.id);
-}
-
 /** Deletes the viewings that have only `userIds` as viewers and are less than half over at `now`. */
 export async function deleteReplacedViewings(db, userIds, now) {
   await db.query(

@@ -1,9 +1,9 @@
 import { AppError } from '../../../rules/errors.js';
 import { runTransaction } from '../../database/pool.js';
 import { buildPage } from '../../http/pagination.js';
+import { filterAvailableUserIds } from '../../people/queries.js';
 import { isCoupleWithPass } from '../groups.js';
 import { clearOrphanedChoices, listViewings, recordViewing } from './actions.js';
-import { filterAvailableUserIds } from './queries.js';
 import { isFilmWanted, listWantedFilms, listWatchedFilms } from './sharedFilmQueries.js';
 
 /** Returns `{ userIds, sharesWatchlists }`, or throws if a companion is hidden from `userId`. */
