@@ -16,7 +16,7 @@ function getDecade({ film }) {
   return Math.floor(film.year / 10);
 }
 
-/** These quotas never give way. */
+/** These quotas are never relaxed. */
 function fitsQuotas(candidate, deck, settings) {
   if (!staysWithinHalf(candidate, deck, (card) => card.groupVote)) return false;
   return (
@@ -25,7 +25,7 @@ function fitsQuotas(candidate, deck, settings) {
   );
 }
 
-// In the order in which they give way when films run short.
+// In the order in which they are relaxed when there are too few candidates.
 const VARIETY_RULES = [
   function limitSavedFilms(candidate, deck, { source }) {
     const isSaved = (card) => card.saverIds.length > 0;

@@ -45,7 +45,7 @@ export function isWatchlistCard(candidate, settings) {
 }
 
 /**
- * These rules never give way.
+ * These rules are never relaxed.
  *
  * @param {DeckCandidate} candidate
  * @param {DeckSettings} settings
