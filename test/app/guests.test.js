@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AppError } from '../../rules/errors.js';
 import { transferStoredVotes } from '../../src/services/voteQueue';
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
@@ -36,6 +37,13 @@ describe('a guest', () => {
     await pressButton('Next');
     await submitName();
     await expectJoin(rest);
+  });
+
+  it('keeps the link that opened the app when their token is refused', async () => {
+    const refuseToken = () => Promise.reject(new AppError('unauthorized'));
+    const routes = { ...ROUTES, 'POST /sessions/join': refuseToken };
+    await renderApp({ user: GUEST, path: `/join/${CODE}`, routes });
+    expect(await screen.findByLabelText('Your name')).toBeVisible();
   });
 
   it('lands on the Sessions tab after signing in', async () => {
