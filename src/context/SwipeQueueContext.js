@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { useQueueLifecycle } from '../hooks/useQueueLifecycle';
 import { cacheSentEntries } from '../services/filmCache';
-import { subscribeToResume } from '../services/queryClient';
 import { persistFilmLists } from '../services/storedFilmLists';
 import { createSwipeQueue } from '../services/swipeQueue';
 import { createSwipeRecorder } from '../services/swipeRecorder';
 import { useAccount } from './AccountContext';
-import { useRealtimeEvent } from './RealtimeContext';
 
 const SwipeQueueContext = createContext(null);
 
@@ -25,21 +24,10 @@ export function SwipeQueueProvider({ children }) {
   const account = useAccount();
   const queryClient = useQueryClient();
   const [services] = useState(() => createSwipeServices(account, queryClient));
-  const { queue } = services;
-
-  useEffect(() => {
-    queue.start();
-    const unsubscribe = subscribeToResume(queue.flushInBackground);
-    return () => {
-      unsubscribe();
-      queue.stop();
-    };
-  }, [queue]);
+  useQueueLifecycle(services.queue);
 
   const userId = account.user.id;
   useEffect(() => persistFilmLists(queryClient, userId), [queryClient, userId]);
-
-  useRealtimeEvent('statusChanged', (status) => status === 'open' && queue.flushInBackground());
 
   return <SwipeQueueContext value={services}>{children}</SwipeQueueContext>;
 }

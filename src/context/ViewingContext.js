@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
+import { useQueueLifecycle } from '../hooks/useQueueLifecycle';
 import { createOutcomeQueue } from '../services/outcomeQueue';
-import { subscribeToResume } from '../services/queryClient';
 import { cacheSentOutcome, createAnswerRecorder } from '../services/viewingAnswers';
 import { useAccount } from './AccountContext';
 import { useSwipeRecorder } from './SwipeQueueContext';
@@ -22,16 +22,7 @@ export function ViewingProvider({ children }) {
   const queryClient = useQueryClient();
   const swipeRecorder = useSwipeRecorder();
   const [services] = useState(() => createViewingServices(account, queryClient, swipeRecorder));
-  const { queue } = services;
-
-  useEffect(() => {
-    queue.start();
-    const unsubscribe = subscribeToResume(queue.flush);
-    return () => {
-      unsubscribe();
-      queue.stop();
-    };
-  }, [queue]);
+  useQueueLifecycle(services.queue);
 
   return <ViewingContext value={services}>{children}</ViewingContext>;
 }

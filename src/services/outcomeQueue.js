@@ -39,7 +39,7 @@ export function createOutcomeQueue({ api, userId, onSent }) {
     replaceEntry(entry.viewingId, null);
   }
 
-  async function flush() {
+  async function flushInBackground() {
     if (isSending) return;
     isSending = true;
     clearTimeout(retryTimer);
@@ -49,7 +49,7 @@ export function createOutcomeQueue({ api, userId, onSent }) {
     } catch {
       const delayMs = getBackoffDelay(failureCount, MAX_RETRY_DELAY_MS);
       failureCount += 1;
-      if (isRunning) retryTimer = setTimeout(flush, delayMs);
+      if (isRunning) retryTimer = setTimeout(flushInBackground, delayMs);
     } finally {
       isSending = false;
     }
@@ -57,11 +57,11 @@ export function createOutcomeQueue({ api, userId, onSent }) {
 
   return {
     store,
-    flush,
+    flushInBackground,
 
     add(entry) {
       replaceEntry(entry.viewingId, entry);
-      flush();
+      flushInBackground();
     },
 
     async start() {
@@ -72,7 +72,7 @@ export function createOutcomeQueue({ api, userId, onSent }) {
       store.setState({
         entries: [...storedEntries.filter((entry) => !isQueued(entry)), ...getEntries()],
       });
-      flush();
+      flushInBackground();
     },
 
     stop() {
