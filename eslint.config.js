@@ -25,6 +25,14 @@ const boundaryZones = [
 
 const ENVIRONMENT_MESSAGE = 'Shipped code must not branch on its environment; inject a service.';
 
+// A browser draws a string in any element, but React Native only in a <Text>.
+const RAW_TEXT_RESTRICTION = {
+  selector:
+    "JSXElement[openingElement.name.name!='Text'] > " +
+    ':matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/./])',
+  message: 'A string child must be inside a <Text>.',
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
   ...expoConfig,
@@ -49,6 +57,7 @@ export default [
       'no-restricted-syntax': [
         'error',
         { selector: "MemberExpression[property.name='NODE_ENV']", message: ENVIRONMENT_MESSAGE },
+        RAW_TEXT_RESTRICTION,
       ],
     },
   },

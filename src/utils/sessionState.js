@@ -1,5 +1,10 @@
 import { CLOSEST_CALL_COUNT } from '../../rules/sessionResults.js';
+import { MAX_PARTICIPANTS, MIN_PARTICIPANTS } from '../../rules/sessions.js';
 import { countVerdictsByFilm, rankByVerdicts } from '../../rules/tally.js';
+
+export function getCapacity({ kind }) {
+  return kind === 'couple' ? MIN_PARTICIPANTS : MAX_PARTICIPANTS;
+}
 
 export function findFilm({ films }, filmId) {
   return films.find((film) => film.id === filmId);

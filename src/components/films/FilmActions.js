@@ -43,7 +43,6 @@ export default function FilmActions({ film, onVote }) {
           <ActionButton key={action} action={action} onPress={() => onVote(action)} />
         ) : (
           <MembersOnly key={action}>
-            {' '}
             <ActionButton
               action={action}
               role="checkbox"

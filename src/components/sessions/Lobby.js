@@ -6,6 +6,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useDeckPreview, useEndSession, useStartSession } from '../../hooks/sessions/useSession';
 import { spacing } from '../../theme/tokens';
 import { formatHandle } from '../../utils/format';
+import { getCapacity } from '../../utils/sessionState';
 import { describeDeckPreview } from '../../utils/sessionText';
 import Dialog from '../dialogs/Dialog';
 import HeaderButton from '../layout/HeaderButton';
@@ -37,6 +38,7 @@ export default function Lobby({ session, connection }) {
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const nextHost = session.participants.find(({ id }) => id !== session.hostId);
   const hasEnoughPeople = session.participants.length >= MIN_PARTICIPANTS;
+  const isFull = session.participants.length >= getCapacity(session);
   // A change of the setup or of the people may have lifted the reason for a refusal.
   const startError = start.variables?.version === session.version ? start.error : null;
   const cancelSession = () => cancellation.mutate({ sessionId: session.id });
@@ -86,7 +88,7 @@ export default function Lobby({ session, connection }) {
       scrolls
     >
       <View style={styles.content}>
-        <JoinPanel session={session} />
+        {!isFull && <JoinPanel session={session} />}
         <LobbyPeople session={session} limitedUserId={startError?.details?.userId} />
         <LobbySetup session={session} canChange={isHost} />
       </View>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { MAX_PARTICIPANTS, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
+import { getCapacity } from '../../utils/sessionState';
 import MembersOnly from '../guests/MembersOnly';
 import HeaderButton from '../layout/HeaderButton';
 import Section from '../ui/Section';
-import Text from '../ui/Text';
 import PersonRow from './PersonRow';
 import RemovalDialog from './RemovalDialog';
 import RemoveButton from './RemoveButton';
@@ -24,11 +23,10 @@ export default function LobbyPeople({ session, limitedUserId }) {
   const navigation = useNavigation();
   const [removal, setRemoval] = useState({ isVisible: false });
   const { id, kind, hostId, participants, invitees } = session;
-  const capacity = kind === 'couple' ? MIN_PARTICIPANTS : MAX_PARTICIPANTS;
+  const capacity = getCapacity(session);
   const confirmRemoval = (user) => setRemoval({ user, isVisible: true });
   const inviteButton = kind === 'friends' && participants.length < capacity && (
     <MembersOnly>
-      {' '}
       <HeaderButton
         label="Invite"
         icon={UserPlus}
@@ -43,15 +41,10 @@ export default function LobbyPeople({ session, limitedUserId }) {
         <PersonRow
           key={user.id}
           user={user}
+          caption={user.isGuest && 'Guest'}
           {...getStatusProps(user, hostId, limitedUserId)}
           action={<RemoveButton session={session} user={user} onPress={confirmRemoval} />}
-        >
-          {user.isGuest && (
-            <Text variant="caption" color="muted">
-              Guest
-            </Text>
-          )}
-        </PersonRow>
+        />
       ))}
       <RemovalDialog
         session={session}

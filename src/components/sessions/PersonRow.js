@@ -5,9 +5,10 @@ import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** Someone in or around a room, with a word on their state. `children` go under the name. */
+/** Someone in or around a room, with a word on their state. `children` span the name and state. */
 export default function PersonRow({
   user,
+  caption,
   status,
   statusColor = 'muted',
   isAbsent,
@@ -19,16 +20,22 @@ export default function PersonRow({
       <Avatar user={user} size={40} style={isAbsent && styles.absent} />
       <View style={styles.main}>
         <Row>
-          <Text
-            variant="heading"
-            align="left"
-            color={isAbsent ? 'muted' : 'text'}
-            // The number that tells two guests apart is at the end of the name.
-            numberOfLines={user.isGuest ? undefined : 1}
-            style={styles.name}
-          >
-            {formatHandle(user)}
-          </Text>
+          <View style={styles.name}>
+            <Text
+              variant="heading"
+              align="left"
+              color={isAbsent ? 'muted' : 'text'}
+              // The number that tells two guests apart is at the end of the name.
+              numberOfLines={user.isGuest ? undefined : 1}
+            >
+              {formatHandle(user)}
+            </Text>
+            {caption && (
+              <Text variant="caption" color="muted">
+                {caption}
+              </Text>
+            )}
+          </View>
           <Text variant="smallStrong" color={statusColor}>
             {status}
           </Text>

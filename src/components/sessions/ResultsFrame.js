@@ -27,7 +27,6 @@ function PickActions({ film }) {
   return (
     <>
       <MembersOnly>
-        {' '}
         <IconButton
           icon={Bookmark}
           label={isSaved ? 'Remove from watchlist' : 'Save for later'}
