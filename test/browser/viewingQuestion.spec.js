@@ -103,6 +103,26 @@ test('an answer given offline reaches the server after a restart', async ({ serv
   await expect.poll(async () => (await fetchFilmState(user, film)).myVerdict).toBe('hate');
 });
 
+test('an answer given offline counts as one waiting swipe', async ({ server, openApp }) => {
+  const { user } = await prepareViewing(server);
+  const page = await openApp({ user });
+  await expect(getQuestion(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await getButton(page, 'It was fine').tap();
+  await expect(page.getByText('1 swipe waiting')).toBeVisible();
+});
+
+test('the first-run hint waits while the question leaves it no room', async ({
+  server,
+  openApp,
+}) => {
+  const { user } = await prepareViewing(server);
+  const page = await openApp({ user, viewport: SMALL_PHONE });
+  await expect(page.getByTestId('swipe-hint')).toHaveCSS('opacity', '0');
+  await getButton(page, 'Didn’t watch').tap();
+  await expect(page.getByTestId('swipe-hint')).toHaveCSS('opacity', '1');
+});
+
 test('Undo asks the question again', async ({ server, openApp }) => {
   const { user } = await prepareViewing(server);
   const page = await openApp({ user });
