@@ -1,3 +1,6 @@
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+
 /** Returns a member's "@handle" or a guest's name. A closed account has neither. */
 export function formatHandle({ handle, name, isGuest }) {
   if (handle) return `@${handle}`;
@@ -38,6 +41,13 @@ export function listFilmFacts(film, { genreCount = 1 } = {}) {
   const genres = film.genres.slice(0, genreCount);
   const runtime = film.runtime && formatRuntime(film.runtime);
   return [String(film.year), ...genres, runtime, film.rating, film.language].filter(Boolean);
+}
+
+/** Joins `facts` into a line that wraps only between them, never inside "2h 5m" or "PG-13". */
+export function joinFacts(facts) {
+  return facts
+    .map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE).replaceAll('-', `-${WORD_JOINER}`))
+    .join(`${NO_BREAK_SPACE}· `);
 }
 
 /** Names the two leads of a card, or returns '' for a film without `cast`. */

@@ -1,5 +1,5 @@
 import { useOpenFilm } from '../../hooks/films/useFilm';
-import { listFilmFacts } from '../../utils/format';
+import { joinFacts, listFilmFacts } from '../../utils/format';
 import ListRow from '../ui/ListRow';
 import Poster from './Poster';
 
@@ -10,7 +10,7 @@ export default function FilmRow({ film, ...rowProps }) {
     <ListRow
       leading={<Poster film={film} width={40} />}
       title={film.title}
-      subtitle={listFilmFacts(film).join(' · ')}
+      subtitle={joinFacts(listFilmFacts(film))}
       onPress={() => openFilm(film)}
       {...rowProps}
     />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenFilm } from '../../hooks/films/useFilm';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { radii, spacing } from '../../theme/tokens';
-import { listFilmFacts } from '../../utils/format';
+import { joinFacts, listFilmFacts } from '../../utils/format';
 import { listVoters } from '../../utils/sessionState';
 import { describeLoves } from '../../utils/sessionText';
 import Poster from '../films/Poster';
@@ -36,7 +36,7 @@ export default function GroupPick({ session, film }) {
         )}
         <Text variant={getTitleVariant(film.title, isCompact)}>{film.title}</Text>
         <Text variant="small" color="muted" style={styles.facts}>
-          {listFilmFacts(film).join(' · ')}
+          {joinFacts(listFilmFacts(film))}
         </Text>
         <AvatarRow label="Loved by" users={lovers} size={28} />
         <Text variant="smallStrong" color="love">

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { applyOpacity, overlayColors, palettes, radii, spacing } from '../../theme/tokens';
-import { formatLeads, listFilmFacts } from '../../utils/format';
+import { formatLeads, joinFacts, listFilmFacts } from '../../utils/format';
 import FilmFacts from '../films/FilmFacts';
 import Poster, { POSTER_ASPECT_RATIO } from '../films/Poster';
 import Tag from '../ui/Tag';
@@ -12,7 +12,6 @@ import Text from '../ui/Text';
 const LONG_TITLE_LENGTH = 36;
 const COMPACT_LONG_TITLE_LENGTH = 20;
 const MAX_GENRE_COUNT = 3;
-const NO_BREAK_SPACE = '\u00a0';
 const MAX_FONT_SCALE = 1.3;
 const SHADE_COLORS = [0, 0.3, 0.88].map((opacity) => applyOpacity(overlayColors.shade, opacity));
 const TEXT_BACKGROUND_COLORS = [SHADE_COLORS.at(-1), overlayColors.shade, overlayColors.shade];
@@ -32,7 +31,7 @@ function CardHeading({ film, isCompact }) {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.mutedText}
         >
-          {facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+          {joinFacts(facts)}
         </Text>
       )}
       <Text
