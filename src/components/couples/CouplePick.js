@@ -3,6 +3,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useOpenFilm } from '../../hooks/films/useFilm';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { radii, shadows, spacing } from '../../theme/tokens';
+import { joinFacts, listFilmFacts } from '../../utils/format';
 import { describeCouplePick } from '../../utils/sessionText';
 import Poster from '../films/Poster';
 import ChosenTag from '../sessions/ChosenTag';
@@ -27,7 +28,10 @@ export default function CouplePick({ session, film }) {
       <Text variant="display" align="center" role="heading" aria-level={2}>
         {film.title}
       </Text>
-      <Text color="muted" align="center">
+      <Text variant="small" color="muted" align="center">
+        {joinFacts(listFilmFacts(film))}
+      </Text>
+      <Text variant="bodyStrong" align="center">
         {describeCouplePick(session.results, user, partner)}
       </Text>
     </View>

@@ -9,11 +9,15 @@ import { formatHandle } from '../../utils/format';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 
-function getTexts({ partner, couplePass } = {}) {
-  if (partner) {
-    return { title: `You & ${formatHandle(partner)}`, subtitle: 'Watchlists and tonight’s pick' };
+const COUPLE_SUBTITLE = 'Watchlists and tonight’s pick';
+
+/** While `couple` has not loaded, the texts fit a user with or without a partner. */
+function getTexts(couple) {
+  if (!couple) return { title: 'You & your partner', subtitle: COUPLE_SUBTITLE };
+  if (couple.partner) {
+    return { title: `You & ${formatHandle(couple.partner)}`, subtitle: COUPLE_SUBTITLE };
   }
-  if (couplePass) {
+  if (couple.couplePass) {
     return { title: 'Link your partner', subtitle: 'Share a code, or enter partner code' };
   }
   return { title: 'Enter partner code', subtitle: 'One Couple Pass covers you both' };

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useOpenSession } from '../../hooks/sessions/useOpenSession';
+import { useTonightsViewing } from '../../hooks/viewings/useViewings';
 import { formatDate, formatHandle } from '../../utils/format';
 import FilmRow from '../films/FilmRow';
 import Icon from '../ui/Icon';
@@ -10,6 +11,7 @@ import PartnerAvatars from './PartnerAvatars';
 /** A linked couple and their latest pick. */
 export default function CoupleSummary({ couple: { partner, latestPick }, message }) {
   const openSession = useOpenSession();
+  const tonightsFilmId = useTonightsViewing(partner.id)?.film.id;
   return (
     <>
       <PartnerAvatars
@@ -18,7 +20,7 @@ export default function CoupleSummary({ couple: { partner, latestPick }, message
         message={message}
       />
       <TonightsFilm companionId={partner.id} />
-      {latestPick && (
+      {latestPick && latestPick.film.id !== tonightsFilmId && (
         <Section title="Latest pick">
           <FilmRow
             film={latestPick.film}

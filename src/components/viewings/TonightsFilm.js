@@ -1,7 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useCancelViewing, useOpenViewings } from '../../hooks/viewings/useViewings';
+import { useCancelViewing, useTonightsViewing } from '../../hooks/viewings/useViewings';
 import { formatHandle } from '../../utils/format';
 import { formatNames } from '../../utils/sessionText';
 import FilmRow from '../films/FilmRow';
@@ -13,15 +13,11 @@ function describeChoice({ chooser, companions }, viewerId) {
   return companions.length > 0 ? `With ${formatNames(companions, 1)}` : 'You chose it';
 }
 
-/** The latest chosen film, until its running time has passed. `companionId` narrows the choice. */
 export default function TonightsFilm({ companionId }) {
   const { user } = useAccount();
   const isOnline = useIsOnline();
   const cancellation = useCancelViewing();
-  const viewing = useOpenViewings().find(
-    ({ hasEnded, companions }) =>
-      !hasEnded && (!companionId || companions.some(({ id }) => id === companionId)),
-  );
+  const viewing = useTonightsViewing(companionId);
   if (!viewing) return null;
 
   return (

@@ -24,6 +24,14 @@ export function useOpenViewings() {
   return data?.items.filter((viewing) => !getOutcome(viewing)) ?? [];
 }
 
+/** The latest viewing, until its running time has passed. `companionId` narrows the choice. */
+export function useTonightsViewing(companionId) {
+  return useOpenViewings().find(
+    ({ hasEnded, companions }) =>
+      !hasEnded && (!companionId || companions.some(({ id }) => id === companionId)),
+  );
+}
+
 /** Returns a function that refetches all of this file's queries, and resolves to the open viewings. */
 export function useRefreshViewings() {
   const queryClient = useQueryClient();
