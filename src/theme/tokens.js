@@ -3,6 +3,8 @@ const dark = {
   surface: '#1c1a24',
   raised: '#242230',
   border: '#2d2b38',
+  // An empty progress bar on a poster's backdrop, which can be as light as `border`.
+  track: '#f2ede224',
   text: '#f2ede2',
   muted: '#9d98ab',
   // `primary` fills the main action, and `accent` is its colour as text or an icon.
@@ -20,6 +22,7 @@ const light = {
   surface: '#fffdf9',
   raised: '#ece6da',
   border: '#ddd5c5',
+  track: '#201d2924',
   text: '#201d29',
   muted: '#5d5869',
   accent: '#795a0e',

@@ -26,7 +26,7 @@ export default function FilmSearch({ onSelect }) {
         <StatusMessage
           icon={Search}
           title="Find a film"
-          message="Type part of its title, or who made it or stars in it."
+          message="Type a title, a director or an actor."
         />
       ) : (
         <QueryList

@@ -10,7 +10,7 @@ const SOURCE_OPTIONS = [
   {
     value: 'feed',
     label: 'Our tastes',
-    hint: 'Films from the feed that you’re all likely to love.',
+    hint: 'Films that you’re all likely to love.',
   },
   { value: 'watchlists', label: 'Watchlists', hint: 'Your watchlists merged, shared films first.' },
   { value: 'genre', label: 'Genre', hint: 'The best of one genre for your tastes.' },

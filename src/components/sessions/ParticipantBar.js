@@ -11,6 +11,7 @@ export default function ParticipantBar({ session, participant, height }) {
       label={`${formatHandle(participant)}, ${status}, ${votedCount} of ${filmCount}`}
       progress={votedCount / filmCount}
       color={STATUS_COLORS[status]}
+      trackColor="track"
       height={height}
     />
   );

@@ -14,12 +14,22 @@ import PairAgreements from './PairAgreements';
 import ResultsFrame from './ResultsFrame';
 import RunnersUp from './RunnersUp';
 
+function UnfinishedNote({ session: { participants, filmIds } }) {
+  const unfinished = participants.filter(({ votedCount }) => votedCount < filmIds.length);
+  if (unfinished.length === 0) return null;
+  return (
+    <Text variant="small" color="muted">
+      {unfinished.length === participants.length
+        ? 'This session ended before its last film.'
+        : `${formatNames(unfinished)} didn’t vote on all ${filmIds.length} films.`}
+    </Text>
+  );
+}
+
 export default function Results({ session }) {
   const isCouple = session.kind === 'couple';
   const Pick = isCouple ? CouplePick : GroupPick;
   const pick = findFilm(session, session.results.pick);
-  const filmCount = session.filmIds.length;
-  const unfinished = session.participants.filter(({ votedCount }) => votedCount < filmCount);
 
   return (
     // The key scrolls back to the top when the pick changes.
@@ -40,11 +50,7 @@ export default function Results({ session }) {
       {isCouple && <TasteScores session={session} />}
       <RunnersUp session={session} />
       {session.results.pairs.length > 0 && <PairAgreements session={session} />}
-      {unfinished.length > 0 && (
-        <Text variant="small" color="muted">
-          {`${formatNames(unfinished)} didn’t vote on all ${filmCount} films.`}
-        </Text>
-      )}
+      <UnfinishedNote session={session} />
       <ClashList session={session} />
     </ResultsFrame>
   );

@@ -15,7 +15,7 @@ function TallyBar({ agreements, clashes }) {
         <ProgressBar
           label="Agreement so far"
           progress={agreements > 0 ? agreements / (agreements + clashes) : 0}
-          trackColor={clashes > 0 ? 'hate' : 'border'}
+          trackColor={clashes > 0 ? 'hate' : 'track'}
         />
       </View>
       <Text variant="smallStrong" color="hate">
