@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatDate } from '../../utils/format';
+import { formatShortDate } from '../../utils/format';
 import Tag from '../ui/Tag';
 
 /** Marks a pick that someone chose at `chosenAt`. */
 export default function ChosenTag({ film, chosenAt, style }) {
-  const date = formatDate(chosenAt);
-  const label = date === formatDate(new Date()) ? 'Chosen for tonight' : `Chosen on ${date}`;
+  const date = formatShortDate(chosenAt);
+  const label = date === formatShortDate(new Date()) ? 'Chosen for tonight' : `Chosen on ${date}`;
   useAnnouncement(`${label}: ${film.title}`);
   return <Tag label={label} icon={Check} color="love" style={style} />;
 }

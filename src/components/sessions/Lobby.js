@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Swords from 'lucide-react-native/icons/swords';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findParticipant, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
@@ -11,6 +12,7 @@ import { describeDeckPreview } from '../../utils/sessionText';
 import Dialog from '../dialogs/Dialog';
 import HeaderButton from '../layout/HeaderButton';
 import Screen from '../layout/Screen';
+import StatusMessage from '../states/StatusMessage';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 import JoinPanel from './JoinPanel';
@@ -88,7 +90,15 @@ export default function Lobby({ session, connection }) {
       scrolls
     >
       <View style={styles.content}>
-        {!isFull && <JoinPanel session={session} />}
+        {isFull ? (
+          <StatusMessage
+            icon={Swords}
+            title="Everyone has joined"
+            message="Time to see where you agree."
+          />
+        ) : (
+          <JoinPanel session={session} />
+        )}
         <LobbyPeople session={session} limitedUserId={startError?.details?.userId} />
         <LobbySetup session={session} canChange={isHost} />
       </View>
