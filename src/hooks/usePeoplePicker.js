@@ -4,7 +4,7 @@ import { AppError } from '../../rules/errors.js';
 import { profileSchema } from '../../rules/schemas/accounts.js';
 import { cleanHandle } from '../../rules/text.js';
 import { useAccount } from '../context/AccountContext';
-import { formatHandle } from '../utils/format';
+import { formatUserName } from '../utils/format';
 import { useHandleLookup } from './usePeople';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -34,7 +34,7 @@ export function usePeoplePicker({ limit, excludedIds = [], initialUsers = [] }) 
   async function addByHandle({ handle }) {
     const user = await lookUpHandle(handle);
     if (user.id === ownId || excludedIds.includes(user.id)) {
-      throw new AppError('conflict', `${formatHandle(user)} is already in.`);
+      throw new AppError('conflict', `${formatUserName(user)} is already in.`);
     }
     const userIds = [...new Set([...selectedIds, user.id])];
     if (userIds.length > limit) throw new AppError('conflict', 'There is no room for anyone else.');

@@ -1,5 +1,5 @@
 import { MAX_UNREAD_COUNT } from '../../rules/chat.js';
-import { formatHandle, formatShortDate, formatTime } from './format';
+import { formatUserName, formatShortDate, formatTime } from './format';
 
 /** Returns the date of `instant`, or null if it is today's. */
 export function formatEarlierDay(instant) {
@@ -12,7 +12,7 @@ export function formatSentAt(instant) {
 }
 
 export function formatSender(message, viewerId) {
-  return message.senderId === viewerId ? 'You' : formatHandle(message.sender);
+  return message.senderId === viewerId ? 'You' : formatUserName(message.sender);
 }
 
 function summarizeContent(message) {

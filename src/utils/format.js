@@ -2,7 +2,7 @@ const NO_BREAK_SPACE = '\u00a0';
 const WORD_JOINER = '\u2060';
 
 /** Returns a member's "@handle" or a guest's name. A closed account has neither. */
-export function formatHandle({ handle, name, isGuest }) {
+export function formatUserName({ handle, name, isGuest }) {
   if (handle) return `@${handle}`;
   return name ?? (isGuest ? 'Former guest' : 'Former member');
 }

@@ -1,11 +1,11 @@
 import { DECK_SIZE } from '../../rules/decks.js';
-import { formatCount, formatHandle, formatRuntime } from './format';
+import { formatCount, formatUserName, formatRuntime } from './format';
 
 const NUMBER_WORDS = { 3: 'three', 4: 'four', 5: 'five', 6: 'six', 7: 'seven', 8: 'eight' };
 
 /** Returns "@a", "@a and @b" or "@a, @b and @c". Past `limit` names it counts the rest. */
 export function formatNames(users, limit = users.length) {
-  const names = users.slice(0, limit).map(formatHandle);
+  const names = users.slice(0, limit).map(formatUserName);
   if (users.length > limit) names.push(formatCount(users.length - limit, 'other'));
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
@@ -52,7 +52,7 @@ export function describeCouplePick({ pick, pickReason, votes, loved, closestCall
   if (pickReason === 'loveAndLove') return 'You both loved it.';
   const phrases = { love: 'loved it', hate: 'hated it', skip: 'skipped it' };
   const describeVote = (user) => phrases[votes[user.id][pick]] ?? 'didn’t vote on it';
-  const verdicts = `${describeVote(me)} and ${formatHandle(partner)} ${describeVote(partner)}.`;
+  const verdicts = `${describeVote(me)} and ${formatUserName(partner)} ${describeVote(partner)}.`;
   const isBestRanked = pick === (loved[0] ?? closestCalls[0] ?? pick);
   return isBestRanked
     ? `No film won you both, so this is the smallest clash: you ${verdicts}`
@@ -61,5 +61,5 @@ export function describeCouplePick({ pick, pickReason, votes, loved, closestCall
 
 export function describeTasteWinner({ winnerId }, partner) {
   if (winnerId === null) return 'It’s a draw';
-  return `${winnerId === partner.id ? `${formatHandle(partner)}’s` : 'Your'} taste wins tonight`;
+  return `${winnerId === partner.id ? `${formatUserName(partner)}’s` : 'Your'} taste wins tonight`;
 }

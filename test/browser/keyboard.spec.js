@@ -1,7 +1,7 @@
 import { openFeed } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getHeading, openTab } from './support/locators.js';
-import { openRoomAsGuest } from './support/sessions.js';
+import { openRoomAsFriend } from './support/sessions.js';
 
 for (const key of ['Space', 'Enter']) {
   test(`${key} toggles a checkbox`, async ({ server, openApp }) => {
@@ -29,7 +29,7 @@ test('focus skips the controls of a covered tab', async ({ server, openApp }) =>
 });
 
 test('Escape closes a dialog and returns focus to its button', async ({ server, openApp }) => {
-  const { page } = await openRoomAsGuest(server, openApp);
+  const { page } = await openRoomAsFriend(server, openApp);
   await getButton(page, 'Back').press('Enter');
   await getButton(page, 'Keep swiping').press('Escape');
 

@@ -1,6 +1,6 @@
 import { getCardStack } from './support/cardStack.js';
 import { expect, test } from './support/fixtures.js';
-import { openRoomAsGuest } from './support/sessions.js';
+import { openRoomAsFriend } from './support/sessions.js';
 
 const POSTER_URLS = '**/posters/*';
 
@@ -26,7 +26,7 @@ function recordFirstFrameText() {
 }
 
 test("a session's first card is drawn in the room's first frame", async ({ server, openApp }) => {
-  const { page, session } = await openRoomAsGuest(server, openApp, {
+  const { page, session } = await openRoomAsFriend(server, openApp, {
     prepare: (newPage) => newPage.addInitScript(recordFirstFrameText),
   });
   expect(await page.evaluate(() => window.firstFrameText)).toContain(session.films[0].title);

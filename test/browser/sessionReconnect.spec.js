@@ -11,7 +11,7 @@ import {
   expectCardNumber,
   getVotes,
   openRoom,
-  openRoomAsGuest,
+  openRoomAsFriend,
   pressButtonRepeatedly,
 } from './support/sessions.js';
 
@@ -46,7 +46,7 @@ test('a session that ends while the connection is cut shows its results afterwar
   server,
   openApp,
 }) => {
-  const { page, session, host } = await openRoomAsGuest(server, openApp);
+  const { page, session, host } = await openRoomAsFriend(server, openApp);
   await page.context().setOffline(true);
   await expect(getOfflineBanner(page)).toBeVisible();
   await expect(getButton(page, 'Love')).toBeDisabled();
@@ -65,13 +65,13 @@ for (const isDelivered of [false, true]) {
     openApp,
   }) => {
     const { prepare, waitForReconnect } = createSocketCut({ isDelivered });
-    const { page, session, guest } = await openRoomAsGuest(server, openApp, { prepare });
+    const { page, session, friend } = await openRoomAsFriend(server, openApp, { prepare });
     await getButton(page, 'Love').tap();
     await waitForReconnect();
 
     await expect(getButton(page, 'Love')).toBeEnabled();
     await expectTopCard(page, session.films[1].title);
-    await expect.poll(() => getVotes(guest)).toEqual({ [session.filmIds[0]]: 'love' });
+    await expect.poll(() => getVotes(friend)).toEqual({ [session.filmIds[0]]: 'love' });
   });
 }
 
@@ -97,25 +97,29 @@ test.describe('behind a proxy that drops all bytes and closes nothing', () => {
   }
 
   test('the votes of a 20-second outage count afterwards', async ({ server, openApp }) => {
-    const { page, session, guest } = await openRoomAsGuest(server, openApp, { origin: proxy.url });
+    const { page, session, friend } = await openRoomAsFriend(server, openApp, {
+      origin: proxy.url,
+    });
     proxy.dropBytes();
     const [expectedVotes] = await Promise.all([voteUntilOffline(page, session), sleep(20_000)]);
     proxy.resume();
 
     await expect(getButton(page, 'Love')).toBeEnabled();
     await expectCardNumber(page, Object.keys(expectedVotes).length + 1);
-    await expect.poll(() => getVotes(guest)).toEqual(expectedVotes);
+    await expect.poll(() => getVotes(friend)).toEqual(expectedVotes);
   });
 
   test('the votes outlast a restart of the app', async ({ server, openApp }) => {
-    const { page, session, guest } = await openRoomAsGuest(server, openApp, { origin: proxy.url });
+    const { page, session, friend } = await openRoomAsFriend(server, openApp, {
+      origin: proxy.url,
+    });
     proxy.dropBytes();
     const expectedVotes = await voteUntilOffline(page, session);
     await page.goto('about:blank');
     proxy.resume();
 
     await page.goto('/');
-    await expect.poll(() => getVotes(guest)).toEqual(expectedVotes);
+    await expect.poll(() => getVotes(friend)).toEqual(expectedVotes);
   });
 });
 
@@ -123,7 +127,7 @@ test('the Feed leads back into a session when the app is opened again', async ({
   server,
   openApp,
 }) => {
-  const { page } = await openRoomAsGuest(server, openApp);
+  const { page } = await openRoomAsFriend(server, openApp);
   await getButton(page, 'Love').tap();
   await page.goto('/');
   await page.getByRole('button', { name: 'Your session is still going' }).tap();
@@ -131,7 +135,7 @@ test('the Feed leads back into a session when the app is opened again', async ({
 });
 
 test('both go on after losing the network for 72 seconds', async ({ server, openApp }) => {
-  const { page, session, host } = await openRoomAsGuest(server, openApp);
+  const { page, session, host } = await openRoomAsFriend(server, openApp);
   const listStatuses = async () =>
     (await host.getSession()).participants.map(({ status }) => status);
   await Promise.all([page.context().setOffline(true), host.socket.close()]);

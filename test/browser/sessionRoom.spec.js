@@ -9,13 +9,13 @@ import {
   getVisibleText,
   SMALL_PHONE,
 } from './support/locators.js';
-import { expectCardNumber, getVotes, openRoom, openRoomAsGuest } from './support/sessions.js';
+import { expectCardNumber, getVotes, openRoom, openRoomAsFriend } from './support/sessions.js';
 
 test("a drag goes on when the partner's vote arrives in the middle of it", async ({
   server,
   openApp,
 }) => {
-  const { page, session, host, guest } = await openRoomAsGuest(server, openApp);
+  const { page, session, host, friend } = await openRoomAsFriend(server, openApp);
   const [firstId, secondId] = session.filmIds;
   await getButton(page, 'Love').tap();
   await expectCardNumber(page, 2);
@@ -27,11 +27,11 @@ test("a drag goes on when the partner's vote arrives in the middle of it", async
   await finger.moveTo({ x: -160, durationMs: 600 });
   await finger.release();
 
-  await expect.poll(() => getVotes(guest)).toEqual({ [firstId]: 'love', [secondId]: 'hate' });
+  await expect.poll(() => getVotes(friend)).toEqual({ [firstId]: 'love', [secondId]: 'hate' });
 });
 
 test('rapid votes and undos each apply to the film on top', async ({ server, openApp }) => {
-  const { page, session, guest } = await openRoomAsGuest(server, openApp);
+  const { page, session, friend } = await openRoomAsFriend(server, openApp);
   for (let round = 0; round < 5; round += 1) {
     for (const key of ['ArrowRight', 'ArrowDown', 'Backspace', 'ArrowLeft']) {
       await page.keyboard.press(key);
@@ -40,7 +40,7 @@ test('rapid votes and undos each apply to the film on top', async ({ server, ope
   const expectedVotes = session.filmIds
     .slice(0, 10)
     .map((id, index) => [id, index % 2 ? 'hate' : 'love']);
-  await expect.poll(() => getVotes(guest)).toEqual(Object.fromEntries(expectedVotes));
+  await expect.poll(() => getVotes(friend)).toEqual(Object.fromEntries(expectedVotes));
   await expectTopCard(page, session.films[10].title);
 });
 
@@ -48,7 +48,7 @@ test('reading Film detail for two minutes keeps the participant in the room', as
   server,
   openApp,
 }) => {
-  const { page, session, host } = await openRoomAsGuest(server, openApp);
+  const { page, session, host } = await openRoomAsFriend(server, openApp);
   await getButton(page, `About ${session.films[0].title}`).tap();
   await expect(page).toHaveURL(/\/app\/film\//);
   await server.advanceTime(120_000);
@@ -60,7 +60,7 @@ test('reading Film detail for two minutes keeps the participant in the room', as
 });
 
 test('someone who leaves can go back from the Sessions tab', async ({ server, openApp }) => {
-  const { page, host } = await openRoomAsGuest(server, openApp);
+  const { page, host } = await openRoomAsFriend(server, openApp);
   const getStatus = async () => (await host.getSession()).participants[1].status;
   await getButton(page, 'Love').tap();
   await getButton(page, 'Back').tap();
@@ -115,20 +115,20 @@ test("Love on Film detail, opened from a card, is that card's vote", async ({
   server,
   openApp,
 }) => {
-  const { page, session, guest } = await openRoomAsGuest(server, openApp);
+  const { page, session, friend } = await openRoomAsFriend(server, openApp);
   const [film] = session.films;
   await getButton(page, `About ${film.title}`).tap();
   await expect(page).toHaveURL(/\/app\/film\//);
   await getButton(page, 'Love').tap();
 
   await expectTopCard(page, session.films[1].title);
-  await expect.poll(() => getVotes(guest)).toEqual({ [film.id]: 'love' });
-  expect((await guest.get(`/films/${film.id}`)).myVerdict).toBeNull();
+  await expect.poll(() => getVotes(friend)).toEqual({ [film.id]: 'love' });
+  expect((await friend.get(`/films/${film.id}`)).myVerdict).toBeNull();
 });
 
 test('the last to finish can undo a slip on the last card', async ({ server, openApp }) => {
-  const { page, session, host, guest } = await openRoomAsGuest(server, openApp);
-  const otherDevice = await joinAsPlayer(guest, session.code);
+  const { page, session, host, friend } = await openRoomAsFriend(server, openApp);
+  const otherDevice = await joinAsPlayer(friend, session.code);
   await host.voteOnAll(session.filmIds, 'love');
   await otherDevice.voteOnAll(session.filmIds.slice(0, -1), 'hate');
   await expectCardNumber(page, 20);

@@ -5,7 +5,7 @@ import { expectTopCard, getCardStack } from './support/cardStack.js';
 import { listStoredSwipes, openFeed, pressKeyRepeatedly } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getHeading } from './support/locators.js';
-import { openRoomAsGuest } from './support/sessions.js';
+import { openRoomAsFriend } from './support/sessions.js';
 import { throttleCpu } from './support/throttling.js';
 import { getCenter, tapPoints } from './support/touch.js';
 
@@ -125,7 +125,7 @@ test('the swipe controls keep their positions on an ad', async ({ server, openAp
 
 test.describe('results that replace the room', () => {
   async function openRoomWithSharedLove(server, openApp) {
-    const room = await openRoomAsGuest(server, openApp);
+    const room = await openRoomAsFriend(server, openApp);
     await room.host.voteOnAll(room.session.filmIds, 'love');
     await pressKeyRepeatedly(room.page, 'ArrowRight', room.session.filmIds.length - 1);
     return room;

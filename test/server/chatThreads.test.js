@@ -192,7 +192,7 @@ describe('access to threads', () => {
 
   for (const path of ['/threads', '/threads/unread']) {
     it(`GET ${path} is refused without a token`, async () => {
-      await assert.rejects(server.guest.get(path), { status: 401 });
+      await assert.rejects(server.anonymousClient.get(path), { status: 401 });
     });
   }
 });

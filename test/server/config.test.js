@@ -13,7 +13,7 @@ describe("the operator's links", () => {
       },
     });
     t.after(() => server.close());
-    const config = await server.guest.get('/config');
+    const config = await server.anonymousClient.get('/config');
     assert.equal(config.contactEmail, 'help@example.com');
     assert.equal(config.privacyUrl, 'https://example.com/privacy');
     assert.equal(config.termsUrl, 'https://example.com/terms');

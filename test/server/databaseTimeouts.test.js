@@ -57,7 +57,7 @@ describe('a stalled database', () => {
   it('fails /health without waiting for the query timeout', async (t) => {
     const serverWithLongTimeout = await startTestServer({ databaseUrl: proxy.url, logger });
     t.after(() => serverWithLongTimeout.close());
-    const checkHealth = () => serverWithLongTimeout.guest.get('/health');
+    const checkHealth = () => serverWithLongTimeout.anonymousClient.get('/health');
     await assert.rejects(runDuringStall(checkHealth), UNAVAILABLE);
   });
 
@@ -99,7 +99,7 @@ describe('the query timeout', () => {
         startTestServer({ databaseUrl: database.url, environment }),
       );
       t.after(() => secondServer.close());
-      assert.deepEqual(await secondServer.guest.get('/health'), { status: 'ok' });
+      assert.deepEqual(await secondServer.anonymousClient.get('/health'), { status: 'ok' });
     });
   }
 

@@ -21,7 +21,7 @@ function requestDeletion(user, handle = user.handle) {
 describe('POST /me/deletion', () => {
   it('refuses a guest', async () => {
     const { handle } = await server.signUp();
-    await assert.rejects(requestDeletion(server.guest, handle), { status: 401 });
+    await assert.rejects(requestDeletion(server.anonymousClient, handle), { status: 401 });
   });
 
   it("refuses someone else's handle", async () => {
@@ -136,7 +136,9 @@ describe('sign-in after a deletion request', () => {
     const user = await server.signUp();
     await requestDeletion(user);
     const credentials = { email: user.email, code: '123456' };
-    await assert.rejects(server.guest.post('/auth/login', credentials), { code: 'invalid_code' });
+    await assert.rejects(server.anonymousClient.post('/auth/login', credentials), {
+      code: 'invalid_code',
+    });
   });
 
   it('starts a new account once 7 days have passed', async () => {

@@ -118,7 +118,7 @@ describe('every route and frame', () => {
     for (const route of listRoutes(['accountRoutes', 'routes'])) {
       const request = {
         ...requests.find((candidate) => candidate.route === route),
-        user: server.guest,
+        user: server.anonymousClient,
       };
       await assert.rejects(sendScenarioRequest(request), { status: 401 }, route);
     }

@@ -108,7 +108,7 @@ describe('a take that replaces a deleted one', () => {
 
 describe('a report is refused', () => {
   it('without a token', async () => {
-    await assert.rejects(sendReport(server.guest, 'take', take), { status: 401 });
+    await assert.rejects(sendReport(server.anonymousClient, 'take', take), { status: 401 });
   });
 
   it('without a reason', async () => {

@@ -134,7 +134,7 @@ describe("a suspended user's deletion token", () => {
   }
 
   function requestDeletion(deletionToken, handle = author.handle) {
-    return server.guest.post('/auth/deletion', { deletionToken, handle });
+    return server.anonymousClient.post('/auth/deletion', { deletionToken, handle });
   }
 
   it('gets their data purged', async () => {

@@ -94,7 +94,7 @@ describe('POST /uploads', () => {
   });
 
   it('refuses a guest', async () => {
-    await assert.rejects(uploadPhoto(server.guest), { status: 401 });
+    await assert.rejects(uploadPhoto(server.anonymousClient), { status: 401 });
   });
 
   it("encodes one account's concurrent uploads one at a time", async (t) => {

@@ -30,11 +30,13 @@ describe('GET /posters/:key.webp', () => {
   });
 
   it('answers 404 for a key that no film has', async () => {
-    await assert.rejects(server.guest.get(`/posters/${'0'.repeat(32)}.webp`), { status: 404 });
+    await assert.rejects(server.anonymousClient.get(`/posters/${'0'.repeat(32)}.webp`), {
+      status: 404,
+    });
   });
 
   it('answers 404 for a malformed key', async () => {
-    await assert.rejects(server.guest.get('/posters/%00.webp'), { status: 404 });
+    await assert.rejects(server.anonymousClient.get('/posters/%00.webp'), { status: 404 });
   });
 
   it('still serves a rendered poster after its film is renamed', async () => {

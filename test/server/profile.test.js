@@ -47,7 +47,7 @@ describe('profile setup', () => {
   });
 
   it('refuses a guest', async () => {
-    await assert.rejects(server.guest.patch('/me', { handle: 'guest' }), { status: 401 });
+    await assert.rejects(server.anonymousClient.patch('/me', { handle: 'guest' }), { status: 401 });
   });
 
   it('ignores fields that are not part of the profile', async () => {

@@ -33,7 +33,10 @@ async function fillAccount() {
     bannerUrl: await uploadPhoto(user),
   });
   const claims = { sub: MARKER, email: user.email, email_verified: true };
-  await server.guest.post('/auth/login', await buildSocialCredentials(server, provider, claims));
+  await server.anonymousClient.post(
+    '/auth/login',
+    await buildSocialCredentials(server, provider, claims),
+  );
   await user.swipeFilms([savedFilmId], 'save');
   for (const swiper of [user, friend]) await swiper.swipeFilms(lovedFilmIds, 'love');
   await user.get('/matches');
@@ -116,7 +119,7 @@ describe('the purge of an account that has used every feature', () => {
 
     await user.post('/me/deletion', { handle: user.handle });
     server.clock.advance(7 * DAY_MS);
-    await server.guest.post('/auth/code', { email: user.email });
+    await server.anonymousClient.post('/auth/code', { email: user.email });
     markedTablesBeforePurge = await listTablesContaining(MARKER);
     await server.runJobs();
     // The purge queues a last rescoring.

@@ -11,9 +11,9 @@ const server = await startTestServer({ environment: { TRUST_PROXY: '1' } });
 after(() => server.close());
 
 /** Sends an invalid sign-in request as a proxy would forward it, and returns its status. */
-function forwardRequest({ guest }, clientAddress) {
+function forwardRequest({ anonymousClient }, clientAddress) {
   const headers = { 'X-Forwarded-For': clientAddress };
-  return guest.post('/auth/code', {}, headers).catch((error) => error.status);
+  return anonymousClient.post('/auth/code', {}, headers).catch((error) => error.status);
 }
 
 describe('behind a proxy', () => {

@@ -12,12 +12,12 @@ const server = await startTestServer();
 after(() => server.close());
 
 async function requestCode(email) {
-  await server.guest.post('/auth/code', { email });
+  await server.anonymousClient.post('/auth/code', { email });
   return server.mailbox.readCode(email);
 }
 
 function submitCode(email, code) {
-  return server.guest.post('/auth/login', { email, code });
+  return server.anonymousClient.post('/auth/login', { email, code });
 }
 
 function getWrongCode(code) {
@@ -32,7 +32,7 @@ describe('sign-in by email code', () => {
 
   it('ignores letter case and outer spaces in the address', async () => {
     const { user } = await signIn(server, 'case@example.com');
-    await server.guest.post('/auth/code', { email: ' CASE@Example.com ' });
+    await server.anonymousClient.post('/auth/code', { email: ' CASE@Example.com ' });
     const login = await submitCode('Case@example.com', server.mailbox.readCode('case@example.com'));
     assert.equal(login.user.id, user.id);
   });
@@ -114,7 +114,7 @@ describe('sign-in by email code', () => {
 
 describe('tokens', () => {
   it('answers 401 without a valid token', async () => {
-    await assert.rejects(server.guest.get('/me'), { status: 401 });
+    await assert.rejects(server.anonymousClient.get('/me'), { status: 401 });
     await assert.rejects(createApiClient(server.url, 'forged').get('/me'), { status: 401 });
   });
 

@@ -10,8 +10,8 @@ import { waitUntil } from '../support/waitUntil.js';
 const server = await startTestServer({ logger: createLogger('silent') });
 after(() => server.close());
 
-const requestCode = (email) => server.guest.post('/auth/code', { email });
-const submitCode = (email, code) => server.guest.post('/auth/login', { email, code });
+const requestCode = (email) => server.anonymousClient.post('/auth/code', { email });
+const submitCode = (email, code) => server.anonymousClient.post('/auth/login', { email, code });
 const waitForever = () => new Promise(() => {});
 
 /** Routes the server's mail to a new SMTP server for one test. `urlParts` extend its address. */

@@ -18,7 +18,7 @@ const server = await startTestServer({ environment: provider.environment });
 after(() => Promise.all([server.close(), provider.close()]));
 
 const buildCredentials = (claims) => buildSocialCredentials(server, provider, claims);
-const submitLogin = (credentials) => server.guest.post('/auth/login', credentials);
+const submitLogin = (credentials) => server.anonymousClient.post('/auth/login', credentials);
 const signInWithClaims = async (claims) => submitLogin(await buildCredentials(claims));
 
 describe('the providers', () => {
@@ -31,12 +31,14 @@ describe('the providers', () => {
   });
 
   it('lists those of the settings', async () => {
-    const { providers } = await server.guest.get('/config');
+    const { providers } = await server.anonymousClient.get('/config');
     assert.deepEqual(providers, [{ id: 'local', name: 'Local ID' }]);
   });
 
   it('issues no nonce for one that is off', async () => {
-    await assert.rejects(server.guest.post('/auth/nonce', { provider: 'other' }), { status: 400 });
+    await assert.rejects(server.anonymousClient.post('/auth/nonce', { provider: 'other' }), {
+      status: 400,
+    });
   });
 
   it('signs nobody in through one that is off', async () => {

@@ -26,7 +26,7 @@ describe('npm start', () => {
   });
 
   it('answers /health', async () => {
-    assert.deepEqual(await server.guest.get('/health'), { status: 'ok' });
+    assert.deepEqual(await server.anonymousClient.get('/health'), { status: 'ok' });
   });
 
   it('has no test login', async () => {

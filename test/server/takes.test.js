@@ -139,7 +139,7 @@ describe('a take is out of reach', () => {
       ['PUT', `${takePath}/pin`],
       ['DELETE', `${takePath}/pin`],
     ]) {
-      await assert.rejects(server.guest.request(method, path), { status: 401 });
+      await assert.rejects(server.anonymousClient.request(method, path), { status: 401 });
     }
   });
 

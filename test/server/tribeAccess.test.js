@@ -66,6 +66,6 @@ describe('a request without a token', () => {
     ['GET', '/tribes/invitations'],
   ]) {
     it(`gets 401 from ${method} ${path}`, () =>
-      assert.rejects(server.guest.request(method, path), { status: 401 }));
+      assert.rejects(server.anonymousClient.request(method, path), { status: 401 }));
   }
 });

@@ -190,7 +190,7 @@ for (const list of ['controversial', 'top-rated', 'most-debated']) {
     });
 
     it('refuses a request without a token', async () => {
-      await assert.rejects(server.guest.get(path), { status: 401 });
+      await assert.rejects(server.anonymousClient.get(path), { status: 401 });
     });
 
     it('refuses a malformed query', async () => {

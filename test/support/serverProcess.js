@@ -51,7 +51,7 @@ export async function startServerProcess({ databaseUrl, port = 0, environment = 
     pid: child.pid,
     mailbox,
     logLines,
-    guest: createApiClient(url),
+    anonymousClient: createApiClient(url),
     signUp: (profile) => signUp({ url, mailbox }, profile),
 
     /** Sends `signal` and resolves to the exit code. */

@@ -3,9 +3,9 @@ import { createApiClient } from './apiClient.js';
 
 /** Signs in by email code, and returns `{ token, user }`. `server` has a `url` and a `mailbox`. */
 export async function signIn(server, email) {
-  const guest = createApiClient(server.url);
-  await guest.post('/auth/code', { email });
-  return guest.post('/auth/login', { email, code: server.mailbox.readCode(email) });
+  const client = createApiClient(server.url);
+  await client.post('/auth/code', { email });
+  return client.post('/auth/login', { email, code: server.mailbox.readCode(email) });
 }
 
 /** Creates an account with a profile, and returns its client with `id`, `handle` and `email`. */

@@ -55,7 +55,7 @@ export async function startTestServer({ databaseUrl, environment = {}, ...parts 
     clock,
     jobs,
     mailbox: mailer,
-    guest: createApiClient(url),
+    anonymousClient: createApiClient(url),
     signUp: (profile) => signUp({ url, mailbox: mailer }, profile),
     runJobs: jobs.runOnce,
     listFilmIds,

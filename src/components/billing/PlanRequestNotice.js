@@ -2,14 +2,14 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useAccount } from '../../context/AccountContext';
 import { useConfig } from '../../hooks/useConfig';
 import { PRODUCTS } from '../../theme/products';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import { openLink } from '../../utils/openLink';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 /** How to get a plan where none is sold. `productId` is the one that the user came for, if any. */
 export default function PlanRequestNotice({ productId }) {
-  const handle = formatHandle(useAccount().user);
+  const handle = formatUserName(useAccount().user);
   const contactEmail = useConfig().data?.contactEmail;
   const planName = PRODUCTS[productId]?.name ?? 'a plan';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { spacing } from '../../theme/tokens';
 import { appendUnreadCount, formatEarlierDay, formatThreadPreview } from '../../utils/chatText';
-import { formatHandle, formatTime } from '../../utils/format';
+import { formatUserName, formatTime } from '../../utils/format';
 import TribeEmblem from '../tribes/TribeEmblem';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
@@ -14,7 +14,7 @@ export default function ThreadRow({ thread }) {
   const { user, tribe, lastMessage, unreadCount } = thread;
   const navigation = useNavigation();
   const viewerId = useAccount().user.id;
-  const title = tribe ? tribe.name : formatHandle(user);
+  const title = tribe ? tribe.name : formatUserName(user);
   const preview = formatThreadPreview(thread, viewerId);
 
   function openChat() {

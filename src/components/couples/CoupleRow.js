@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useCouple } from '../../hooks/couples/useCouple';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 
@@ -15,7 +15,7 @@ const COUPLE_SUBTITLE = 'Watchlists and tonight’s pick';
 function getTexts(couple) {
   if (!couple) return { title: 'You & your partner', subtitle: COUPLE_SUBTITLE };
   if (couple.partner) {
-    return { title: `You & ${formatHandle(couple.partner)}`, subtitle: COUPLE_SUBTITLE };
+    return { title: `You & ${formatUserName(couple.partner)}`, subtitle: COUPLE_SUBTITLE };
   }
   if (couple.couplePass) {
     return { title: 'Link your partner', subtitle: 'Share a code, or enter partner code' };

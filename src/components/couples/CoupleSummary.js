@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useOpenSession } from '../../hooks/sessions/useOpenSession';
 import { useTonightsViewing } from '../../hooks/viewings/useViewings';
-import { formatDate, formatHandle } from '../../utils/format';
+import { formatDate, formatUserName } from '../../utils/format';
 import FilmRow from '../films/FilmRow';
 import Icon from '../ui/Icon';
 import Section from '../ui/Section';
@@ -16,7 +16,7 @@ export default function CoupleSummary({ couple: { partner, latestPick }, message
     <>
       <PartnerAvatars
         partner={partner}
-        title={`You & ${formatHandle(partner)}`}
+        title={`You & ${formatUserName(partner)}`}
         message={message}
       />
       <TonightsFilm companionId={partner.id} />

@@ -1,7 +1,7 @@
 import { useAccount } from '../../context/AccountContext';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
-import { formatHandle, formatPercent } from '../../utils/format';
+import { formatUserName, formatPercent } from '../../utils/format';
 import { describeTasteWinner } from '../../utils/sessionText';
 import Avatar from '../ui/Avatar';
 import Panel from '../ui/Panel';
@@ -24,7 +24,7 @@ export default function TasteScores({ session: { participants, results } }) {
             <Avatar user={person} size={40} />
             <Text variant="title">{formatPercent(results.tasteScores[person.id])}</Text>
             <Text variant="small" color="muted" numberOfLines={1}>
-              {formatHandle(person)}
+              {formatUserName(person)}
             </Text>
           </Panel>
         ))}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useUnlinkPartner } from '../../hooks/couples/useCouple';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import HeaderButton from '../layout/HeaderButton';
 
@@ -16,7 +16,7 @@ export default function UnlinkButton({ partner }) {
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        title={`Unlink from ${formatHandle(partner)}?`}
+        title={`Unlink from ${formatUserName(partner)}?`}
         message="You’ll stop seeing each other’s watchlists. The Couple Pass stays with whoever bought it."
         confirmLabel="Unlink us"
         onConfirm={unlinking.mutate}

@@ -4,7 +4,7 @@ import { useCoupleWatchlists } from '../../hooks/couples/useCouple';
 import { useOpenFilm } from '../../hooks/films/useFilm';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
-import { formatCount, formatHandle } from '../../utils/format';
+import { formatCount, formatUserName } from '../../utils/format';
 import Poster from '../films/Poster';
 import QueryView from '../states/QueryView';
 import StatusMessage from '../states/StatusMessage';
@@ -61,7 +61,7 @@ function pairUpFilms({ mine, theirs }) {
 export default function WatchlistComparison({ couple }) {
   const styles = useStyles();
   const query = useCoupleWatchlists();
-  const handle = formatHandle(couple.partner);
+  const handle = formatUserName(couple.partner);
 
   function renderHeader({ mine, theirs }) {
     return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import Text from '../ui/Text';
 
@@ -14,7 +14,7 @@ export default function InvitationHeading({ host }) {
     <View style={styles.container}>
       <View style={styles.avatar}>{host && <Avatar user={host} size={AVATAR_SIZE} />}</View>
       <Text variant="title" align="center" role="heading" aria-level={2}>
-        {host ? `${formatHandle(host)} invited you` : 'You’re invited'}
+        {host ? `${formatUserName(host)} invited you` : 'You’re invited'}
       </Text>
       <Text color="muted" align="center">
         Swipe the same films, and find one that you all want tonight.

@@ -1,4 +1,4 @@
-import { formatCount, formatHandle } from '../../utils/format';
+import { formatCount, formatUserName } from '../../utils/format';
 import FilmRow from '../films/FilmRow';
 import FilmShelf from '../films/FilmShelf';
 import Section from '../ui/Section';
@@ -11,7 +11,7 @@ function SharedFilms({ verdict, count, films }) {
 
 function describeClash(myVerdict, user) {
   const theirVerdict = myVerdict === 'love' ? 'hates' : 'loves';
-  return `You ${myVerdict} it. ${formatHandle(user)} ${theirVerdict} it.`;
+  return `You ${myVerdict} it. ${formatUserName(user)} ${theirVerdict} it.`;
 }
 
 export default function Insights({ insights, user }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 import Text from '../ui/Text';
@@ -16,9 +16,9 @@ export default function PersonScoreRow({ user, score, detail, isNew, isMatch = t
   );
   return (
     <ListRow
-      label={`${formatHandle(user)}, ${scoreLabel}, ${detail}${isNew ? ', new' : ''}`}
+      label={`${formatUserName(user)}, ${scoreLabel}, ${detail}${isNew ? ', new' : ''}`}
       leading={<Avatar user={user} size={50} />}
-      title={formatHandle(user)}
+      title={formatUserName(user)}
       subtitle={
         <>
           {isNew && newMark}

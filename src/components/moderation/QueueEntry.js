@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSendDecision } from '../../hooks/moderation/useModeration';
 import { showToast } from '../../services/toasts';
 import { spacing } from '../../theme/tokens';
-import { formatCount, formatHandle } from '../../utils/format';
+import { formatCount, formatUserName } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
@@ -40,7 +40,7 @@ export default function QueueEntry({ entry }) {
         <Avatar user={user} />
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={1}>
-            {formatHandle(user)}
+            {formatUserName(user)}
           </Text>
           <Text variant="small" color="muted">
             {TARGET_LABELS[targetType]} · {formatCount(reportCount, 'report')}
@@ -73,7 +73,7 @@ export default function QueueEntry({ entry }) {
       <ConfirmDialog
         isVisible={isConfirming}
         title="Suspend this account?"
-        message={`${formatHandle(user)} is signed out everywhere and can’t sign in again. Everything they posted is hidden.`}
+        message={`${formatUserName(user)} is signed out everywhere and can’t sign in again. Everything they posted is hidden.`}
         confirmLabel="Suspend account"
         onConfirm={() => decision.mutate('suspend')}
         onClose={() => setIsConfirming(false)}

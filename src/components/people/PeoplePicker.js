@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { useContacts } from '../../hooks/usePeople';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import InlineError from '../ui/InlineError';
@@ -19,7 +19,7 @@ function PersonToggle({ contact: { user, relation }, isSelected, ...props }) {
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={formatHandle(user)}
+      aria-label={formatUserName(user)}
       style={styles.person}
       {...props}
     >
@@ -32,7 +32,7 @@ function PersonToggle({ contact: { user, relation }, isSelected, ...props }) {
         )}
       </View>
       <Text variant="caption" numberOfLines={1} style={styles.handle}>
-        {formatHandle(user)}
+        {formatUserName(user)}
       </Text>
       <Text variant="caption" color="muted">
         {RELATION_LABELS[relation] ?? 'Added'}

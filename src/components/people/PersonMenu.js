@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { useBlockUser } from '../../hooks/matches/useBlocks';
 import { showToast } from '../../services/toasts';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import MenuButton from '../dialogs/MenuButton';
 import ReportDialog from '../moderation/ReportDialog';
@@ -14,7 +14,7 @@ const BLOCK_EFFECT =
 
 /** Offers Report and Block. On a screen that is about `user`, `onBlocked` must leave it. */
 export default function PersonMenu({ user, onBlocked }) {
-  const handle = formatHandle(user);
+  const handle = formatUserName(user);
   const isPartner = useAccount().user.partnerId === user.id;
   const [openDialog, setOpenDialog] = useState(null);
   const block = useBlockUser({

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PRODUCTS } from '../../theme/products';
 import { radii, spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import ServerImage from '../ui/ServerImage';
@@ -25,7 +25,7 @@ export default function ProfileHeader({ user }) {
             role="heading"
             aria-level={2}
           >
-            {formatHandle(user)}
+            {formatUserName(user)}
           </Text>
           <Text variant="small" color="muted">
             {user.genres.join(' · ')}

@@ -3,7 +3,7 @@ import { useOpenSession } from '../../hooks/sessions/useOpenSession';
 import { useJoinSession } from '../../hooks/sessions/useSession';
 import { useDeclineInvitation } from '../../hooks/sessions/useSessionLists';
 import { spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import MembersOnly from '../guests/MembersOnly';
 import PersonMenu from '../people/PersonMenu';
 import Avatar from '../ui/Avatar';
@@ -26,7 +26,7 @@ export default function InvitationCard({ invitation, action, style }) {
         <Avatar user={inviter} />
         <View style={styles.fill}>
           <Text variant="heading" numberOfLines={1}>
-            {formatHandle(inviter)}
+            {formatUserName(inviter)}
           </Text>
           <Text variant="small" color="muted">
             {kind === 'couple' ? 'wants to pick tonight’s film' : 'invites you to pick a film'}

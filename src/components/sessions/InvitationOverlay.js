@@ -8,7 +8,7 @@ import { showToast } from '../../services/toasts';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radii, shadows } from '../../theme/tokens';
 import { playSuccessFeedback } from '../../utils/feedback';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import DropIn from '../layout/DropIn';
 import IconButton from '../ui/IconButton';
 import InvitationCard from './InvitationCard';
@@ -20,7 +20,7 @@ export default function InvitationOverlay() {
   const { invitation, postponeInvitations } = useUnseenInvitation();
 
   useSessionListSync();
-  useAnnouncement(invitation && `${formatHandle(invitation.inviter)} invites you to a session`);
+  useAnnouncement(invitation && `${formatUserName(invitation.inviter)} invites you to a session`);
   useRealtimeEvent('sessionInvitation', () => playSuccessFeedback());
   useRealtimeEvent('sessionStarted', (event) => {
     const action = { label: 'Join in', onPress: () => openSession(event.sessionId) };

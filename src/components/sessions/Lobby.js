@@ -6,7 +6,7 @@ import { findParticipant, MIN_PARTICIPANTS } from '../../../rules/sessions.js';
 import { useAccount } from '../../context/AccountContext';
 import { useDeckPreview, useEndSession, useStartSession } from '../../hooks/sessions/useSession';
 import { spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import { getCapacity } from '../../utils/sessionState';
 import { describeDeckPreview } from '../../utils/sessionText';
 import Dialog from '../dialogs/Dialog';
@@ -68,7 +68,7 @@ export default function Lobby({ session, connection }) {
         />
       ) : (
         <Text role="status" color="muted" align="center" style={styles.waiting}>
-          Waiting for {formatHandle(findParticipant(session, session.hostId))} to start
+          Waiting for {formatUserName(findParticipant(session, session.hostId))} to start
         </Text>
       )}
     </>

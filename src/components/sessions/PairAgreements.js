@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findParticipant, MAX_PARTICIPANTS } from '../../../rules/sessions.js';
 import { useAccount } from '../../context/AccountContext';
 import { sizes, spacing } from '../../theme/tokens';
-import { formatHandle, formatPercent } from '../../utils/format';
+import { formatUserName, formatPercent } from '../../utils/format';
 import Button from '../ui/Button';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
@@ -22,7 +22,7 @@ function listPairRows(session, viewerId) {
       .filter((id) => id !== viewerId)
       .map((id) => findParticipant(session, id));
     const other = users.length === 1 ? users[0] : null;
-    const label = other ? `You & ${formatHandle(other)}` : users.map(formatHandle).join(' & ');
+    const label = other ? `You & ${formatUserName(other)}` : users.map(formatUserName).join(' & ');
     return { key: `${userA}-${userB}`, label, agreement, other };
   });
   rows.sort((a, b) => (b.agreement ?? -1) - (a.agreement ?? -1));

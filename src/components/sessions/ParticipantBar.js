@@ -1,4 +1,4 @@
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import ProgressBar from '../ui/ProgressBar';
 
 const STATUS_COLORS = { here: 'accent', done: 'love', away: 'muted', dropped: 'muted' };
@@ -8,7 +8,7 @@ export default function ParticipantBar({ session, participant, height }) {
   const filmCount = session.filmIds.length;
   return (
     <ProgressBar
-      label={`${formatHandle(participant)}, ${status}, ${votedCount} of ${filmCount}`}
+      label={`${formatUserName(participant)}, ${status}, ${votedCount} of ${filmCount}`}
       progress={votedCount / filmCount}
       color={STATUS_COLORS[status]}
       trackColor="track"

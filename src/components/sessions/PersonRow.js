@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -28,7 +28,7 @@ export default function PersonRow({
               // The number that tells two guests apart is at the end of the name.
               numberOfLines={user.isGuest ? undefined : 1}
             >
-              {formatHandle(user)}
+              {formatUserName(user)}
             </Text>
             {caption && (
               <Text variant="caption" color="muted">

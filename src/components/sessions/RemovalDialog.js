@@ -1,5 +1,5 @@
 import { useRemoveParticipant } from '../../hooks/sessions/useSession';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 
 /** Asks the host before removing `user`. Keep `user` set while the dialog closes. */
@@ -10,7 +10,7 @@ export default function RemovalDialog({ session, user, isVisible, onClose }) {
   return (
     <ConfirmDialog
       isVisible={isVisible}
-      title={`Remove ${formatHandle(user)}?`}
+      title={`Remove ${formatUserName(user)}?`}
       message={`${votesNote}They can come back only if you invite them.`}
       confirmLabel="Remove"
       onConfirm={() => removal.mutate({ sessionId: session.id, userId: user.id })}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { canRemoveOthers } from '../../../rules/sessions.js';
 import { useAccount } from '../../context/AccountContext';
 import { sizes, spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import IconButton from '../ui/IconButton';
 
 /** Shown only to the host, whose own row keeps the space so that the rows line up. */
@@ -15,7 +15,7 @@ export default function RemoveButton({ session, user, onPress }) {
       {user.id !== viewerId && (
         <IconButton
           icon={X}
-          label={`Remove ${formatHandle(user)}`}
+          label={`Remove ${formatUserName(user)}`}
           isPlain
           onPress={() => onPress(user)}
         />

@@ -9,7 +9,7 @@ import { useVoting } from '../../hooks/sessions/useVoting';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { showToast } from '../../services/toasts';
 import { spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import PosterBackdrop from '../films/PosterBackdrop';
 import HeaderButton from '../layout/HeaderButton';
@@ -45,7 +45,7 @@ export default function Room({ session, connection }) {
 
   usePosterPrefetch(films);
   useRealtimeEvent('participantDropped', (event) => {
-    const handle = formatHandle(findParticipant(event.session, event.userId));
+    const handle = formatUserName(findParticipant(event.session, event.userId));
     showToast(`${handle} dropped out. Their votes still count.`);
   });
 

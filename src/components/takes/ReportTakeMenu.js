@@ -1,13 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import MenuButton from '../dialogs/MenuButton';
 import ReportDialog from '../moderation/ReportDialog';
 
 /** The menu of someone else's take. */
 export default function ReportTakeMenu({ take }) {
-  const title = `${formatHandle(take.user)}’s take`;
+  const title = `${formatUserName(take.user)}’s take`;
   const [report, setReport] = useState(null);
   const openReport = (targetType, targetId) => setReport({ isVisible: true, targetType, targetId });
 

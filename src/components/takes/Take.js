@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { ACTION_STYLES } from '../../theme/swipeActions';
 import { spacing, typography } from '../../theme/tokens';
-import { formatCount, formatDate, formatHandle } from '../../utils/format';
+import { formatCount, formatDate, formatUserName } from '../../utils/format';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -20,7 +20,7 @@ function Byline({ take: { user, verdict } }) {
   return (
     <View style={styles.byline}>
       <Text variant="bodyStrong" numberOfLines={1}>
-        {formatHandle(user)}
+        {formatUserName(user)}
       </Text>
       <Row gap="xs">
         <Icon icon={ACTION_STYLES[verdict].icon} color={verdict} size={typography.small.fontSize} />

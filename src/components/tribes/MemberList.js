@@ -3,7 +3,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useAccount } from '../../context/AccountContext';
 import { useRemoveMember } from '../../hooks/tribes/useTribeMutations';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import ConfirmButton from '../dialogs/ConfirmButton';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
@@ -11,7 +11,7 @@ import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
 
 function RemoveMemberButton({ tribe, member }) {
-  const label = `Remove ${formatHandle(member)}`;
+  const label = `Remove ${formatUserName(member)}`;
   return (
     <ConfirmButton
       icon={UserMinus}
@@ -32,7 +32,7 @@ function MemberRow({ tribe, member, canRemove }) {
   return (
     <ListRow
       leading={<Avatar user={member} size={36} />}
-      title={formatHandle(member)}
+      title={formatUserName(member)}
       subtitle={roles.filter(Boolean).join(' · ')}
       action={canRemove && <RemoveMemberButton tribe={tribe} member={member} />}
       onPress={isViewer ? undefined : () => navigation.navigate('Match', { userId: member.id })}

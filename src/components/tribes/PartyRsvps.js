@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { useSendRsvp } from '../../hooks/tribes/useTribeMutations';
 import { spacing } from '../../theme/tokens';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import InlineError from '../ui/InlineError';
 import RadioChips from '../ui/RadioChips';
 import Text from '../ui/Text';
@@ -18,7 +18,7 @@ function Respondents({ label, users }) {
   return (
     <Text variant="small" color="muted">
       <Text variant="smallStrong">{`${label} (${users.length})`}</Text>{' '}
-      {users.map(formatHandle).join(', ')}
+      {users.map(formatUserName).join(', ')}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import PersonMenu from '../people/PersonMenu';
 import Avatar from '../ui/Avatar';
 import Divider from '../ui/Divider';
@@ -17,7 +17,7 @@ export default function TribeInvitation({ tribe }) {
         <Avatar user={inviter} size={28} />
         <View style={styles.sender}>
           <Text variant="small" color="muted">
-            From <Text variant="smallStrong">{formatHandle(inviter)}</Text>
+            From <Text variant="smallStrong">{formatUserName(inviter)}</Text>
           </Text>
         </View>
         <PersonMenu user={inviter} />

@@ -2,14 +2,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useAccount } from '../../context/AccountContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCancelViewing, useTonightsViewing } from '../../hooks/viewings/useViewings';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 import { formatNames } from '../../utils/sessionText';
 import FilmRow from '../films/FilmRow';
 import IconButton from '../ui/IconButton';
 import Section from '../ui/Section';
 
 function describeChoice({ chooser, companions }, viewerId) {
-  if (chooser.id !== viewerId) return `${formatHandle(chooser)} chose it`;
+  if (chooser.id !== viewerId) return `${formatUserName(chooser)} chose it`;
   return companions.length > 0 ? `With ${formatNames(companions, 1)}` : 'You chose it';
 }
 

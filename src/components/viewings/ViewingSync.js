@@ -3,7 +3,7 @@ import { useRealtimeEvent } from '../../context/RealtimeContext';
 import { useOpenFilm } from '../../hooks/films/useFilm';
 import { useOpenViewings, useRefreshViewings } from '../../hooks/viewings/useViewings';
 import { showToast } from '../../services/toasts';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 
 /** Keeps the viewings current, and announces a film that someone else chose from the shelf. */
 export default function ViewingSync() {
@@ -19,7 +19,7 @@ export default function ViewingSync() {
     if (!viewing || viewing.sessionId || viewing.chooser.id === user.id) return;
     const { chooser, film } = viewing;
     const action = { label: 'See film', onPress: () => openFilm(film) };
-    showToast(`${formatHandle(chooser)} chose ${film.title} for tonight`, action);
+    showToast(`${formatUserName(chooser)} chose ${film.title} for tonight`, action);
   });
 
   return null;

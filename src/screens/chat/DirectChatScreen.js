@@ -5,7 +5,7 @@ import PersonMenu from '../../components/people/PersonMenu';
 import QueryView from '../../components/states/QueryView';
 import SocketBanner from '../../components/states/SocketBanner';
 import { useDirectThread } from '../../hooks/chat/useThreads';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 
 export default function DirectChatScreen({ navigation, route }) {
   const query = useDirectThread(route.params.userId);
@@ -21,7 +21,7 @@ export default function DirectChatScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={user ? formatHandle(user) : 'Chat'}
+      title={user ? formatUserName(user) : 'Chat'}
       actions={user && <PersonMenu user={user} onBlocked={() => setIsBlocked(true)} />}
       banner={<SocketBanner />}
     >

@@ -6,18 +6,18 @@ import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import ListRow from '../../components/ui/ListRow';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/matches/useBlocks';
-import { formatHandle } from '../../utils/format';
+import { formatUserName } from '../../utils/format';
 
 function BlockedUserRow({ user }) {
   const unblock = useUnblockUser();
   return (
     <ListRow
       leading={<Avatar user={user} />}
-      title={formatHandle(user)}
+      title={formatUserName(user)}
       action={
         <Button
           label="Unblock"
-          aria-label={`Unblock ${formatHandle(user)}`}
+          aria-label={`Unblock ${formatUserName(user)}`}
           variant="text"
           disabled={unblock.isPending}
           onPress={() => unblock.mutate(user.id)}

@@ -13,11 +13,11 @@ export async function openRoom(openApp, session, player, { prepare, ...options }
   return page;
 }
 
-/** Starts a session of two. The guest plays in `page`, and the host through a socket. */
-export async function openRoomAsGuest(server, openApp, options) {
+/** Starts a session of two. The friend plays in `page`, and the host through a socket. */
+export async function openRoomAsFriend(server, openApp, options) {
   const { session, players } = await startSession(await signUpUsers(server, 2));
-  const [host, guest] = players;
-  return { session, host, guest, page: await openRoom(openApp, session, guest, options) };
+  const [host, friend] = players;
+  return { session, host, friend, page: await openRoom(openApp, session, friend, options) };
 }
 
 export async function pressButtonRepeatedly(page, name, count) {

@@ -6,20 +6,20 @@ import { fetchDeletionToken } from '../signUp.js';
 
 /** An account's life, from its first sign-in to its deletion request. */
 export async function runAccountSteps({ call, server }) {
-  const { guest } = server;
+  const { anonymousClient } = server;
   const handle = `new_${randomUUID().slice(0, 8)}`;
   const email = `${handle}@example.com`;
 
   async function signIn() {
-    await call(guest, 'POST /auth/code', { body: { email } });
+    await call(anonymousClient, 'POST /auth/code', { body: { email } });
     const body = { email, code: server.mailbox.readCode(email) };
-    const { token } = await call(guest, 'POST /auth/login', { body });
+    const { token } = await call(anonymousClient, 'POST /auth/login', { body });
     return createApiClient(server.url, token);
   }
 
-  await call(guest, 'GET /config');
-  await call(guest, 'POST /auth/nonce', { body: { provider: 'local' } });
-  await call(guest, 'POST /auth/callback/:client', {
+  await call(anonymousClient, 'GET /config');
+  await call(anonymousClient, 'POST /auth/nonce', { body: { provider: 'local' } });
+  await call(anonymousClient, 'POST /auth/callback/:client', {
     params: { client: 'web' },
     body: { state: 'state', id_token: 'token' },
   });
@@ -34,7 +34,7 @@ export async function runSuspensionSteps({ call, server }) {
   const user = await server.signUp();
   await setUserStatus(server.db, user, 'suspended');
   const body = { deletionToken: await fetchDeletionToken(server, user), handle: user.handle };
-  await call(server.guest, 'POST /auth/deletion', { body });
+  await call(server.anonymousClient, 'POST /auth/deletion', { body });
 }
 
 export async function runProfileSteps({ call, user, friend, stranger }) {
