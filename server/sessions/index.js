@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import PQueue from 'p-queue';
 import { ADDRESS_WRONG_CODE_LIMIT, createGuessLimit } from '../platform/codes.js';
 import { createDeadlineJob } from './deadlines.js';
 import { createRooms } from './rooms.js';
@@ -9,12 +10,16 @@ import { createUptimeMonitor } from './uptimeMonitor.js';
 import { createViewingRoutes } from './viewings/routes.js';
 import { createVoteBatcher } from './voteBatcher.js';
 
+// Sessions that finish together would otherwise take the whole pool, and delay other rooms' votes.
+const MAX_CONCURRENT_LOCKED_VOTES = 4;
+
 export function createSessionsFeature(serverContext) {
   const rooms = createRooms(serverContext);
   const context = {
     ...serverContext,
     rooms,
     voteBatcher: createVoteBatcher(serverContext.db, rooms),
+    lockedVoteQueue: new PQueue({ concurrency: MAX_CONCURRENT_LOCKED_VOTES }),
     uptimeMonitor: createUptimeMonitor(serverContext),
     limitGuesses: createGuessLimit(serverContext.db, 'session-code'),
     limitAddressGuesses: createGuessLimit(

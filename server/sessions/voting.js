@@ -67,7 +67,7 @@ async function commitOptimistically({ voteBatcher }, knownSession, vote) {
 }
 
 function commitWithLock(context, vote, writeVote) {
-  return changeSession(context, vote.sessionId, async (db, session) => {
+  async function applyVote(db, session) {
     const refusal = findRefusal(session, vote);
     if (refusal) throw refusal;
     if (isDuplicate(session, vote)) return null;
@@ -78,7 +78,9 @@ function commitWithLock(context, vote, writeVote) {
     }
     await writeVote(db, vote);
     return { events: [TALLY] };
-  });
+  }
+
+  return context.lockedVoteQueue.add(() => changeSession(context, vote.sessionId, applyVote));
 }
 
 /** @param {Vote} vote */
