@@ -4,6 +4,7 @@ import { getLaunchOptions } from './test/support/chromium.js';
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
