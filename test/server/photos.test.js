@@ -100,13 +100,14 @@ describe('POST /uploads', () => {
   it("encodes one account's concurrent uploads one at a time", async (t) => {
     const uploader = await server.signUp();
     const file = await createPicture({ width: 1600, height: 1200 }).jpeg().toBuffer();
+    const { toBuffer } = sharp.prototype;
     const taskCounts = [];
-    const recordTaskCount = () => {
-      const counters = sharp.counters();
-      taskCounts.push(counters.queue + counters.process);
-    };
-    sharp.queue.on('change', recordTaskCount);
-    t.after(() => sharp.queue.off('change', recordTaskCount));
+    let runningCount = 0;
+    t.mock.method(sharp.prototype, 'toBuffer', function countEncoding() {
+      runningCount += 1;
+      taskCounts.push(runningCount);
+      return toBuffer.call(this).finally(() => (runningCount -= 1));
+    });
     await Promise.all(Array.from({ length: 8 }, () => uploadPhoto(uploader, file)));
     assert.equal(Math.max(...taskCounts), 1);
   });
