@@ -87,7 +87,8 @@ export function createRealtimeClient({ serverUrl, token }) {
       setTimeout(handleFailure, REPLY_TIMEOUT_MS),
     ];
     pendingRequests.set(requestId, { onReply, timers });
-    socket.send(JSON.stringify({ ...frame, requestId }));
+    // A closing socket takes no frame. Its close event settles the request.
+    if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify({ ...frame, requestId }));
   }
 
   function checkConnection() {
