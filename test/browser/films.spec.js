@@ -34,5 +34,5 @@ test('a saved film is on the watchlist until it is removed', async ({ server, op
   await openTab(page, 'Profile');
   await getButton(page, `Remove ${films[0].title}`).tap();
   await expect(getHeading(page, 'Swipe up to save films')).toBeVisible();
-  expect((await user.get('/watchlist')).items).toEqual([]);
+  await expect.poll(async () => (await user.get('/watchlist')).items).toEqual([]);
 });
