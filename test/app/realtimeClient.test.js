@@ -5,6 +5,7 @@ let client;
 
 function openSocket() {
   socket = WebSocket.mock.results.at(-1).value;
+  socket.readyState = WebSocket.OPEN;
   socket.onopen();
 }
 
@@ -21,6 +22,7 @@ const sendVote = () => client.request({ type: 'vote' }).catch((error) => error.c
 
 beforeEach(() => {
   globalThis.WebSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));
+  Object.assign(WebSocket, { OPEN: 1, CLOSING: 2 });
   client = createRealtimeClient({ serverUrl: 'http://server.test', token: 'token' });
   client.connect();
   openSocket();
@@ -54,5 +56,13 @@ describe('a socket with an overdue reply', () => {
     sendVote();
     jest.advanceTimersByTime(9000);
     expect(WebSocket).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('a closing socket', () => {
+  it('is sent no frame', () => {
+    socket.readyState = WebSocket.CLOSING;
+    sendVote();
+    expect(socket.send).not.toHaveBeenCalled();
   });
 });
