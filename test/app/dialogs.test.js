@@ -2,7 +2,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { AppError } from '../../rules/errors.js';
 import { pressButton } from './support/pressButton';
 import { renderApp } from './support/renderApp';
-import { buildFilms, buildList, buildUser } from './support/samples';
+import { buildList, buildUser } from './support/samples';
+import { buildSession, NOOR, SAM } from './support/sessions';
 
 const mockOnNavigationAction = jest.fn();
 
@@ -20,26 +21,7 @@ jest.mock('@react-navigation/routers', () => {
   return { ...routers, StackRouter };
 });
 
-const SAM = buildUser({ dropped: false, status: 'here', votedCount: 0 });
-const NOOR = { ...SAM, id: '2', handle: 'noor' };
-const FILMS = buildFilms(20);
-const ROOM = {
-  id: '7',
-  code: 'K7M4XQ',
-  joinUrl: '/join/K7M4XQ',
-  hostId: SAM.id,
-  kind: 'friends',
-  state: 'active',
-  version: 1,
-  source: 'feed',
-  films: FILMS,
-  filmIds: FILMS.map((film) => film.id),
-  participants: [SAM, NOOR],
-  invitees: [],
-  myVotes: {},
-  tally: { agreements: 0, clashes: 0 },
-  everyoneLoves: [],
-};
+const ROOM = buildSession({ version: 1 });
 const LOBBY = { ...ROOM, id: '8', state: 'lobby', films: [], filmIds: [] };
 const TRIBE = {
   id: '3',
@@ -54,7 +36,13 @@ const ROUTES = {
   'GET /sessions/7': ROOM,
   'GET /sessions/8': LOBBY,
   'POST /sessions/8/end': { ...LOBBY, state: 'expired', version: 2 },
-  'GET /matches/2': { user: NOOR, score: 80, overlap: 10, watchTogether: [], insights: null },
+  'GET /matches/2': {
+    user: buildUser(NOOR),
+    score: 80,
+    overlap: 10,
+    watchTogether: [],
+    insights: null,
+  },
   'PUT /blocks/2': null,
   'GET /tribes/3': TRIBE,
   'GET /tribes/3/parties': buildList([]),
